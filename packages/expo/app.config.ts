@@ -1,0 +1,45 @@
+import tokens from '@sculpt/tailwind-config/tokens.json';
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const NAME = '3D Modeling Sculpting';
+const APP_ID = 'app.modelingsculpting';
+
+const config: ExpoConfig = {
+  name: NAME,
+  slug: 'modeling-sculpting',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  backgroundColor: tokens.colors.surface,
+  icon: '../../assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // A backup would upload the user's projects.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: '../../assets/adaptive-icon.png', backgroundColor: tokens.colors.accent },
+    // The system's pickers grant access to what is picked, so storage needs no permission.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: '../../assets/favicon.png' },
+  plugins: [
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a picture to use as a texture or a reference.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,8 @@
+import Box from 'lucide-react-native/icons/box';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../src/components/EmptyState';
+
+export function HelpScreen(): ReactElement {
+  return <EmptyState icon={Box} title="Help" />;
+}

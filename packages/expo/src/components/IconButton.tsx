@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconShape } from './Icon';
+import { Surface } from './Surface';
+import type { Tone } from './Text';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  label: string;
+  icon: IconShape;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  /** Without outline or shadow, for use inside a row, a card or another control. */
+  flat?: boolean;
+  tone?: Tone;
+  className?: string;
+}
+
+const SHAPE = 'size-target items-center justify-center rounded-pill';
+
+export function IconButton({ icon, flat = false, tone, ...control }: IconButtonProps): ReactElement {
+  const { selected, disabled } = control;
+  const glyph = (
+    <View className={disabled ? 'opacity-30' : 'opacity-100'}>
+      <Icon icon={icon} tone={tone} />
+    </View>
+  );
+  return (
+    <Touchable {...control}>
+      {(pressed) =>
+        flat ? (
+          <View className={`${SHAPE} ${pressed ? 'bg-outline/15' : selected ? 'bg-accent' : ''}`}>{glyph}</View>
+        ) : (
+          <Surface
+            radius="pill"
+            fill={selected ? 'accent' : 'surface'}
+            pressed={pressed}
+            disabled={disabled}
+            className={SHAPE}
+          >
+            {glyph}
+          </Surface>
+        )
+      }
+    </Touchable>
+  );
+}
