@@ -1,0 +1,74 @@
+import type { Picture } from './picture';
+
+/** Intra16x16PredMode. The plane mode is left out: it costs more time than the bits that it saves are worth. */
+export const VERTICAL = 0;
+export const HORIZONTAL = 1;
+export const FLAT = 2;
+
+/** Predicts a macroblock from the decoded samples above it and to its left (clauses 8.3.3 and 8.3.4). */
+export class IntraPredictor {
+  lumaMode = FLAT;
+  private chromaMode = FLAT;
+  private mean = 128;
+
+  constructor(private readonly picture: Picture) {}
+
+  /** intra_chroma_pred_mode, which numbers the same modes the other way round. */
+  get chromaModeCode(): number {
+    return FLAT - this.chromaMode;
+  }
+
+  /** Picks the modes, and returns their error over 32 luma samples. */
+  choose(column: number, row: number): number {
+    const { source, decoded, stride } = this.picture;
+    const at = this.picture.lumaAt(column, row);
+    // A missing neighbour is read from the block itself, and its mode ruled out by an infinite error.
+    const above = row > 0 ? at - stride : at;
+    const left = column > 0 ? at - 1 : at;
+    let vertical = row > 0 ? 0 : Infinity;
+    let horizontal = column > 0 ? 0 : Infinity;
+    let flat = 0;
+    const mean = (this.mean = this.edgeMean(at, column > 0, row > 0));
+    for (let y = 0, line = 0; y < 16; y++, line += stride) {
+      const beside = decoded[left + line];
+      for (let x = (y * 3) & 7; x < 16; x += 8) {
+        const sample = source[at + line + x];
+        const over = decoded[above + x];
+        vertical += sample > over ? sample - over : over - sample;
+        horizontal += sample > beside ? sample - beside : beside - sample;
+        flat += sample > mean ? sample - mean : mean - sample;
+      }
+    }
+    const directed = vertical < horizontal ? vertical : horizontal;
+    const direction = vertical < horizontal ? VERTICAL : HORIZONTAL;
+    this.lumaMode = flat < directed ? FLAT : direction;
+    // Flat chroma is used only where there is no neighbour, and so is always mid-grey.
+    this.chromaMode = directed === Infinity ? FLAT : direction;
+    return flat < directed ? flat : directed;
+  }
+
+  predict(column: number, row: number): void {
+    const { picture } = this;
+    this.fill(picture.lumaAt(column, row), 16, this.lumaMode);
+    this.fill(picture.chromaAt(column, row, 0), 8, this.chromaMode);
+    this.fill(picture.chromaAt(column, row, 1), 8, this.chromaMode);
+  }
+
+  private edgeMean(at: number, hasLeft: boolean, hasAbove: boolean): number {
+    if (!hasLeft && !hasAbove) return 128;
+    const { decoded, stride } = this.picture;
+    let sum = 0;
+    if (hasAbove) for (let i = at - stride, end = i + 16; i < end; i++) sum += decoded[i];
+    if (hasLeft) for (let i = at - 1, end = i + 16 * stride; i < end; i += stride) sum += decoded[i];
+    return hasLeft && hasAbove ? (sum + 16) >> 5 : (sum + 8) >> 4;
+  }
+
+  private fill(at: number, size: number, mode: number): void {
+    const { decoded, stride } = this.picture;
+    const above = mode === VERTICAL ? decoded.subarray(at - stride, at - stride + size) : null;
+    for (let line = at, end = at + size * stride; line < end; line += stride) {
+      if (above) decoded.set(above, line);
+      else decoded.fill(mode === FLAT ? this.mean : decoded[line - 1], line, line + size);
+    }
+  }
+}
