@@ -15,3 +15,5 @@ onlyBuiltDependencies:
 overrides:
   three: 0.188.0
   sax: ^1.4.1
+  # Later releases need Node 22.
+  eslint-plugin-expo: ~1.0.0

@@ -1,0 +1,3 @@
+import { runPrettier } from '../support/style';
+
+await runPrettier('--write', process.argv.slice(2));

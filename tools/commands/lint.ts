@@ -1,0 +1,3 @@
+import { runEslint } from '../support/style';
+
+await runEslint(process.argv.slice(2));
