@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useControlRef } from './control-registry';
+import { finishTyping } from './typing';
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   /** The accessible name. */
@@ -35,6 +36,7 @@ export function Touchable({
       ref={ref}
       role={role}
       aria-label={label}
+      onPressIn={finishTyping}
       onPress={() => onPress?.()}
       {...stateProps(role, selected)}
       {...rest}

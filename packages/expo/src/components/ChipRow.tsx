@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface ChipRowProps {
+  /** How far the row reaches past its parent's padding, so that chips scroll to the very edge. */
+  bleed?: number;
+  className?: string;
+  children: ReactNode;
+}
+
+export function ChipRow({ bleed = 0, className, children }: ChipRowProps): ReactElement {
+  return (
+    <View className={className} style={{ marginHorizontal: -bleed }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        // The extra two points are the chips' shadow.
+        contentContainerStyle={{ alignItems: 'center', gap: 8, paddingLeft: bleed, paddingRight: bleed + 2, paddingBottom: 2 }}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
