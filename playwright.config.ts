@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+// `npm run e2e` sets both.
+const { CHROMIUM_PATH: executablePath, E2E_URL: baseURL } = process.env;
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  // Chromium may draw in software, on a busy machine.
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1,
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'chromium', grepInvert: /@jitless/ },
+    // Like a phone: an interpreter, and no WebAssembly.
+    {
+      name: 'jitless',
+      grep: /@jitless/,
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
+  ],
+});

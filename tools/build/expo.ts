@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { APP, CACHE, ROOT } from '../support/paths';
+import { fail, runProgram } from '../support/programs';
+
+/** The stand-in sells Pro for nothing, so a release must never hold it. */
+type BillingChoice = 'stand-in' | 'store';
+
+export function runExpo(args: string[], billing: BillingChoice): Promise<void> {
+  return runProgram('expo', ['expo', ...args], {
+    cwd: APP,
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_BILLING: billing },
+  });
+}
+
+function exportApp(
+  platform: string,
+  folder: string,
+  billing: BillingChoice,
+  flags: string[] = [],
+): Promise<void> {
+  return runExpo(['export', '--platform', platform, '--output-dir', folder, ...flags], billing);
+}
+
+const PLATFORMS = ['web', 'ios', 'android'];
+
+/** The Hermes compiler is published for macOS and for x64 only. */
+const CAN_COMPILE_BYTECODE = process.platform === 'darwin' || process.arch === 'x64';
+
+/** Writes `dist/PLATFORM` for each of the given platforms, or for all three. */
+export async function buildRelease(platforms: string[]): Promise<void> {
+  for (const platform of platforms.length > 0 ? platforms : PLATFORMS) {
+    if (!PLATFORMS.includes(platform)) fail(`No such platform. Choose from: ${PLATFORMS.join(', ')}`);
+    const plainScript = platform !== 'web' && !CAN_COMPILE_BYTECODE;
+    if (plainScript)
+      console.error(`The Hermes compiler cannot run here, so the ${platform} bundle is JavaScript.`);
+    await exportApp(platform, join(ROOT, 'dist', platform), 'store', plainScript ? ['--no-bytecode'] : []);
+  }
+}
+
+const NOT_SOURCE = /^(\..*|node_modules|ios|android|.*\.tsbuildinfo)$/;
+
+function sourceFiles(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourceFiles(join(folder, entry.name)) : join(folder, entry.name),
+    );
+}
+
+function hashSources(): string {
+  const files = [
+    join(ROOT, 'pnpm-lock.yaml'),
+    ...['packages', 'assets'].flatMap((x) => sourceFiles(join(ROOT, x))),
+  ];
+  return files
+    .reduce((sum, file) => sum.update(file).update(readFileSync(file)), createHash('sha1'))
+    .digest('hex');
+}
+
+/** Builds the web app with the stand-in Billing, unless it is up to date, and returns its folder. */
+export async function buildForTests(): Promise<string> {
+  const folder = join(CACHE, 'web');
+  const stamp = join(folder, 'sources.sha1');
+  const hash = hashSources();
+  if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== hash) {
+    await exportApp('web', folder, 'stand-in');
+    writeFileSync(stamp, hash);
+  }
+  return folder;
+}

@@ -1,0 +1,3 @@
+import { buildRelease } from '../build/expo';
+
+await buildRelease(process.argv.slice(2));

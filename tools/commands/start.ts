@@ -1,0 +1,3 @@
+import { runExpo } from '../build/expo';
+
+await runExpo(['start', '--web', ...process.argv.slice(2)], 'stand-in');
