@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '@sculpt/core/project/format-version';
 import tokens from '@sculpt/tailwind-config/tokens.json';
 import type { ExpoConfig } from 'expo/config';
 
@@ -20,7 +21,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would upload the user's projects.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: '../../assets/adaptive-icon.png', backgroundColor: tokens.colors.accent },
+    adaptiveIcon: {
+      foregroundImage: '../../assets/adaptive-icon.png',
+      backgroundColor: tokens.colors.accent,
+    },
     // The system's pickers grant access to what is picked, so storage needs no permission.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -29,6 +33,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: '../../assets/favicon.png' },
+  extra: { projectFormatVersion: FORMAT_VERSION },
   plugins: [
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [

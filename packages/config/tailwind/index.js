@@ -1,6 +1,7 @@
 const { colors, radii, spacing } = require('./tokens.json');
 
-const inPixels = (sizes) => Object.fromEntries(Object.entries(sizes).map(([name, size]) => [name, `${size}px`]));
+const inPixels = (sizes) =>
+  Object.fromEntries(Object.entries(sizes).map(([name, size]) => [name, `${size}px`]));
 
 module.exports = {
   theme: {

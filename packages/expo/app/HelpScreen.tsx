@@ -1,8 +1,30 @@
-import Box from 'lucide-react-native/icons/box';
 import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import { EmptyState } from '../src/components/EmptyState';
+import { Text } from '../src/components/Text';
+import { useLayout } from '../src/components/use-layout';
+import { About } from '../src/features/help/About';
+import { GestureList } from '../src/features/help/GestureList';
+import { Handedness } from '../src/features/help/Handedness';
+import { ShortcutList } from '../src/features/help/ShortcutList';
 
 export function HelpScreen(): ReactElement {
-  return <EmptyState icon={Box} title="Help" />;
+  const { insets } = useLayout();
+  return (
+    <View
+      role="main"
+      className="flex-1"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <ScrollView contentContainerClassName="w-full max-w-4xl gap-gutter self-center p-gutter">
+        <Text variant="title" role="heading">
+          Help
+        </Text>
+        <Handedness />
+        <GestureList />
+        <ShortcutList />
+        <About />
+      </ScrollView>
+    </View>
+  );
 }

@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
+import { Overlays } from '../src/features/overlays/Overlays';
 import { navigationRef } from '../src/lib/navigation';
 import { colors } from '../src/lib/theme';
 import { Tabs } from './Tabs';
@@ -28,7 +29,9 @@ export function Root(): ReactElement | null {
         <StatusBar barStyle="dark-content" />
         <ErrorBoundary>
           <NavigationContainer ref={navigationRef} documentTitle={{ enabled: false }}>
-            <Tabs />
+            <Overlays>
+              <Tabs />
+            </Overlays>
           </NavigationContainer>
         </ErrorBoundary>
       </SafeAreaProvider>

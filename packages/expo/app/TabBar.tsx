@@ -17,7 +17,8 @@ const ICONS: Record<TabName, IconShape> = { Gallery: LayoutGrid, Editor: Box, He
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement | null {
   const { insets, landscape, wide } = useLayout();
   const current = state.routes[state.index];
-  if (StyleSheet.flatten(descriptors[current.key].options.tabBarStyle as ViewStyle)?.display === 'none') return null;
+  if (StyleSheet.flatten(descriptors[current.key].options.tabBarStyle as ViewStyle)?.display === 'none')
+    return null;
 
   const inline = landscape || wide;
   return (
@@ -48,7 +49,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   >
                     <Icon icon={ICONS[route.name as TabName]} tone={tone} />
                   </View>
-                  <Text variant={inline ? 'action' : 'caption'} tone={tone} maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
+                  <Text
+                    variant={inline ? 'action' : 'caption'}
+                    tone={tone}
+                    maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
+                  >
                     {route.name}
                   </Text>
                 </>

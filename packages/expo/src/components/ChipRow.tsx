@@ -16,7 +16,13 @@ export function ChipRow({ bleed = 0, className, children }: ChipRowProps): React
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         // The extra two points are the chips' shadow.
-        contentContainerStyle={{ alignItems: 'center', gap: 8, paddingLeft: bleed, paddingRight: bleed + 2, paddingBottom: 2 }}
+        contentContainerStyle={{
+          alignItems: 'center',
+          gap: 8,
+          paddingLeft: bleed,
+          paddingRight: bleed + 2,
+          paddingBottom: 2,
+        }}
       >
         {children}
       </ScrollView>

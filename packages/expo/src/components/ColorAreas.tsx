@@ -24,7 +24,12 @@ export function ShadeSquare({ color, ...callbacks }: AreaProps): ReactElement {
       {...callbacks}
       bothAxes
       label="Saturation and brightness"
-      reading={{ min: 0, max: 100, now: Math.round(s), text: `Saturation ${Math.round(s)}%, brightness ${Math.round(v)}%` }}
+      reading={{
+        min: 0,
+        max: 100,
+        now: Math.round(s),
+        text: `Saturation ${Math.round(s)}%, brightness ${Math.round(v)}%`,
+      }}
       valueAt={valueAt}
       valueAfter={(right, up) =>
         valueAt(clampFraction(s / 100 + right * KEY_STEP), clampFraction(1 - v / 100 - up * KEY_STEP))

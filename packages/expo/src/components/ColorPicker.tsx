@@ -29,14 +29,21 @@ const PALETTE = Object.entries({
 });
 
 interface ColorPickerProps extends DragCallbacks<Rgb> {
-  value: Readonly<Rgb>;
-  recent?: readonly Readonly<Rgb>[];
+  value: Rgb;
+  recent?: readonly Rgb[];
 }
 
-export function ColorPicker({ value, recent = [], onStart, onChange, onEnd }: ColorPickerProps): ReactElement {
+export function ColorPicker({
+  value,
+  recent = [],
+  onStart,
+  onChange,
+  onEnd,
+}: ColorPickerProps): ReactElement {
   // Bytes forget the hue of a grey and the saturation of black, so the thumbs keep their own place.
   const [picked, setPicked] = useState<{ color: HsvColor; dragging: boolean } | null>(null);
-  const current = picked && (picked.dragging || hexOf(rgbOf(picked.color)) === hexOf(value)) ? picked.color : null;
+  const current =
+    picked && (picked.dragging || hexOf(rgbOf(picked.color)) === hexOf(value)) ? picked.color : null;
   const color = current ?? colord(hexOf(value)).toHsv();
   const hex = hexOf(current ? rgbOf(current) : value);
 
@@ -60,7 +67,13 @@ export function ColorPicker({ value, recent = [], onStart, onChange, onEnd }: Co
   const swatches = (named: [name: string, color: string][]): ReactElement => (
     <View className="flex-row">
       {named.map(([name, swatch]) => (
-        <Swatch key={name} label={name} color={swatch} selected={swatch === hex} onPress={() => choose(rgbOf(swatch))} />
+        <Swatch
+          key={name}
+          label={name}
+          color={swatch}
+          selected={swatch === hex}
+          onPress={() => choose(rgbOf(swatch))}
+        />
       ))}
     </View>
   );
@@ -70,7 +83,10 @@ export function ColorPicker({ value, recent = [], onStart, onChange, onEnd }: Co
       <ShadeSquare color={color} {...drag} />
       <HueBar color={color} {...drag} />
       <View className="flex-row items-start gap-2 pb-1.5">
-        <View className="size-target rounded-field border-2 border-outline" style={{ backgroundColor: hex }} />
+        <View
+          className="size-target rounded-field border-2 border-outline"
+          style={{ backgroundColor: hex }}
+        />
         <TextField {...typedHex} label="Hex" prefix="#" autoCapitalize="characters" className="w-28" />
         <ChipRow className="flex-1">
           {swatches([...new Set(recent.map(hexOf))].map((used) => [`Recent ${used}`, used]))}

@@ -43,7 +43,16 @@ export function clampFraction(value: number): number {
 
 /** The behaviour of a slider, without its look: dragging, tapping, arrow keys and screen readers' adjustments. */
 export function DragArea<Value>(props: DragAreaProps<Value>): ReactElement {
-  const { label, reading, valueAt, valueAfter, bothAxes = false, disabled = false, className, children } = props;
+  const {
+    label,
+    reading,
+    valueAt,
+    valueAfter,
+    bothAxes = false,
+    disabled = false,
+    className,
+    children,
+  } = props;
   const ref = useControlRef(label);
   const latest = useLatest(props);
   const size = useRef({ width: 1, height: 1 });
@@ -75,6 +84,7 @@ export function DragArea<Value>(props: DragAreaProps<Value>): ReactElement {
   const latestEnd = useLatest(end);
   useEffect(() => () => latestEnd.current(), [latestEnd]);
 
+  /* eslint-disable react-hooks/refs -- a gesture keeps its callbacks for later and never calls them in a render */
   const pan = Gesture.Pan().enabled(!disabled).runOnJS(true).onStart(moveTo).onUpdate(moveTo).onEnd(end);
   const tap = Gesture.Tap()
     .enabled(!disabled)
@@ -87,6 +97,7 @@ export function DragArea<Value>(props: DragAreaProps<Value>): ReactElement {
       moveTo(event);
       end();
     });
+  /* eslint-enable react-hooks/refs */
   const drag = bothAxes ? pan.minDistance(1) : pan.activeOffsetX([-4, 4]).failOffsetY([-12, 12]);
 
   const onKeyDown = (event: KeyboardEvent): void => {

@@ -31,7 +31,9 @@ export function IconButton({ icon, flat = false, tone, ...control }: IconButtonP
     <Touchable {...control}>
       {(pressed) =>
         flat ? (
-          <View className={`${SHAPE} ${pressed ? 'bg-outline/15' : selected ? 'bg-accent' : ''}`}>{glyph}</View>
+          <View className={`${SHAPE} ${pressed ? 'bg-outline/15' : selected ? 'bg-accent' : ''}`}>
+            {glyph}
+          </View>
         ) : (
           <Surface
             radius="pill"

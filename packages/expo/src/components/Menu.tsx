@@ -48,7 +48,12 @@ export function Menu<Value>({
             className="h-target flex-row items-center gap-1.5 pl-3.5 pr-2.5"
           >
             {chosen?.icon ? <Icon icon={chosen.icon} size={18} tone={tone} /> : null}
-            <Text tone={tone} numberOfLines={1} maxFontSizeMultiplier={CONTROL_TEXT_GROWTH} className="shrink grow">
+            <Text
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
+              className="shrink grow"
+            >
               {chosen?.label ?? 'Choose'}
             </Text>
             <Icon icon={ChevronDown} size={18} tone={tone} />

@@ -16,7 +16,14 @@ function keypadFor({ min = -Infinity, integer }: NumberRules): KeyboardTypeOptio
   return Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 }
 
-export function NumberField({ value, onCommit, min, max, integer, ...field }: NumberFieldProps): ReactElement {
+export function NumberField({
+  value,
+  onCommit,
+  min,
+  max,
+  integer,
+  ...field
+}: NumberFieldProps): ReactElement {
   const rules = { min, max, integer, unit: field.unit };
   const typed = useTypedValue(formatNumber(value), (text) => readNumber(text, rules), onCommit);
   return <TextField {...field} {...typed} keyboardType={keypadFor(rules)} />;

@@ -49,7 +49,10 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
   const slide = dockSide === 'left' ? -DOCKED_SLIDE : DOCKED_SLIDE;
   const panelMotion = useAnimatedStyle(() => ({
     opacity: docked ? 1 - away.get() : 1,
-    transform: [{ translateX: docked ? away.get() * slide : 0 }, { translateY: docked ? 0 : away.get() * height }],
+    transform: [
+      { translateX: docked ? away.get() * slide : 0 },
+      { translateY: docked ? 0 : away.get() * height },
+    ],
   }));
   const scrimMotion = useAnimatedStyle(() => ({ opacity: 1 - away.get() }));
 
@@ -89,7 +92,9 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-row border-t border-hairline px-gutter pb-3.5 pt-row">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-row border-t border-hairline px-gutter pb-3.5 pt-row">{footer}</View>
+        ) : null}
       </ErrorBoundary>
     </View>
   );
@@ -98,7 +103,15 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
     <Coverable overlayId={overlayId} hidden={hidden}>
       {live ? null : (
         <Animated.View style={[styles.scrim, leaving ? styles.untouchable : null, scrimMotion]}>
-          {leaving ? null : <Pressable aria-hidden accessible={false} tabIndex={-1} className="flex-1 cursor-default" onPress={close} />}
+          {leaving ? null : (
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              className="flex-1 cursor-default"
+              onPress={close}
+            />
+          )}
         </Animated.View>
       )}
       <KeyboardSafe style={area}>

@@ -58,7 +58,10 @@ export function Slider({
       <Surface radius="pill" fill="well" disabled={area.disabled} className="h-target">
         <View className="flex-1 flex-row items-center gap-1.5 overflow-hidden rounded-pill px-3">
           <View className="absolute inset-0">
-            <View className={`h-full ${area.disabled ? 'bg-hairline' : 'bg-accent'}`} style={{ width: `${filled * 100}%` }}>
+            <View
+              className={`h-full ${area.disabled ? 'bg-hairline' : 'bg-accent'}`}
+              style={{ width: `${filled * 100}%` }}
+            >
               <View className="absolute right-0 top-0 h-1.5 w-0.5 rounded-b-pill bg-outline" />
               <View className="absolute bottom-0 right-0 h-1.5 w-0.5 rounded-t-pill bg-outline" />
             </View>

@@ -6,7 +6,10 @@ import { useControlRef } from './control-registry';
 import { FieldLabel } from './FieldLabel';
 import { CONTROL_TEXT_GROWTH, Text } from './Text';
 
-type InputProps = Pick<TextInputProps, 'autoCapitalize' | 'autoFocus' | 'keyboardType' | 'maxLength' | 'placeholder'>;
+type InputProps = Pick<
+  TextInputProps,
+  'autoCapitalize' | 'autoFocus' | 'keyboardType' | 'maxLength' | 'placeholder'
+>;
 
 export interface FieldProps {
   label: string;

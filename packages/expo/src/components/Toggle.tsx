@@ -19,13 +19,21 @@ interface ToggleProps {
 
 export function Toggle({ detail, value, onChange, ...control }: ToggleProps): ReactElement {
   return (
-    <Touchable {...control} role="switch" accessibilityHint={detail} selected={value} onPress={() => onChange(!value)}>
+    <Touchable
+      {...control}
+      role="switch"
+      accessibilityHint={detail}
+      selected={value}
+      onPress={() => onChange(!value)}
+    >
       {(pressed) => (
         <View
           className={`min-h-target flex-row items-center gap-3 ${pressed || control.disabled ? 'opacity-50' : 'opacity-100'}`}
         >
           <RowText label={control.label} detail={detail} />
-          <View className={`w-[52px] rounded-pill border-2 border-outline p-0.5 ${value ? 'bg-accent' : 'bg-well'}`}>
+          <View
+            className={`w-[52px] rounded-pill border-2 border-outline p-0.5 ${value ? 'bg-accent' : 'bg-well'}`}
+          >
             <Animated.View
               style={[
                 styles.knob,

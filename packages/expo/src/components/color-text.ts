@@ -3,9 +3,9 @@ import { colord } from 'colord';
 import type { Reading } from './use-typed-value';
 
 /** sRGB bytes. */
-export type Rgb = [number, number, number];
+export type Rgb = readonly [number, number, number];
 
-export function hexOf([r, g, b]: Readonly<Rgb>): string {
+export function hexOf([r, g, b]: Rgb): string {
   return colord({ r, g, b }).toHex().toUpperCase();
 }
 

@@ -21,7 +21,8 @@ export function useControlRef(name: string): ControlRef {
 
 function measure({ current: view }: ControlRef): Promise<LayoutRectangle | undefined> {
   return new Promise((resolve) => {
-    if (view) view.measureInWindow((x, y, width, height) => resolve(width > 0 ? { x, y, width, height } : undefined));
+    if (view)
+      view.measureInWindow((x, y, width, height) => resolve(width > 0 ? { x, y, width, height } : undefined));
     else resolve(undefined);
   });
 }

@@ -20,14 +20,19 @@ export function formatNumber(value: number): string {
 }
 
 /** Reads a number as people type it: with a decimal point or comma, either minus sign, and perhaps its unit. */
-export function readNumber(text: string, { min, max, integer = false, unit = '' }: NumberRules): Reading<number> {
+export function readNumber(
+  text: string,
+  { min, max, integer = false, unit = '' }: NumberRules,
+): Reading<number> {
   const digits = text.replace(unit, '').trim().replace(',', '.').replace(/^[−–]/, '-');
-  if (!(integer ? WHOLE : DECIMAL).test(digits)) return { error: integer ? 'Enter a whole number.' : 'Enter a number.' };
+  if (!(integer ? WHOLE : DECIMAL).test(digits))
+    return { error: integer ? 'Enter a whole number.' : 'Enter a number.' };
 
   const value = Number(digits);
   const tooLow = min !== undefined && value < min;
   const tooHigh = max !== undefined && value > max;
-  if ((tooLow || tooHigh) && min !== undefined && max !== undefined) return { error: `Enter ${min} to ${max}.` };
+  if ((tooLow || tooHigh) && min !== undefined && max !== undefined)
+    return { error: `Enter ${min} to ${max}.` };
   if (tooLow) return { error: `Enter ${min} or more.` };
   if (tooHigh) return { error: `Enter ${max} or less.` };
   return Math.abs(value) > LARGEST ? { error: 'That is too large.' } : { value };

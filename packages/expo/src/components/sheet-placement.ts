@@ -48,7 +48,12 @@ export function placeSheet(layout: Layout, live: boolean, side: DockSide): Sheet
   }
   return {
     docked: false,
-    area: { ...sides, alignItems: 'center', justifyContent: 'flex-end', paddingTop: insets.top + spacing.gutter },
+    area: {
+      ...sides,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingTop: insets.top + spacing.gutter,
+    },
     panel: {
       ...PANEL,
       width: '100%',

@@ -33,7 +33,10 @@ export function showSheet(id: string, content: SheetContent): void {
 }
 
 export function closeSheet(id: string): void {
-  useSheets.setState((sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, leaving: true } : sheet)), true);
+  useSheets.setState(
+    (sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, leaving: true } : sheet)),
+    true,
+  );
 }
 
 export function forgetSheet(id: string): void {

@@ -48,5 +48,11 @@ export function useTypedValue<Value>(
     [],
   );
 
-  return { value: draft?.text ?? shown, error: draft?.error, onChange, onSubmit: finishTyping, onBlur: finishTyping };
+  return {
+    value: draft?.text ?? shown,
+    error: draft?.error,
+    onChange,
+    onSubmit: finishTyping,
+    onBlur: finishTyping,
+  };
 }

@@ -8,7 +8,7 @@ import { type ChordHandler, chordOf } from './chords';
 export const COMMAND_KEY = Platform.OS === 'ios' ? '⌘' : 'Ctrl';
 
 function useNativeKeys(onChord: ChordHandler): void {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it throws where its native half is missing
+  // Importing it throws where its native half is missing.
   const { useKeyEventListener } = require('expo-key-event') as typeof KeyEvents;
   const { startListening, stopListening } = useKeyEventListener(
     (event) => {

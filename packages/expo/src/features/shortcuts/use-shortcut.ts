@@ -30,7 +30,9 @@ export function useShortcut(id: ShortcutId, handler: () => void, enabled = true)
 /** Says whether the chord did something. Under a dialog, a modal sheet or a running job, only closing does. */
 export function runShortcut(chord: string): boolean {
   if (chord === SHORTCUTS.close.keys[0] && dismissTopOverlay()) return true;
-  const binding = isScreenBlocked() ? undefined : bindings.find(({ shortcut }) => shortcut.keys.includes(chord));
+  const binding = isScreenBlocked()
+    ? undefined
+    : bindings.find(({ shortcut }) => shortcut.keys.includes(chord));
   binding?.run();
   return binding !== undefined;
 }
