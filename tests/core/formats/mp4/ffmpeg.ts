@@ -1,22 +1,16 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { runJudge, temporaryFile } from '../../support/judges';
 
-export const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0;
-
-function run(tool: string, file: Uint8Array, before: string, after = ''): Buffer {
-  const folder = mkdtempSync(join(tmpdir(), 'mp4-'));
-  try {
-    const path = join(folder, 'video.mp4');
-    writeFileSync(path, file);
-    const args = ['-v', 'warning', ...before.split(' '), '-i', path, ...after.split(' ').filter(Boolean)];
-    const { status, stdout, stderr } = spawnSync(tool, args, { maxBuffer: 2 ** 29 });
-    if (status !== 0 || stderr.length > 0) throw new Error(`${tool}: ${stderr}`);
-    return stdout;
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+function run(tool: 'ffmpeg' | 'ffprobe', file: Uint8Array, before: string, after?: string): Buffer {
+  const input = ['-i', temporaryFile('video.mp4', file)];
+  const { bytes, errors } = runJudge(tool, [
+    '-v',
+    'warning',
+    ...before.split(' '),
+    ...input,
+    ...(after?.split(' ') ?? []),
+  ]);
+  if (errors) throw new Error(`${tool}: ${errors}`);
+  return bytes;
 }
 
 export function probe(file: Uint8Array) {

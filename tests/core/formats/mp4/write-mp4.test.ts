@@ -4,8 +4,9 @@ import { writeMp4, type Video } from '@sculpt/core/formats/mp4/write-mp4';
 import { runJob } from '@sculpt/core/jobs/run-job';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { lacks } from '../../support/judges';
 import { drawFrame, turntableFrame } from '../../support/video-frames';
-import { decodeRgba, decodeSamples, hasFfmpeg, probe } from './ffmpeg';
+import { decodeRgba, decodeSamples, probe } from './ffmpeg';
 
 function videoOf(width: number, height: number, fps: number, frames: Uint8Array[]): Video {
   return { width, height, fps, frameCount: frames.length, renderFrame: (index) => frames[index] };
@@ -64,7 +65,7 @@ function believedSamples(video: Video, frames: Uint8Array[]) {
   );
 }
 
-describe.skipIf(!hasFfmpeg)('an MP4 as ffmpeg reads it', { timeout: 60_000 }, () => {
+describe.skipIf(lacks('ffmpeg'))('an MP4 as ffmpeg reads it', { timeout: 60_000 }, () => {
   it.each([
     { width: 1280, height: 720, fps: 30, level: 31 },
     { width: 1920, height: 1080, fps: 24, level: 40 },
@@ -118,6 +119,15 @@ describe.skipIf(!hasFfmpeg)('an MP4 as ffmpeg reads it', { timeout: 60_000 }, ()
     const decoded = decodeRgba(await encode(videoOf(32, 32, 24, frames)));
     const errors = Buffer.concat(frames).map((value, i) => Math.abs(value - decoded[i]));
     expect(Math.max(...errors)).toBeLessThanOrEqual(3);
+  });
+
+  it('leaves no streak or trail on the backdrop', async () => {
+    const [width, height] = [640, 240];
+    const frames = times(20, (index) => turntableFrame(width, height, 30 + 3 * index, 0.15));
+    const last = decodeRgba(await encode(videoOf(width, height, 30, frames))).subarray(-width * height * 4);
+    // The ball has moved left, out of the columns from 400 on.
+    const backdrop = last.filter((_, i) => i % 4 < 3 && (i >> 2) % width >= 400);
+    expect([...new Set(backdrop)]).toEqual([118]);
   });
 
   it('decodes to the very samples that the encoder predicts from, so errors never build up', async () => {

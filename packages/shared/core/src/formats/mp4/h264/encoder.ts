@@ -34,6 +34,8 @@ export class H264Encoder {
   private readonly residual: Residual;
   private readonly out: NalWriter;
   private readonly cavlc: CavlcWriter;
+  /** For each column, whether its latest macroblock was coded anew. */
+  private readonly renewed: Uint8Array;
   private readonly keyInterval: number;
   private frameIndex = 0;
   private isKey = true;
@@ -47,6 +49,7 @@ export class H264Encoder {
     this.residual = new Residual(picture);
     this.out = new NalWriter(picture.columns * picture.rows * MACROBLOCK_CAPACITY);
     this.cavlc = new CavlcWriter(this.out, picture, this.residual);
+    this.renewed = new Uint8Array(picture.columns);
     this.keyInterval = format.fps * KEY_FRAME_SECONDS;
   }
 
@@ -88,11 +91,20 @@ export class H264Encoder {
   }
 
   private encodePredicted(column: number, row: number, changed: boolean): void {
-    const { motion, residual } = this;
+    const { frames, intra, motion, residual, renewed } = this;
     motion.begin(column, row);
-    if (changed) {
-      const error = motion.search();
-      if (error > CLOSE_MATCH && this.intra.choose(column, row) < error) {
+    // Backdrop that the model has left is painted afresh, or a faint trail would stay on it. That comes out clean
+    // only once the macroblock above is clean, so it is tried again whenever that one is renewed.
+    const repaint = changed
+      ? frames.isOneColour(column, row)
+      : row > 0 &&
+        renewed[column] === 1 &&
+        frames.isOneColour(column, row) &&
+        !this.picture.isExact(column, row);
+    renewed[column] = changed || repaint ? 1 : 0;
+    if (changed || repaint) {
+      const error = repaint ? Infinity : motion.search();
+      if (error > CLOSE_MATCH && intra.choose(column, row) < error) {
         motion.end(false);
         this.endSkipRun();
         return this.encodeIntra(column, row);

@@ -1,9 +1,9 @@
 import type { Picture } from './picture';
 
 /** Intra16x16PredMode. The plane mode is left out: it costs more time than the bits that it saves are worth. */
-export const VERTICAL = 0;
-export const HORIZONTAL = 1;
-export const FLAT = 2;
+const VERTICAL = 0;
+const HORIZONTAL = 1;
+const FLAT = 2;
 
 /** Predicts a macroblock from the decoded samples above it and to its left (clauses 8.3.3 and 8.3.4). */
 export class IntraPredictor {
@@ -18,7 +18,7 @@ export class IntraPredictor {
     return FLAT - this.chromaMode;
   }
 
-  /** Picks the modes, and returns their error over 32 luma samples. */
+  /** Picks the luma mode, and returns its error over 32 luma samples. */
   choose(column: number, row: number): number {
     const { source, decoded, stride } = this.picture;
     const at = this.picture.lumaAt(column, row);
@@ -41,17 +41,35 @@ export class IntraPredictor {
     }
     const directed = vertical < horizontal ? vertical : horizontal;
     const direction = vertical < horizontal ? VERTICAL : HORIZONTAL;
-    this.lumaMode = flat < directed ? FLAT : direction;
-    // Flat chroma is used only where there is no neighbour, and so is always mid-grey.
-    this.chromaMode = directed === Infinity ? FLAT : direction;
+    this.lumaMode = flat <= directed ? FLAT : direction;
     return flat < directed ? flat : directed;
   }
 
   predict(column: number, row: number): void {
     const { picture } = this;
-    this.fill(picture.lumaAt(column, row), 16, this.lumaMode);
-    this.fill(picture.chromaAt(column, row, 0), 8, this.chromaMode);
-    this.fill(picture.chromaAt(column, row, 1), 8, this.chromaMode);
+    this.chromaMode = this.chooseChroma(column, row);
+    this.fill(picture.lumaAt(column, row), 16, this.lumaMode, this.mean);
+    this.fill(picture.chromaAt(column, row, 0), 8, this.chromaMode, 128);
+    this.fill(picture.chromaAt(column, row, 1), 8, this.chromaMode, 128);
+  }
+
+  /** Chroma is judged by itself: following luma would drag a tint from the model across a flat backdrop. */
+  private chooseChroma(column: number, row: number): number {
+    // Flat chroma is used only where there is no neighbour, and so is always mid-grey.
+    if (row === 0) return column === 0 ? FLAT : HORIZONTAL;
+    if (column === 0) return VERTICAL;
+    const { source, decoded, stride } = this.picture;
+    let verticalExcess = 0;
+    for (let plane = 0; plane < 2; plane++) {
+      const at = this.picture.chromaAt(column, row, plane);
+      for (let i = 0, line = at; i < 8; i++, line += stride) {
+        const sample = source[line + 7 - i];
+        const over = sample - decoded[at - stride + 7 - i];
+        const beside = sample - decoded[line - 1];
+        verticalExcess += over * over - beside * beside;
+      }
+    }
+    return verticalExcess < 0 ? VERTICAL : HORIZONTAL;
   }
 
   private edgeMean(at: number, hasLeft: boolean, hasAbove: boolean): number {
@@ -63,12 +81,12 @@ export class IntraPredictor {
     return hasLeft && hasAbove ? (sum + 16) >> 5 : (sum + 8) >> 4;
   }
 
-  private fill(at: number, size: number, mode: number): void {
+  private fill(at: number, size: number, mode: number, mean: number): void {
     const { decoded, stride } = this.picture;
     const above = mode === VERTICAL ? decoded.subarray(at - stride, at - stride + size) : null;
     for (let line = at, end = at + size * stride; line < end; line += stride) {
       if (above) decoded.set(above, line);
-      else decoded.fill(mode === FLAT ? this.mean : decoded[line - 1], line, line + size);
+      else decoded.fill(mode === FLAT ? mean : decoded[line - 1], line, line + size);
     }
   }
 }

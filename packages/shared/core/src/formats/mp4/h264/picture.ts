@@ -32,4 +32,21 @@ export class Picture {
   chromaAt(column: number, row: number, plane: number): number {
     return (this.rows * 16 + row * 8) * this.stride + (plane * this.columns + column) * 8;
   }
+
+  /** Whether a macroblock decodes to exactly its source. */
+  isExact(column: number, row: number): boolean {
+    return (
+      this.matches(this.chromaAt(column, row, 0), 8) &&
+      this.matches(this.chromaAt(column, row, 1), 8) &&
+      this.matches(this.lumaAt(column, row), 16)
+    );
+  }
+
+  private matches(at: number, size: number): boolean {
+    const { source, decoded, stride } = this;
+    for (let line = at, end = at + size * stride; line < end; line += stride) {
+      for (let i = line, lineEnd = line + size; i < lineEnd; i++) if (source[i] !== decoded[i]) return false;
+    }
+    return true;
+  }
 }

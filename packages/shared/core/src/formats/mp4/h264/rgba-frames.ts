@@ -52,6 +52,17 @@ export class RgbaFrames {
     return false;
   }
 
+  isOneColour(column: number, row: number): boolean {
+    const { current } = this;
+    const { stride } = this.picture;
+    const start = this.picture.lumaAt(column, row);
+    const colour = current[start];
+    for (let line = start, end = start + 16 * stride; line < end; line += stride) {
+      for (let i = line, lineEnd = line + 16; i < lineEnd; i++) if (current[i] !== colour) return false;
+    }
+    return true;
+  }
+
   /** Converts one macroblock into the picture's source samples. */
   convert(column: number, row: number): void {
     const { current, picture } = this;
