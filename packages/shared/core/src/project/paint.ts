@@ -31,3 +31,8 @@ export function repaint(
   const composite = compositeOf(project, surface, readImage);
   for (let i = 0; i < ranges.length; i += 2) recomposite(composite, surface.layers, ranges[i], ranges[i + 1]);
 }
+
+/** Stands a quicker picture in for the flattening of a layer list that is only being previewed. */
+export function presetComposite(layers: readonly PaintLayer[], composite: Composite): void {
+  composites.set(layers, composite);
+}

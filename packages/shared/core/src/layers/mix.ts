@@ -1,0 +1,25 @@
+import type { Composite } from './composite';
+
+/** The picture `share` of the way from one composite to another over the same backdrop. */
+export function mixComposites(from: Composite, to: Composite, share: number): Composite {
+  const gain = from.gain && to.gain && mixBytes(from.gain, to.gain, share);
+  return { backdrop: from.backdrop, offset: mixBytes(from.offset, to.offset, share), gain };
+}
+
+/** Mixes a vertex's four bytes as one word, two at a time. */
+function mixBytes(from: Uint8Array, to: Uint8Array, share: number): Uint8Array {
+  const mixed = from.slice();
+  const words = new Int32Array(mixed.buffer);
+  const targets = new Int32Array(to.buffer, to.byteOffset, words.length);
+  const toward = Math.round(share * 256);
+  const away = 256 - toward;
+  for (let i = 0, count = words.length; i < count; i++) {
+    const a = words[i];
+    const b = targets[i];
+    if (a === b) continue;
+    const even = (a & 0xff00ff) * away + (b & 0xff00ff) * toward + 0x800080;
+    const odd = ((a >> 8) & 0xff00ff) * away + ((b >> 8) & 0xff00ff) * toward + 0x800080;
+    words[i] = ((even >> 8) & 0xff00ff) | (odd & 0xff00ff00);
+  }
+  return mixed;
+}
