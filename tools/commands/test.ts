@@ -1,4 +1,6 @@
+import { buildRelease } from '../build/expo';
 import { runHermesChecks } from '../hermes/checks';
+import { runBrowserTests } from '../support/browser-tests';
 import { fail, runProgram } from '../support/programs';
 import { runEslint, runPrettier } from '../support/style';
 
@@ -14,7 +16,10 @@ const STEPS: Record<string, (args: string[]) => Promise<void>> = {
     }
   },
   core: (args) => runProgram('vitest', ['vitest', 'run', ...args]),
+  app: (args) => runProgram('jest', ['jest', ...args]),
   hermes: runHermesChecks,
+  bundles: buildRelease,
+  browser: runBrowserTests,
 };
 
 const [only, ...args] = process.argv.slice(2);
