@@ -1,3 +1,4 @@
+import { beforeWriting } from '../mesh/frozen-arrays';
 import type { VertexRanges } from '../mesh/mesh';
 import { markWritten } from '../mesh/revision';
 import { checkProjectLimits } from '../project/limits';
@@ -117,6 +118,7 @@ export class ProjectEditor {
   editVertices(label: string, target: VertexTarget, wrapUp?: () => void): VertexDraft {
     this.settle();
     const array = arrayAt(this.current, target);
+    beforeWriting(array);
     const recorder = new PatchRecorder(array, VALUES_PER_VERTEX[target.array]);
     const draft = this.openDraft({
       wrapUp,
@@ -209,6 +211,7 @@ export class ProjectEditor {
 
   private writePatch(target: VertexTarget, patch: Patch): VertexArray {
     const array = arrayAt(this.current, target);
+    beforeWriting(array);
     const replaced = exchangePatch(array, VALUES_PER_VERTEX[target.array], patch);
     markWritten(array);
     const ranges = refreshDerived(this.current, target, patch.ranges, this.readImage);

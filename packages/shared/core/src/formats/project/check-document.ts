@@ -1,0 +1,88 @@
+import type { Surface } from '../../layers/surface';
+import { checkLimit } from '../../project/limits';
+import type { MeshObject, Project } from '../../project/project';
+import type { Archive } from './archive';
+import { damaged } from './damaged';
+import { NO_ENTRY, type Stored } from './schema';
+
+interface Size {
+  vertices: number;
+  triangles: number;
+  bytes: number;
+}
+
+/** Checks ids, references, array lengths and limits from the zip's directory alone, before any array is read. */
+export function checkDocument(project: Stored<Project>, archive: Archive): void {
+  const materials = uniqueIds(project.materials, 'materials');
+  const images = uniqueIds(project.images, 'images');
+  uniqueIds(project.objects, 'objects');
+  uniqueIds(project.references, 'references');
+  const imageUsers = [...project.references, ...project.materials.flatMap(({ texture }) => texture ?? [])];
+  if (imageUsers.some(({ imageId }) => !images.has(imageId)))
+    throw damaged('An image that it uses is missing.');
+
+  const total: Size = { vertices: 0, triangles: 0, bytes: 0 };
+  for (const { bytes, width, height } of project.images) {
+    checkLimit('imageSide', Math.max(width, height));
+    total.bytes += archive.get(bytes).size;
+  }
+  for (const object of project.objects) {
+    if (object.kind !== 'mesh') continue;
+    uniqueIds(object.modifiers, 'modifiers');
+    for (const surface of surfacesOf(object)) {
+      if (!surface.materialIds.every((id) => materials.has(id)))
+        throw damaged(`A material of ${object.name} is missing.`);
+      const size = measure(surface, archive);
+      total.bytes += size.bytes;
+      if (surface !== object.surface) continue;
+      total.vertices += size.vertices;
+      total.triangles += size.triangles;
+    }
+  }
+  checkLimit('vertices', total.vertices);
+  checkLimit('triangles', total.triangles);
+  checkLimit('projectBytes', total.bytes);
+}
+
+function surfacesOf({ surface, modifiers }: Stored<MeshObject>): Stored<Surface>[] {
+  const results = modifiers.flatMap((modifier) => ('result' in modifier && modifier.result?.surface) || []);
+  return [surface, ...results];
+}
+
+function uniqueIds(items: readonly { id: string }[], what: string): Set<string> {
+  const ids = new Set(items.map(({ id }) => id));
+  if (ids.size < items.length) throw damaged(`Two ${what} have the same id.`);
+  return ids;
+}
+
+function measure({ mesh, layers, sculptMask }: Stored<Surface>, archive: Archive): Size {
+  checkLimit('layers', layers.length);
+  uniqueIds(layers, 'layers');
+  if (layers[0].mask) throw damaged('A Base layer has a mask.');
+  const countOf = (name: string, width: number): number => Math.floor(archive.get(name).size / width);
+  const vertices = countOf(mesh.positions, 12);
+  const faces = Math.max(0, countOf(mesh.faceStarts, 4) - 1);
+  const corners = countOf(mesh.corners, 4);
+  checkLimit('vertices', vertices);
+  if (corners < faces * 3) throw damaged('A face has fewer than three corners.');
+
+  let bytes = 0;
+  const expect = (name: string | null | undefined, size: number): void => {
+    if (typeof name !== 'string') return;
+    if (name !== NO_ENTRY && archive.get(name).size !== size) throw damaged(`${name} has the wrong length.`);
+    bytes += size;
+  };
+  expect(mesh.positions, vertices * 12);
+  expect(mesh.faceStarts, (faces + 1) * 4);
+  expect(mesh.corners, corners * 4);
+  expect(mesh.uvs, corners * 8);
+  expect(mesh.tints, corners * 4);
+  expect(mesh.slots, faces * 2);
+  expect(mesh.hardEdges, corners);
+  expect(sculptMask, vertices);
+  for (const { colors, mask } of layers) {
+    expect(colors, vertices * 4);
+    expect(mask?.values, vertices);
+  }
+  return { vertices, triangles: corners - 2 * faces, bytes };
+}
