@@ -1,11 +1,12 @@
 import { inChunks, stage, type Job } from '../jobs/job';
-import type { Mesh } from '../mesh/mesh';
-import { NEW_HARD_EDGE, type Rebuild, type Weights } from '../mesh/rebuild';
+import { vertexCount, type Mesh } from '../mesh/mesh';
+import { countingUp, NEW_HARD_EDGE, type Rebuild } from '../mesh/rebuild';
 import { orderSpatially } from '../mesh/spatial-order';
+import { blendBytes, blendColors, blendUvs, type Blend } from './interpolate';
 import type { PaintLayer } from './layer';
 import type { Surface } from './surface';
 
-const CHUNK = 16_384;
+const CHUNK = 262_144;
 
 export interface Remapped {
   readonly surface: Surface;
@@ -13,104 +14,79 @@ export interface Remapped {
   readonly order: Uint32Array;
 }
 
+export type Paint = Pick<Surface, 'layers' | 'sculptMask'>;
+
 /** Carries layers, masks, UVs, tints, materials and hard edges over a change of topology. */
 export function* remapSurface(surface: Surface, rebuild: Rebuild): Job<Remapped> {
-  const { mesh: geometry, order } = yield* stage(0, 0.3, orderSpatially(rebuild));
-  const mesh = yield* stage(0.3, 0.6, remapMesh(surface.mesh, geometry));
-  const weights = rebuild.vertexWeights;
-  const layers: PaintLayer[] = [];
-  const share = 0.35 / surface.layers.length;
-  for (const layer of surface.layers) {
-    const from = 0.6 + layers.length * share;
-    layers.push(yield* stage(from, from + share, remapLayer(layer, weights, order)));
-  }
-  const sculptMask = yield* stage(0.95, 1, blendBytes(surface.sculptMask, weights, order));
-  return { surface: { ...surface, mesh, layers, sculptMask }, order };
+  const { mesh, blend } = yield* stage(0, 0.5, remapMesh(surface.mesh, rebuild));
+  const paint = yield* stage(0.5, 1, remapPaint(surface, blend));
+  return { surface: { ...surface, ...paint, mesh }, order: blend.order ?? countingUp(vertexCount(mesh)) };
 }
 
-function* remapMesh(old: Mesh, rebuild: Rebuild): Job<Mesh> {
-  const { positions, faceStarts, corners, cornerWeights, faceSources, edgeSources } = rebuild;
-  const { slots, hardEdges } = old;
-  if ((old.uvs || old.tints) && !cornerWeights) throw new Error('UVs and tints need corner weights.');
-  const isHard = (source: number): number => (source === NEW_HARD_EDGE ? 1 : (hardEdges?.[source] ?? 0));
-  return {
-    positions,
-    faceStarts,
-    corners,
-    uvs: old.uvs && cornerWeights && (yield* stage(0, 0.6, blendUvs(old.uvs, cornerWeights))),
-    tints: old.tints && cornerWeights && (yield* stage(0.6, 1, blendColors(old.tints, cornerWeights, null))),
-    slots: slots && Uint16Array.from(faceSources, (face) => slots[face]),
-    hardEdges: hardEdges || edgeSources.includes(NEW_HARD_EDGE) ? Uint8Array.from(edgeSources, isHard) : null,
+/** The first half of `remapSurface`: the new mesh, and the blend that takes per-vertex values to it. */
+export function* remapMesh(old: Mesh, rebuild: Rebuild): Job<{ mesh: Mesh; blend: Blend }> {
+  const { mesh: geometry, order } = rebuild.isOrdered
+    ? { mesh: rebuild, order: null }
+    : yield* stage(0, 0.5, orderSpatially(rebuild));
+  const byCorner = (): Blend => {
+    if (!rebuild.cornerWeights) throw new Error('UVs and tints need corner weights.');
+    return { ...rebuild.cornerWeights, order: null };
   };
+  const mesh = {
+    positions: geometry.positions,
+    faceStarts: geometry.faceStarts,
+    corners: geometry.corners,
+    uvs: old.uvs && (rebuild.blendedUvs ?? (yield* stage(0.5, 0.75, blendUvs(old.uvs, byCorner())))),
+    tints: old.tints && (yield* stage(0.75, 0.9, blendColors(old.tints, byCorner()))),
+    slots: old.slots && (yield* stage(0.9, 0.92, remapSlots(old.slots, rebuild.faceSources))),
+    hardEdges: yield* stage(0.92, 1, remapHardEdges(old.hardEdges, rebuild.edgeSources)),
+  };
+  return { mesh, blend: { ...rebuild.vertexWeights, order } };
 }
 
-function* remapLayer(layer: PaintLayer, weights: Weights, order: Uint32Array): Job<PaintLayer> {
-  const colors = yield* stage(0, 0.7, blendColors(layer.colors, weights, order));
-  if (!layer.mask) return { ...layer, colors };
-  const values = yield* stage(0.7, 1, blendBytes(layer.mask.values, weights, order));
-  return { ...layer, colors, mask: { ...layer.mask, values } };
+/** The second half of `remapSurface`. Arrays that are keys of `done` are not blended again. */
+export function* remapPaint(
+  paint: Paint,
+  blend: Blend,
+  done: ReadonlyMap<Uint8Array, Uint8Array> = new Map(),
+): Job<Paint> {
+  const total = paintArrays(paint).length;
+  let begun = 0;
+  function* carry(old: Uint8Array, blendArray: typeof blendBytes): Job<Uint8Array> {
+    begun++;
+    return done.get(old) ?? (yield* stage((begun - 1) / total, begun / total, blendArray(old, blend)));
+  }
+  const layers: PaintLayer[] = [];
+  for (const layer of paint.layers) {
+    const colors = yield* carry(layer.colors, blendColors);
+    const mask = layer.mask && { ...layer.mask, values: yield* carry(layer.mask.values, blendBytes) };
+    layers.push({ ...layer, colors, mask });
+  }
+  return { layers, sculptMask: yield* carry(paint.sculptMask, blendBytes) };
 }
 
-/** Colour is weighted by alpha, so that paint gets no dark fringe from its transparent neighbours. */
-function* blendColors(old: Uint8Array, weights: Weights, order: Uint32Array | null): Job<Uint8Array> {
-  const { starts, sources, shares } = weights;
-  const blended = new Uint8Array((starts.length - 1) * 4);
-  yield* inChunks(starts.length - 1, CHUNK, (start, end) => {
-    for (let element = start; element < end; element++) {
-      const row = order ? order[element] : element;
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      let alpha = 0;
-      for (let i = starts[row], last = starts[row + 1]; i < last; i++) {
-        const at = sources[i] * 4;
-        const weight = shares[i] * old[at + 3];
-        if (weight === 0) continue;
-        red += old[at] * weight;
-        green += old[at + 1] * weight;
-        blue += old[at + 2] * weight;
-        alpha += weight;
-      }
-      if (alpha === 0) continue;
-      blended[element * 4] = red / alpha + 0.5;
-      blended[element * 4 + 1] = green / alpha + 0.5;
-      blended[element * 4 + 2] = blue / alpha + 0.5;
-      blended[element * 4 + 3] = alpha + 0.5;
-    }
+/** Every per-vertex array of the paint, in an order that a remap keeps. */
+export function paintArrays({ layers, sculptMask }: Paint): Uint8Array[] {
+  return [...layers.flatMap(({ colors, mask }) => (mask ? [colors, mask.values] : [colors])), sculptMask];
+}
+
+function* remapSlots(old: Uint16Array, faceSources: Uint32Array): Job<Uint16Array> {
+  const slots = new Uint16Array(faceSources.length);
+  yield* inChunks(slots.length, CHUNK, (start, end) => {
+    for (let face = start; face < end; face++) slots[face] = old[faceSources[face]];
   });
-  return blended;
+  return slots;
 }
 
-function* blendBytes(
-  old: Uint8Array,
-  { starts, sources, shares }: Weights,
-  order: Uint32Array,
-): Job<Uint8Array> {
-  const blended = new Uint8Array(order.length);
-  yield* inChunks(order.length, CHUNK, (start, end) => {
-    for (let vertex = start; vertex < end; vertex++) {
-      const row = order[vertex];
-      let sum = 0.5;
-      for (let i = starts[row], last = starts[row + 1]; i < last; i++) sum += old[sources[i]] * shares[i];
-      blended[vertex] = sum;
-    }
-  });
-  return blended;
-}
-
-function* blendUvs(old: Float32Array, { starts, sources, shares }: Weights): Job<Float32Array> {
-  const blended = new Float32Array((starts.length - 1) * 2);
-  yield* inChunks(starts.length - 1, CHUNK, (start, end) => {
+function* remapHardEdges(old: Uint8Array | null, edgeSources: Int32Array): Job<Uint8Array | null> {
+  let hardEdges: Uint8Array | null = null;
+  const count = edgeSources.length;
+  yield* inChunks(count, CHUNK, (start, end) => {
     for (let corner = start; corner < end; corner++) {
-      let u = 0;
-      let v = 0;
-      for (let i = starts[corner], last = starts[corner + 1]; i < last; i++) {
-        u += old[sources[i] * 2] * shares[i];
-        v += old[sources[i] * 2 + 1] * shares[i];
-      }
-      blended[corner * 2] = u;
-      blended[corner * 2 + 1] = v;
+      const source = edgeSources[corner];
+      const isHard = source < 0 ? source === NEW_HARD_EDGE : old !== null && old[source] === 1;
+      if (isHard) (hardEdges ??= new Uint8Array(count))[corner] = 1;
     }
   });
-  return blended;
+  return hardEdges;
 }

@@ -1,6 +1,7 @@
 import { inChunks, stage, type Job } from '../jobs/job';
 import { boundsOf } from '../math/bounds';
 import { vertexCount, type MeshGeometry } from './mesh';
+import { countingUp } from './rebuild';
 
 const AXIS_BITS = 10;
 const CELLS = 1 << AXIS_BITS;
@@ -27,26 +28,29 @@ export function* orderSpatially<Geometry extends MeshGeometry>(mesh: Geometry): 
   const count = vertexCount(mesh);
   const codes = yield* stage(0, 0.25, mortonCodes(mesh.positions));
   const order = yield* stage(0.25, 0.7, sortByCode(codes));
-  const positions = new Float32Array(count * 3);
+  const positions = yield* stage(0.7, 0.85, reorderPositions(mesh.positions, order));
   const rank = new Uint32Array(count);
+  for (let vertex = 0; vertex < count; vertex++) rank[order[vertex]] = vertex;
   const corners = new Uint32Array(mesh.corners.length);
-  const moveVertices = inChunks(count, CHUNK, (start, end) => {
-    const source = mesh.positions;
-    for (let vertex = start; vertex < end; vertex++) {
-      const old = order[vertex];
-      rank[old] = vertex;
-      positions[vertex * 3] = source[old * 3];
-      positions[vertex * 3 + 1] = source[old * 3 + 1];
-      positions[vertex * 3 + 2] = source[old * 3 + 2];
-    }
-  });
   const renumberCorners = inChunks(corners.length, 4 * CHUNK, (start, end) => {
     const source = mesh.corners;
     for (let corner = start; corner < end; corner++) corners[corner] = rank[source[corner]];
   });
-  yield* stage(0.7, 0.85, moveVertices);
   yield* stage(0.85, 1, renumberCorners);
   return { mesh: { ...mesh, positions, corners }, order };
+}
+
+export function* reorderPositions(source: Float32Array, order: Uint32Array): Job<Float32Array> {
+  const positions = new Float32Array(order.length * 3);
+  yield* inChunks(order.length, CHUNK, (start, end) => {
+    for (let vertex = start, to = start * 3; vertex < end; vertex++, to += 3) {
+      const from = order[vertex] * 3;
+      positions[to] = source[from];
+      positions[to + 1] = source[from + 1];
+      positions[to + 2] = source[from + 2];
+    }
+  });
+  return positions;
 }
 
 function* mortonCodes(positions: Float32Array): Job<Uint32Array> {
@@ -67,8 +71,7 @@ function* mortonCodes(positions: Float32Array): Job<Uint32Array> {
 
 /** A radix sort: a comparator sort is many times slower on Hermes. */
 function* sortByCode(codes: Uint32Array): Job<Uint32Array> {
-  let order: Uint32Array = new Uint32Array(codes.length);
-  for (let i = 0, count = codes.length; i < count; i++) order[i] = i;
+  let order = countingUp(codes.length);
   for (let pass = 0; pass < 3; pass++) {
     order = sortByDigit(order, codes, pass * AXIS_BITS);
     yield (pass + 1) / 3;

@@ -1,0 +1,77 @@
+import { inChunks, stage, type Job } from '../../jobs/job';
+import { findEdges, type Edges } from '../edges';
+import { faceCount, vertexCount, type MeshGeometry } from '../mesh';
+
+export const CHUNK = 16_384;
+
+/**
+ * Subdivision makes one point for each vertex, edge and face. A plan numbers them: each vertex's point is followed
+ * by those of the edges and faces whose lowest vertex it is, so that the points inherit the spatial order.
+ */
+export interface Plan {
+  readonly faceStarts: Uint32Array;
+  readonly corners: Uint32Array;
+  readonly edges: Edges;
+  readonly pointCount: number;
+  readonly vertexPoints: Uint32Array;
+  readonly edgePoints: Uint32Array;
+  readonly facePoints: Uint32Array;
+}
+
+export function* planSubdivision(mesh: MeshGeometry): Job<Plan> {
+  const edges = yield* stage(0, 0.8, findEdges(mesh));
+  const [vertices, faces] = [vertexCount(mesh), faceCount(mesh)];
+  const plan = {
+    faceStarts: mesh.faceStarts,
+    corners: mesh.corners,
+    edges,
+    pointCount: vertices + edges.count + faces,
+    vertexPoints: new Uint32Array(vertices),
+    edgePoints: new Uint32Array(edges.count),
+    facePoints: new Uint32Array(faces),
+  };
+  const heads = new Uint32Array(vertices);
+  const next = { point: 0, edge: 0 };
+  const chain = inChunks(faces, 4 * CHUNK, (start, end) => chainFaces(plan, heads, start, end));
+  const number = inChunks(vertices, 4 * CHUNK, (start, end) => numberPoints(plan, heads, next, start, end));
+  yield* stage(0.8, 0.9, chain);
+  yield* stage(0.9, 1, number);
+  return plan;
+}
+
+/** Chains faces by their lowest vertex. The links, face numbers plus one, wait in `facePoints`. */
+function chainFaces(plan: Plan, heads: Uint32Array, start: number, end: number): void {
+  const { faceStarts, corners, facePoints } = plan;
+  for (let face = start, corner = faceStarts[start]; face < end; face++) {
+    let lowest = corners[corner++];
+    for (const last = faceStarts[face + 1]; corner < last; corner++) {
+      const vertex = corners[corner];
+      if (vertex < lowest) lowest = vertex;
+    }
+    facePoints[face] = heads[lowest];
+    heads[lowest] = face + 1;
+  }
+}
+
+function numberPoints(
+  plan: Plan,
+  heads: Uint32Array,
+  next: { point: number; edge: number },
+  start: number,
+  end: number,
+): void {
+  const { vertexPoints, edgePoints, facePoints } = plan;
+  const { ends, count } = plan.edges;
+  let { point, edge } = next;
+  for (let vertex = start; vertex < end; vertex++) {
+    vertexPoints[vertex] = point++;
+    while (edge < count && ends[edge * 2] === vertex) edgePoints[edge++] = point++;
+    for (let face = heads[vertex] - 1; face >= 0;) {
+      const following = facePoints[face] - 1;
+      facePoints[face] = point++;
+      face = following;
+    }
+  }
+  next.point = point;
+  next.edge = edge;
+}
