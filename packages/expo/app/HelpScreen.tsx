@@ -16,8 +16,8 @@ export function HelpScreen(): ReactElement {
       className="flex-1"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <ScrollView contentContainerClassName="w-full max-w-4xl gap-gutter self-center p-gutter">
-        <Text variant="title" role="heading">
+      <ScrollView tabIndex={0} contentContainerClassName="w-full max-w-4xl gap-gutter self-center p-gutter">
+        <Text variant="title" role="heading" aria-level={1}>
           Help
         </Text>
         <Handedness />

@@ -20,7 +20,6 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   if (StyleSheet.flatten(descriptors[current.key].options.tabBarStyle as ViewStyle)?.display === 'none')
     return null;
 
-  const inline = landscape || wide;
   return (
     <View
       role="navigation"
@@ -28,40 +27,54 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View role="tablist" className="w-full max-w-lg flex-row">
-        {state.routes.map((route) => {
-          const selected = route === current;
-          const tone = selected ? 'plain' : 'muted';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              label={route.name}
-              selected={selected}
-              onPress={() => navigation.navigate(route.name)}
-              className={`flex-1 items-center justify-center py-2 ${inline ? 'flex-row gap-2' : 'gap-0.5'}`}
-            >
-              {(pressed) => (
-                <>
-                  <View
-                    className={`h-8 w-14 items-center justify-center rounded-pill border-2 ${
-                      selected ? 'border-outline bg-accent' : `border-transparent ${pressed ? 'bg-well' : ''}`
-                    }`}
-                  >
-                    <Icon icon={ICONS[route.name as TabName]} tone={tone} />
-                  </View>
-                  <Text
-                    variant={inline ? 'action' : 'caption'}
-                    tone={tone}
-                    maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
-                  >
-                    {route.name}
-                  </Text>
-                </>
-              )}
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            selected={route === current}
+            inline={landscape || wide}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+interface TabButtonProps {
+  name: TabName;
+  selected: boolean;
+  /** With the name beside the icon, not under it. */
+  inline: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, selected, inline, onPress }: TabButtonProps): ReactElement {
+  const tone = selected ? 'plain' : 'muted';
+  const text = (
+    <Text variant={inline ? 'action' : 'caption'} tone={tone} maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
+      {name}
+    </Text>
+  );
+  return (
+    <Touchable
+      role="tab"
+      label={name}
+      selected={selected}
+      onPress={onPress}
+      className="flex-1 items-center gap-0.5 py-2"
+    >
+      {(pressed) => (
+        <>
+          <View
+            className={`flex-row items-center gap-2 rounded-pill border-2 px-card ${inline ? 'h-10' : 'h-8'} ${selected ? 'border-outline bg-accent' : `border-transparent ${pressed ? 'bg-well' : ''}`}`}
+          >
+            <Icon icon={ICONS[name]} tone={tone} />
+            {inline ? text : null}
+          </View>
+          {inline ? null : text}
+        </>
+      )}
+    </Touchable>
   );
 }

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { ErrorBoundary } from '../src/components/ErrorBoundary';
-import { goToTab, type TabRoutes } from '../src/lib/navigation';
+import type { TabRoutes } from '../src/lib/navigation';
 import { colors } from '../src/lib/theme';
 import { EditorScreen } from './EditorScreen';
 import { GalleryScreen } from './GalleryScreen';
 import { HelpScreen } from './HelpScreen';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -16,11 +16,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.surface } }}
-      screenLayout={({ children }) => (
-        <ErrorBoundary action="Back to Gallery" onRecover={() => goToTab('Gallery')}>
-          {children}
-        </ErrorBoundary>
-      )}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
     >
       <Tab.Screen name="Gallery" component={GalleryScreen} />
       <Tab.Screen name="Editor" component={EditorScreen} />

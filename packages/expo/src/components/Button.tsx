@@ -39,7 +39,7 @@ export function Button({
   return (
     <Touchable
       label={label}
-      accessibilityHint={badge}
+      hint={badge}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface CardProps {
   label: string;
+  /** What it shows besides its name, for screen readers. */
+  hint?: string;
   onPress: () => void;
   onLongPress?: () => void;
   /** The card's place in its list, which picks its colour. White without one. */
@@ -39,7 +41,7 @@ function longPressProps(onLongPress: () => void): Partial<TouchableProps> {
 
 export function Card({ onLongPress, pastel, flush = false, children, ...control }: CardProps): ReactElement {
   return (
-    <Touchable {...control} {...(onLongPress ? longPressProps(onLongPress) : null)}>
+    <Touchable hint="" {...control} {...(onLongPress ? longPressProps(onLongPress) : null)}>
       {(pressed) => (
         <Surface
           fill={pastel === undefined ? 'surface' : pastelAt(pastel)}

@@ -22,7 +22,7 @@ export function Chip({ text, icon, badge, ...control }: ChipProps): ReactElement
   const { label, selected, disabled } = control;
   const tone = disabled ? 'muted' : 'plain';
   return (
-    <Touchable accessibilityHint={badge} {...control}>
+    <Touchable hint={badge} {...control}>
       {(pressed) => (
         <Surface
           radius="pill"

@@ -34,7 +34,7 @@ export function ShadeSquare({ color, ...callbacks }: AreaProps): ReactElement {
       valueAfter={(right, up) =>
         valueAt(clampFraction(s / 100 + right * KEY_STEP), clampFraction(1 - v / 100 - up * KEY_STEP))
       }
-      className="h-28"
+      className="flex-1"
     >
       <View className="flex-1 overflow-hidden rounded-card border-2 border-outline">
         <Gradient stops={['white', pureHue(h)]} />

@@ -7,8 +7,10 @@ import { ChipRow } from './ChipRow';
 import { hexOf, readHex, type Rgb, rgbOf } from './color-text';
 import { HueBar, ShadeSquare } from './ColorAreas';
 import type { DragCallbacks } from './DragArea';
+import { LIVE_SHARE } from './sheet-placement';
 import { Swatch } from './Swatch';
 import { TextField } from './TextField';
+import { useLayout } from './use-layout';
 import { useTypedValue } from './use-typed-value';
 
 /** Paints to start from. They are the user's material and no part of the theme. */
@@ -28,6 +30,10 @@ const PALETTE = Object.entries({
   Black: '#000000',
 });
 
+/** The square takes what the rest of the picker and a live sheet's own parts leave of that sheet. */
+const AROUND_SQUARE = 264;
+const SQUARE = { shortest: 88, tallest: 200 };
+
 interface ColorPickerProps extends DragCallbacks<Rgb> {
   value: Rgb;
   recent?: readonly Rgb[];
@@ -46,6 +52,9 @@ export function ColorPicker({
     picked && (picked.dragging || hexOf(rgbOf(picked.color)) === hexOf(value)) ? picked.color : null;
   const color = current ?? colord(hexOf(value)).toHsv();
   const hex = hexOf(current ? rgbOf(current) : value);
+
+  const { height, landscape } = useLayout();
+  const spareHeight = height * (landscape ? 1 : LIVE_SHARE) - AROUND_SQUARE;
 
   const drag: DragCallbacks<HsvColor> = {
     onStart,
@@ -80,7 +89,12 @@ export function ColorPicker({
 
   return (
     <View className="gap-0.5">
-      <ShadeSquare color={color} {...drag} />
+      <View
+        className="mt-2.5"
+        style={{ height: Math.min(SQUARE.tallest, Math.max(SQUARE.shortest, spareHeight)) }}
+      >
+        <ShadeSquare color={color} {...drag} />
+      </View>
       <HueBar color={color} {...drag} />
       <View className="flex-row items-start gap-2 pb-1.5">
         <View

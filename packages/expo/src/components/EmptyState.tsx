@@ -25,7 +25,7 @@ export function EmptyState({ title, message, icon, picture, children }: EmptySta
         </Surface>
       ) : null}
       <View className="max-w-sm gap-1">
-        <Text variant="title" role="heading" className="text-center">
+        <Text variant="title" role="heading" aria-level={1} className="text-center">
           {title}
         </Text>
         {message ? (

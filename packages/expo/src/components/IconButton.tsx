@@ -18,7 +18,7 @@ interface IconButtonProps {
   className?: string;
 }
 
-const SHAPE = 'size-target items-center justify-center rounded-pill';
+const SHAPE = 'items-center justify-center rounded-pill';
 
 export function IconButton({ icon, flat = false, tone, ...control }: IconButtonProps): ReactElement {
   const { selected, disabled } = control;
@@ -31,7 +31,7 @@ export function IconButton({ icon, flat = false, tone, ...control }: IconButtonP
     <Touchable {...control}>
       {(pressed) =>
         flat ? (
-          <View className={`${SHAPE} ${pressed ? 'bg-outline/15' : selected ? 'bg-accent' : ''}`}>
+          <View className={`m-1 size-9 ${SHAPE} ${pressed ? 'bg-outline/15' : selected ? 'bg-accent' : ''}`}>
             {glyph}
           </View>
         ) : (
@@ -40,7 +40,7 @@ export function IconButton({ icon, flat = false, tone, ...control }: IconButtonP
             fill={selected ? 'accent' : 'surface'}
             pressed={pressed}
             disabled={disabled}
-            className={SHAPE}
+            className={`size-target ${SHAPE}`}
           >
             {glyph}
           </Surface>

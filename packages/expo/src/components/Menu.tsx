@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import { View } from 'react-native';
 
 import { FieldLabel } from './FieldLabel';
@@ -28,12 +28,15 @@ export function Menu<Value>({
   className,
 }: MenuProps<Value>): ReactElement {
   const [open, setOpen] = useState(false);
+  const listId = useId();
   const chosen = options.find((option) => option.value === value);
   const tone = disabled ? 'muted' : 'plain';
   return (
     <View className={className}>
       {compact ? null : <FieldLabel label={label} />}
       <Touchable
+        role="combobox"
+        aria-controls={open ? listId : undefined}
         label={label}
         accessibilityValue={{ text: chosen?.label }}
         aria-expanded={open}
@@ -61,7 +64,7 @@ export function Menu<Value>({
         )}
       </Touchable>
       <Sheet title={label} open={open} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={label} className="gap-1.5">
+        <View id={listId} role="radiogroup" aria-label={label} className="gap-1.5">
           {options.map((option, index) => (
             <Row
               key={index}

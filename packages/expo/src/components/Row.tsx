@@ -54,7 +54,7 @@ export function Row({
     >
       {leading}
       {onPress ? (
-        <Touchable {...control} accessibilityHint={detail ?? badge} className="flex-1">
+        <Touchable {...control} hint={detail ?? badge} className="flex-1">
           {face}
         </Touchable>
       ) : (

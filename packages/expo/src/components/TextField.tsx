@@ -47,7 +47,7 @@ export function TextField({
   const controlRef = useControlRef(label);
   const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
-  const border = focused ? 'border-outline bg-surface' : 'border-hairline bg-well';
+  const border = focused ? 'border-outline bg-surface' : 'border-stage bg-well';
   return (
     <View className={className}>
       {prefix === undefined ? <FieldLabel label={label} /> : null}

@@ -19,13 +19,7 @@ interface ToggleProps {
 
 export function Toggle({ detail, value, onChange, ...control }: ToggleProps): ReactElement {
   return (
-    <Touchable
-      {...control}
-      role="switch"
-      accessibilityHint={detail}
-      selected={value}
-      onPress={() => onChange(!value)}
-    >
+    <Touchable {...control} role="switch" hint={detail} selected={value} onPress={() => onChange(!value)}>
       {(pressed) => (
         <View
           className={`min-h-target flex-row items-center gap-3 ${pressed || control.disabled ? 'opacity-50' : 'opacity-100'}`}

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useControlRef } from './control-registry';
 import { finishTyping } from './typing';
@@ -7,6 +7,8 @@ import { finishTyping } from './typing';
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   /** The accessible name. */
   label: string;
+  /** What it shows besides its name, such as a badge or a second line. */
+  hint?: string;
   /** Whether it is on, for a control that can be. */
   selected?: boolean;
   onPress?: () => void;
@@ -24,24 +26,52 @@ function stateProps(role: PressableProps['role'], selected: boolean | undefined)
 /** The base of everything that can be tapped. It has no look of its own. */
 export function Touchable({
   label,
+  hint,
   role = 'button',
   selected,
   onPress,
+  className,
+  style,
   children,
   ...rest
 }: TouchableProps): ReactElement {
   const ref = useControlRef(label);
+  const faceId = useId();
+  const [pressed, setPressed] = useState(false);
+  const control = {
+    ref,
+    role,
+    'aria-label': label,
+    onPressIn: (): void => {
+      finishTyping();
+      setPressed(true);
+    },
+    onPressOut: (): void => setPressed(false),
+    onPress: (): void => onPress?.(),
+    ...stateProps(role, selected),
+    ...rest,
+  };
+  const face = children(pressed && !rest.disabled);
+
+  if (hint === undefined) {
+    return (
+      <Pressable {...control} className={className} style={style}>
+        {face}
+      </Pressable>
+    );
+  }
+  // Words inside a control must be part of its name, so a face that says more lies under it and describes it.
   return (
-    <Pressable
-      ref={ref}
-      role={role}
-      aria-label={label}
-      onPressIn={finishTyping}
-      onPress={() => onPress?.()}
-      {...stateProps(role, selected)}
-      {...rest}
-    >
-      {({ pressed }) => children(pressed)}
-    </Pressable>
+    <View className={className} style={style}>
+      <View id={faceId} aria-hidden className="grow">
+        {face}
+      </View>
+      <Pressable
+        {...control}
+        accessibilityHint={hint}
+        aria-describedby={faceId}
+        className="absolute inset-0"
+      />
+    </View>
   );
 }

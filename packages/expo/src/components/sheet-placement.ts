@@ -14,7 +14,7 @@ export interface SheetPlacement {
 
 const MAX_WIDTH = 560;
 const DOCKED_WIDTH = 360;
-const LIVE_SHARE = 0.48;
+export const LIVE_SHARE = 0.48;
 /** A docked sheet leaves this much to the bars above and below it, where the window is tall enough. */
 const BARS = { top: 64, bottom: 150, fromHeight: 600 };
 

@@ -12,6 +12,8 @@ function useNativeKeys(onChord: ChordHandler): void {
   const { useKeyEventListener } = require('expo-key-event') as typeof KeyEvents;
   const { startListening, stopListening } = useKeyEventListener(
     (event) => {
+      // Android also turns Escape into its back button, which would close a second sheet.
+      if (Platform.OS === 'android' && event.key === 'Escape') return;
       if (!TextInput.State.currentlyFocusedInput()) onChord(chordOf({ ...event, code: event.key }));
     },
     { captureModifiers: true, preventReload: true },

@@ -36,7 +36,7 @@ export function Toasts(): ReactElement {
     >
       {toast ? (
         <Animated.View key={toast.message} style={[styles.toast, SPRING_IN]}>
-          <Text tone="inverse" className="shrink py-2.5">
+          <Text tone="inverse" role="none" onPress={hideToast} className="shrink py-2.5">
             {toast.message}
           </Text>
           {action ? (
