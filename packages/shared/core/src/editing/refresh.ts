@@ -3,6 +3,7 @@ import { getMeshObject } from '../project/access';
 import type { ImageReader } from '../project/material';
 import { repaint } from '../project/paint';
 import type { Project } from '../project/project';
+import { refreshMesh } from '../spatial/prepare';
 import type { VertexTarget } from './vertex-target';
 
 /**
@@ -16,6 +17,7 @@ export function refreshDerived(
   readImage: ImageReader,
 ): VertexRanges {
   const { surface } = getMeshObject(project, target.objectId);
+  if (target.array === 'positions') return refreshMesh(surface.mesh, ranges);
   if ('layerId' in target) repaint(project, surface, ranges, readImage);
   return ranges;
 }

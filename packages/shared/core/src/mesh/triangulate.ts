@@ -3,6 +3,7 @@ import { finish, inChunks, type Job } from '../jobs/job';
 import { faceCount, triangleCount, type MeshGeometry } from './mesh';
 
 const CHUNK = 16_384;
+const SMALL_FACES = [new Uint32Array(3), new Uint32Array(6)];
 
 const known = new WeakMap<Uint32Array, Uint32Array>();
 
@@ -19,7 +20,9 @@ export function* triangulating(mesh: MeshGeometry): Job<Uint32Array> {
   const cached = known.get(mesh.corners);
   if (cached) return cached;
   const triangles = new Uint32Array(triangleCount(mesh) * 3);
-  yield* inChunks(faceCount(mesh), CHUNK, (start, end) => splitFaces(mesh, start, end, triangles));
+  yield* inChunks(faceCount(mesh), CHUNK, (start, end) =>
+    splitFaces(mesh, start, end, triangles, firstTriangleOf(mesh, start) * 3),
+  );
   known.set(mesh.corners, triangles);
   return triangles;
 }
@@ -27,6 +30,16 @@ export function* triangulating(mesh: MeshGeometry): Job<Uint32Array> {
 /** The number of a face's first triangle. One face past the last gives the count of triangles. */
 export function firstTriangleOf({ faceStarts }: MeshGeometry, face: number): number {
   return faceStarts[face] - 2 * face;
+}
+
+/** One face's part of `triangulate`, to be read before the next call. A triangle or a quad needs no other face split. */
+export function faceTriangles(mesh: MeshGeometry, face: number): Uint32Array {
+  const start = firstTriangleOf(mesh, face);
+  const end = firstTriangleOf(mesh, face + 1);
+  if (end - start > 2 || known.has(mesh.corners)) return triangulate(mesh).subarray(start * 3, end * 3);
+  const triangles = SMALL_FACES[end - start - 1];
+  splitFaces(mesh, face, face + 1, triangles, 0);
+  return triangles;
 }
 
 /** The same triangles as vertex numbers, in a new array. */
@@ -40,9 +53,15 @@ export function triangleVertices(mesh: MeshGeometry): Uint32Array {
   return vertices;
 }
 
-function splitFaces(mesh: MeshGeometry, start: number, end: number, triangles: Uint32Array): void {
+function splitFaces(
+  mesh: MeshGeometry,
+  start: number,
+  end: number,
+  triangles: Uint32Array,
+  from: number,
+): void {
   const { positions, faceStarts, corners } = mesh;
-  let at = firstTriangleOf(mesh, start) * 3;
+  let at = from;
   for (let face = start, first = faceStarts[start]; face < end; face++) {
     const sides = faceStarts[face + 1] - first;
     if (sides === 3) {

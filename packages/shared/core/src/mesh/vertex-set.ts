@@ -1,0 +1,50 @@
+import type { VertexRanges } from './mesh';
+
+/** A run is 32 vertices with consecutive numbers, which spatial order makes close together. */
+export const RUN_SHIFT = 5;
+export const RUN_SIZE = 1 << RUN_SHIFT;
+
+export const runCount = (vertices: number): number => (vertices + RUN_SIZE - 1) >> RUN_SHIFT;
+
+/** Some of a mesh's vertices. Using and clearing it cost what it holds, whatever the size of the mesh. */
+export class VertexSet {
+  /** The runs that have members, in the order that they joined. */
+  readonly runs: number[] = [];
+  /** Per run, a bit for each member, lowest vertex first. */
+  readonly bits: Int32Array;
+  private readonly count: number;
+
+  constructor(count: number) {
+    this.count = count;
+    this.bits = new Int32Array(runCount(count));
+  }
+
+  add(run: number, members: number): void {
+    const known = this.bits[run];
+    if (known === 0 && members !== 0) this.runs.push(run);
+    this.bits[run] = known | members;
+  }
+
+  addRun(run: number): void {
+    const size = this.count - (run << RUN_SHIFT);
+    this.add(run, size < RUN_SIZE ? (1 << size) - 1 : -1);
+  }
+
+  clear(): void {
+    const { runs, bits } = this;
+    for (let i = 0, size = runs.length; i < size; i++) bits[runs[i]] = 0;
+    runs.length = 0;
+  }
+
+  /** Every run that has a member, in order, with neighbouring runs joined. */
+  toRanges(): VertexRanges {
+    const runs = Uint32Array.from(this.runs).sort();
+    const ranges: number[] = [];
+    for (let i = 0, size = runs.length; i < size; i++) {
+      const first = runs[i];
+      while (i + 1 < size && runs[i + 1] === runs[i] + 1) i++;
+      ranges.push(first << RUN_SHIFT, Math.min(this.count, (runs[i] + 1) << RUN_SHIFT));
+    }
+    return ranges;
+  }
+}

@@ -1,0 +1,177 @@
+import { finish, inChunks, stage, type Job } from '../jobs/job';
+import type { Bounds } from '../math/bounds';
+import { faceSpan, measuredOnce } from '../mesh/face-measures';
+import { vertexCount, type MeshGeometry } from '../mesh/mesh';
+import { findingTopology, REGULAR, type Topology } from '../mesh/topology';
+import { RUN_SHIFT, RUN_SIZE, runCount } from '../mesh/vertex-set';
+
+/** A node holds its vertices' low x, y, z, their high x, y, z, and their reach. */
+export const NODE_SIZE = 7;
+const RUNS_PER_CHUNK = 512;
+/** Keeps a reach from being rounded down when it is stored. */
+const ROUNDING_MARGIN = 1.0001;
+
+/**
+ * A binary tree whose leaves are the mesh's runs of vertices. Node 1 is the root, and the children of node n are
+ * 2n and 2n + 1. Every point of a face is within the reach of one of its vertices, and a vertex's normal depends
+ * on nothing beyond its reach.
+ */
+export interface Tree {
+  readonly mesh: MeshGeometry;
+  readonly topology: Topology;
+  /** The node of run 0. */
+  readonly firstLeaf: number;
+  readonly nodes: Float32Array;
+}
+
+const known = new WeakMap<Float32Array, Tree>();
+
+export function treeOf(mesh: MeshGeometry): Tree {
+  return knownTree(mesh) ?? finish(buildingTree(mesh));
+}
+
+/** `treeOf` in slices. */
+export function* buildingTree(mesh: MeshGeometry): Job<Tree> {
+  const cached = knownTree(mesh);
+  if (cached) return cached;
+  const topology = yield* stage(0, 0.7, findingTopology(mesh));
+  const runs = runCount(vertexCount(mesh));
+  const firstLeaf = 2 ** Math.ceil(Math.log2(runs || 1));
+  const { positions, faceStarts, corners } = mesh;
+  const nodes = new Float32Array(2 * firstLeaf * NODE_SIZE);
+  const tree = { mesh: { positions, faceStarts, corners }, topology, firstLeaf, nodes };
+  const fit = inChunks(firstLeaf, RUNS_PER_CHUNK, (start, end) => {
+    const chunk: number[] = [];
+    for (let run = start; run < end; run++) chunk.push(run);
+    fitRuns(tree, chunk);
+  });
+  yield* stage(0.7, 1, fit);
+  if (!knownTree(mesh)) known.set(positions, tree);
+  return treeOf(mesh);
+}
+
+/** Call it after `positions` was written in place, with the runs of the vertices that moved and those around them. */
+export function updateTree(mesh: MeshGeometry, runs: readonly number[]): void {
+  const tree = knownTree(mesh);
+  if (tree) fitRuns(tree, runs);
+}
+
+/** The box around a mesh, as it was when the last stroke ended. */
+export function meshBounds(mesh: MeshGeometry): Bounds {
+  const [minX, minY, minZ, maxX, maxY, maxZ] = treeOf(mesh).nodes.subarray(NODE_SIZE);
+  return { min: [minX, minY, minZ], max: [maxX, maxY, maxZ] };
+}
+
+/**
+ * Visits the runs whose gap is below a limit, nearer ones first. `gapTo` is given where a node starts in `nodes`,
+ * and `visit` returns the limit from then on.
+ */
+export function searchTree(
+  { firstLeaf }: Tree,
+  gapTo: (at: number) => number,
+  visit: (run: number) => number,
+  firstLimit: number,
+): void {
+  const size = NODE_SIZE;
+  const waiting = [1, gapTo(size)];
+  let limit = firstLimit;
+  for (let top = 2; top > 0;) {
+    let gap = waiting[--top];
+    let node = waiting[--top];
+    while (gap < limit && node < firstLeaf) {
+      node *= 2;
+      gap = gapTo(node * size);
+      let otherGap = gapTo(node * size + size);
+      if (otherGap < gap) {
+        const nearer = otherGap;
+        otherGap = gap;
+        gap = nearer;
+        node++;
+      }
+      if (otherGap < limit) {
+        waiting[top++] = node ^ 1;
+        waiting[top++] = otherGap;
+      }
+    }
+    if (gap < limit) limit = visit(node - firstLeaf);
+  }
+}
+
+function knownTree({ positions, corners }: MeshGeometry): Tree | null {
+  const tree = known.get(positions);
+  return tree?.mesh.corners === corners ? tree : null;
+}
+
+function fitRuns(tree: Tree, runs: readonly number[]): void {
+  const spanOf = measuredOnce(tree.mesh, faceSpan);
+  let level = new Set<number>();
+  for (let i = 0, size = runs.length; i < size; i++) {
+    fitLeaf(tree, runs[i], spanOf);
+    level.add((tree.firstLeaf + runs[i]) >> 1);
+  }
+  while (level.size > 0 && !level.has(0)) {
+    const parents = new Set<number>();
+    level.forEach((node) => {
+      fitBranch(tree.nodes, node);
+      parents.add(node >> 1);
+    });
+    level = parents;
+  }
+}
+
+function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): void {
+  const { nodes, firstLeaf } = tree;
+  const { positions } = tree.mesh;
+  const { neighbourStarts, neighbours, fanStarts, fans, kinds } = tree.topology;
+  const regular = REGULAR;
+  const start = run << RUN_SHIFT;
+  const end = Math.min(kinds.length, start + RUN_SIZE);
+  let lowX = Infinity;
+  let lowY = Infinity;
+  let lowZ = Infinity;
+  let highX = -Infinity;
+  let highY = -Infinity;
+  let highZ = -Infinity;
+  let longest = 0;
+  for (let vertex = start, slot = neighbourStarts[start]; vertex < end; vertex++) {
+    const x = positions[vertex * 3];
+    const y = positions[vertex * 3 + 1];
+    const z = positions[vertex * 3 + 2];
+    if (x < lowX) lowX = x;
+    if (x > highX) highX = x;
+    if (y < lowY) lowY = y;
+    if (y > highY) highY = y;
+    if (z < lowZ) lowZ = z;
+    if (z > highZ) highZ = z;
+    for (const last = neighbourStarts[vertex + 1]; slot < last; slot++) {
+      const other = neighbours[slot];
+      if (other < vertex && other >= start) continue;
+      const at = other * 3;
+      const dx = positions[at] - x;
+      const dy = positions[at + 1] - y;
+      const dz = positions[at + 2] - z;
+      const squared = dx * dx + dy * dy + dz * dz;
+      if (squared > longest) longest = squared;
+    }
+    if (kinds[vertex] === regular) continue;
+    for (let fan = fanStarts[vertex]; fan < fanStarts[vertex + 1]; fan++)
+      longest = Math.max(longest, spanOf(fans[fan]) ** 2);
+  }
+  const at = (firstLeaf + run) * NODE_SIZE;
+  nodes[at] = lowX;
+  nodes[at + 1] = lowY;
+  nodes[at + 2] = lowZ;
+  nodes[at + 3] = highX;
+  nodes[at + 4] = highY;
+  nodes[at + 5] = highZ;
+  nodes[at + 6] = Math.sqrt(longest) * ROUNDING_MARGIN;
+}
+
+function fitBranch(nodes: Float32Array, node: number): void {
+  const size = NODE_SIZE;
+  for (let i = 0, at = node * size; i < size; i++) {
+    const left = nodes[2 * at + i];
+    const right = nodes[2 * at + size + i];
+    nodes[at + i] = left < right === i < 3 ? left : right;
+  }
+}
