@@ -17,3 +17,9 @@ overrides:
   sax: ^1.4.1
   # Later releases need Node 22.
   eslint-plugin-expo: ~1.0.0
+
+# `npm install` would wreck this workspace. It stops at the first version that it cannot read and
+# prints it, so the first dependency in package.json takes its version from a catalog with this name.
+catalogs:
+  Do not run npm install. Run npm start or npm test, which install what they need.:
+    '@babel/core': ^7.29.21
