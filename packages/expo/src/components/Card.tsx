@@ -41,7 +41,12 @@ function longPressProps(onLongPress: () => void): Partial<TouchableProps> {
 
 export function Card({ onLongPress, pastel, flush = false, children, ...control }: CardProps): ReactElement {
   return (
-    <Touchable hint="" {...control} {...(onLongPress ? longPressProps(onLongPress) : null)}>
+    <Touchable
+      hint=""
+      faceClassName="grow"
+      {...control}
+      {...(onLongPress ? longPressProps(onLongPress) : null)}
+    >
       {(pressed) => (
         <Surface
           fill={pastel === undefined ? 'surface' : pastelAt(pastel)}

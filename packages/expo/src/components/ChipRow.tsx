@@ -13,6 +13,7 @@ export function ChipRow({ bleed = 0, className, children }: ChipRowProps): React
     <View className={className} style={{ marginHorizontal: -bleed }}>
       <ScrollView
         horizontal
+        className="grow-0"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         // The extra two points are the chips' shadow.

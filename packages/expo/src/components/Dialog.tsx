@@ -50,7 +50,11 @@ export function Dialog({
           <Animated.View style={[styles.card, SPRING_IN]}>
             <Surface className="shrink">
               <View ref={focusRef} role="alertdialog" aria-label={title} aria-modal className="shrink">
-                <ScrollView contentContainerClassName="gap-card p-gutter" keyboardShouldPersistTaps="handled">
+                <ScrollView
+                  className="grow-0"
+                  contentContainerClassName="gap-card p-gutter"
+                  keyboardShouldPersistTaps="handled"
+                >
                   <View className="gap-1.5">
                     <Text variant="heading" role="heading" aria-level={2}>
                       {title}

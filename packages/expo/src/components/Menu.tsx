@@ -55,7 +55,7 @@ export function Menu<Value>({
               tone={tone}
               numberOfLines={1}
               maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
-              className="shrink grow"
+              className="mr-auto shrink"
             >
               {chosen?.label ?? 'Choose'}
             </Text>

@@ -19,14 +19,14 @@ export function Segmented<Value>({
   onChange,
   iconsOnly = false,
   disabled,
-  className,
+  className = '',
 }: SegmentedProps<Value>): ReactElement {
   const ref = useControlRef(label);
   return (
-    <View ref={ref} role="radiogroup" aria-label={label} className={className}>
+    <View ref={ref} role="radiogroup" aria-label={label} className={`shrink ${className}`}>
       <Surface radius="pill" disabled={disabled}>
         {/* The segments lie over the outline, so that each is a full 44 points. */}
-        <View className="-m-0.5 flex-row">
+        <View className="-m-0.5 flex-row justify-between">
           {options.map((option) => {
             const selected = option.value === value;
             return (
@@ -37,7 +37,7 @@ export function Segmented<Value>({
                 selected={selected}
                 disabled={disabled}
                 onPress={() => onChange(option.value)}
-                className="min-w-target shrink grow"
+                className={iconsOnly ? 'min-w-target' : 'min-w-target shrink grow'}
               >
                 {(pressed) => (
                   <View

@@ -13,6 +13,8 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'style
   selected?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
+  /** For the box around a face that has a hint. */
+  faceClassName?: string;
   children: (pressed: boolean) => ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function Touchable({
   onPress,
   className,
   style,
+  faceClassName,
   children,
   ...rest
 }: TouchableProps): ReactElement {
@@ -63,7 +66,7 @@ export function Touchable({
   // Words inside a control must be part of its name, so a face that says more lies under it and describes it.
   return (
     <View className={className} style={style}>
-      <View id={faceId} aria-hidden className="grow">
+      <View id={faceId} aria-hidden className={faceClassName}>
         {face}
       </View>
       <Pressable
