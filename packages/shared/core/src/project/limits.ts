@@ -1,6 +1,7 @@
 import { Refusal } from '../errors/refusal';
 import type { Surface } from '../layers/surface';
-import { triangleCount, vertexCount } from '../mesh/mesh';
+import { sizeOf, stackSizes, trianglesOf, type MeshSize } from '../modeling/modifiers/size';
+import { savedSurfaceOf } from '../modeling/modifiers/stack';
 import { meshObjects } from './access';
 import type { MeshObject, Project } from './project';
 
@@ -33,15 +34,27 @@ export function checkProjectLimits(project: Project): void {
   checkLimit('objects', project.objects.length);
   for (const { surface } of meshes) checkLimit('layers', surface.layers.length);
   for (const { width, height } of project.images) checkLimit('imageSide', Math.max(width, height));
+  checkCounts(meshes, ({ surface }) => sizeOf(surface.mesh));
+  checkLimit('projectBytes', projectBytes(project));
+}
+
+/** Refuses an object's mesh of `size` before it is built. */
+export function checkNewMeshSize(project: Project, object: MeshObject, size: MeshSize): void {
+  checkCounts(meshObjects(project), (other) => (other === object ? size : sizeOf(other.surface.mesh)));
+  const growth = size.corners / object.surface.mesh.corners.length - 1;
+  checkLimit('projectBytes', projectBytes(project) + growth * surfaceBytes(object.surface));
+}
+
+/** An object counts as the largest mesh in its stack. Triangles come first, as they are the quicker to predict. */
+function checkCounts(meshes: readonly MeshObject[], sourceSize: (object: MeshObject) => MeshSize): void {
+  const stacks = meshes.map((object) => stackSizes(sourceSize(object), object.modifiers));
+  const total = (count: (size: MeshSize) => number): number =>
+    sum(stacks, (sizes) => sizes.reduce((most, size) => Math.max(most, count(size)), 0));
+  checkLimit('triangles', total(trianglesOf));
   checkLimit(
     'vertices',
-    sum(meshes, ({ surface }) => vertexCount(surface.mesh)),
+    total((size) => size.vertices()),
   );
-  checkLimit(
-    'triangles',
-    sum(meshes, ({ surface }) => triangleCount(surface.mesh)),
-  );
-  checkLimit('projectBytes', projectBytes(project));
 }
 
 export function projectBytes(project: Project): number {
@@ -50,8 +63,7 @@ export function projectBytes(project: Project): number {
 }
 
 function storedSurfaces({ surface, modifiers }: MeshObject): Surface[] {
-  const results = modifiers.flatMap((modifier) => ('result' in modifier && modifier.result) || []);
-  return [surface, ...results.map((result) => result.surface)];
+  return [surface, ...modifiers.flatMap((modifier) => savedSurfaceOf(modifier) ?? [])];
 }
 
 function surfaceBytes({ mesh, layers, sculptMask }: Surface): number {

@@ -20,13 +20,12 @@ export interface MirrorModifier extends Common {
 
 export interface SubsurfModifier extends Common {
   readonly type: 'subsurf';
-  /** 0 to 4. */
   readonly levels: number;
 }
 
 export interface ArrayModifier extends Common {
   readonly type: 'array';
-  /** 2 to 50, the source included. */
+  /** The source included. */
   readonly count: number;
   /** From each copy to the next, in the object's own units. */
   readonly offset: Vec3;
@@ -34,9 +33,7 @@ export interface ArrayModifier extends Common {
 
 export interface SmoothModifier extends Common {
   readonly type: 'smooth';
-  /** 1 to 20. */
   readonly iterations: number;
-  /** 0 to 1. */
   readonly factor: number;
 }
 
