@@ -34,6 +34,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: '../../assets/favicon.png' },
   extra: { projectFormatVersion: FORMAT_VERSION },
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [

@@ -8,35 +8,32 @@ import { fail, runProgram } from '../support/programs';
 /** The stand-in sells Pro for nothing, so a release must never hold it. */
 type BillingChoice = 'stand-in' | 'store';
 
-export function runExpo(args: string[], billing: BillingChoice): Promise<void> {
-  return runProgram('expo', ['expo', ...args], {
-    cwd: APP,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_BILLING: billing },
-  });
-}
-
-function exportApp(
-  platform: string,
-  folder: string,
-  billing: BillingChoice,
-  flags: string[] = [],
-): Promise<void> {
-  return runExpo(['export', '--platform', platform, '--output-dir', folder, ...flags], billing);
-}
-
 const PLATFORMS = ['web', 'ios', 'android'];
 
 /** The Hermes compiler is published for macOS and for x64 only. */
 const CAN_COMPILE_BYTECODE = process.platform === 'darwin' || process.arch === 'x64';
 
+export function runExpo(args: string[], billing: BillingChoice, env = {}): Promise<void> {
+  return runProgram('expo', ['expo', ...args], {
+    cwd: APP,
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_BILLING: billing, ...env },
+  });
+}
+
+function exportApp(platform: string, folder: string, billing: BillingChoice): Promise<void> {
+  const args = ['export', '--platform', platform, '--output-dir', folder];
+  // Relative addresses let the web app run from any folder of a server.
+  if (platform === 'web') return runExpo(args, billing, { WEB_BASE_URL: '.' });
+  if (CAN_COMPILE_BYTECODE) return runExpo(args, billing);
+  console.error(`The Hermes compiler cannot run here, so the ${platform} bundle stays JavaScript.`);
+  return runExpo([...args, '--no-bytecode'], billing);
+}
+
 /** Writes `dist/PLATFORM` for each of the given platforms, or for all three. */
 export async function buildRelease(platforms: string[]): Promise<void> {
   for (const platform of platforms.length > 0 ? platforms : PLATFORMS) {
     if (!PLATFORMS.includes(platform)) fail(`No such platform. Choose from: ${PLATFORMS.join(', ')}`);
-    const plainScript = platform !== 'web' && !CAN_COMPILE_BYTECODE;
-    if (plainScript)
-      console.error(`The Hermes compiler cannot run here, so the ${platform} bundle is JavaScript.`);
-    await exportApp(platform, join(ROOT, 'dist', platform), 'store', plainScript ? ['--no-bytecode'] : []);
+    await exportApp(platform, join(ROOT, 'dist', platform), 'store');
   }
 }
 
