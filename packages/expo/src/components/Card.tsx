@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type GestureResponderEvent, Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 import { haptics } from '../lib/haptics';
 import { pastelAt } from '../lib/theme';
@@ -23,30 +23,36 @@ interface CardProps {
 }
 
 /** A right click and a screen reader's action stand in for holding a finger down. */
-function longPressProps(onLongPress: () => void): Partial<TouchableProps> {
-  const onContextMenu = (event: Event): void => {
-    event.preventDefault();
-    onLongPress();
+function useLongPress(onLongPress: (() => void) | undefined): Partial<TouchableProps> {
+  const held = useRef(false);
+  if (!onLongPress) return {};
+  const browser = {
+    onContextMenu: (event: Event): void => {
+      event.preventDefault();
+      onLongPress();
+    },
+    // Otherwise the lifting finger clicks whatever the long press has just opened under it.
+    onTouchEnd: (event: GestureResponderEvent): void => {
+      if (held.current && event.cancelable) event.preventDefault();
+      held.current = false;
+    },
   };
   return {
     onLongPress: () => {
+      held.current = true;
       haptics.lifted();
       onLongPress();
     },
     accessibilityActions: [{ name: 'longpress', label: 'More actions' }],
     onAccessibilityAction: onLongPress,
-    ...(Platform.OS === 'web' ? { onContextMenu } : null),
+    ...(Platform.OS === 'web' ? browser : null),
   };
 }
 
 export function Card({ onLongPress, pastel, flush = false, children, ...control }: CardProps): ReactElement {
+  const longPress = useLongPress(onLongPress);
   return (
-    <Touchable
-      hint=""
-      faceClassName="grow"
-      {...control}
-      {...(onLongPress ? longPressProps(onLongPress) : null)}
-    >
+    <Touchable hint="" faceClassName="grow" {...control} {...longPress}>
       {(pressed) => (
         <Surface
           fill={pastel === undefined ? 'surface' : pastelAt(pastel)}

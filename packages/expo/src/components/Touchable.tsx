@@ -51,6 +51,12 @@ export function Touchable({
     },
     onPressOut: (): void => setPressed(false),
     onPress: (): void => onPress?.(),
+    // react-native-web presses only buttons with Space.
+    onKeyDown: (event: { key?: string; preventDefault: () => void }): void => {
+      if (event.key !== ' ' || role === 'button' || rest.disabled) return;
+      event.preventDefault();
+      onPress?.();
+    },
     ...stateProps(role, selected),
     ...rest,
   };
