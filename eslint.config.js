@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 const CORE = 'packages/shared/core/src';
 const APP = 'packages/expo';
 
-/** Low to high. A part imports only from the tiers below its own. */
+/** Low to high. A part never imports from a tier above its own. */
 const CORE_TIERS = [
   ['errors', 'math', 'jobs'],
   ['mesh'],

@@ -6,8 +6,9 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../../packages/expo/app/Root';
 
 // Jest has no window to measure, so the provider would wait for ever.
-jest.mock('react-native-safe-area-context', () =>
-  jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
 test("the app starts with the phone's modules and no DOM", async () => {
