@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
 // `npm run e2e` sets both.
-const { CHROMIUM_PATH: executablePath, E2E_URL: baseURL } = process.env;
+const executablePath = process.env.CHROMIUM_PATH;
+const baseURL = process.env.E2E_URL;
 
 export default defineConfig({
   testDir: 'tests/e2e',

@@ -23,9 +23,11 @@ export function imposeExpoGl() {
   const counts = (window.glCounts = { frames: 0, uploadedBytes: 0, readbacks: 0 });
 
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each method has its own overloads
+  type Arguments = any[];
+
   function replace(
     name: keyof Gl,
-    body: (args: any[], call: (...args: unknown[]) => unknown, gl: Gl) => unknown,
+    body: (args: Arguments, call: (...args: unknown[]) => unknown, gl: Gl) => unknown,
   ) {
     const original = GL.prototype[name] as (...args: unknown[]) => unknown;
     Object.defineProperty(GL.prototype, name, {
