@@ -1,3 +1,4 @@
+import { RUN_SHIFT, type VertexSet } from '../mesh/vertex-set';
 import { blendChannel, blendSlope, isShown } from './blend';
 import type { PaintLayer } from './layer';
 
@@ -58,6 +59,14 @@ export function recomposite(
     loadBackdrop(sums, composite.backdrop, first, last);
     for (const layer of shown) accumulate(sums, layer, first, last);
     store(composite, sums, first, last);
+  }
+}
+
+export function recompositeSet(composite: Composite, layers: readonly PaintLayer[], set: VertexSet): void {
+  for (const run of set.runs) {
+    const bits = set.bits[run];
+    const start = run << RUN_SHIFT;
+    recomposite(composite, layers, start + 31 - Math.clz32(bits & -bits), start + 32 - Math.clz32(bits));
   }
 }
 

@@ -6,6 +6,8 @@ import { gapFromPoint } from './node-gaps';
 import { toSurfacePoint, type SurfacePoint } from './surface-point';
 import { NODE_SIZE, searchTree, treeOf, type Tree } from './tree';
 
+const RUN_GAPS = new Float64Array(RUN_SIZE);
+
 interface Search {
   readonly tree: Tree;
   readonly point: Vec3;
@@ -27,12 +29,12 @@ export function nearestOnSurface(mesh: MeshGeometry, point: Vec3, farthest = Inf
 
 /** Tries the run's nearest vertex first, which rules out most of the others. */
 function searchRun(search: Search, run: number): number {
-  const { nodes, firstLeaf, mesh, topology } = search.tree;
+  const { nodes, firstLeaf, mesh, count } = search.tree;
   const { positions } = mesh;
   const { 0: x, 1: y, 2: z } = search.point;
   const reach = nodes[(firstLeaf + run) * NODE_SIZE + 6];
   const start = run << RUN_SHIFT;
-  const size = Math.min(RUN_SIZE, topology.kinds.length - start);
+  const size = Math.min(RUN_SIZE, count - start);
   const gaps = RUN_GAPS;
   let nearest = 0;
   for (let i = 0, at = start * 3; i < size; i++, at += 3) {
@@ -49,8 +51,6 @@ function searchRun(search: Search, run: number): number {
   for (let i = 0; i < size; i++) if (gaps[i] <= limit) searchFan(search, start + i);
   return search.gap;
 }
-
-const RUN_GAPS = new Float64Array(RUN_SIZE);
 
 function searchFan(search: Search, vertex: number): void {
   const { fanStarts, fans } = search.tree.topology;

@@ -5,13 +5,14 @@ import type { Tree } from './tree';
 /** Stands in for a direction's zero, which would make the slab test divide zero by zero. */
 const HAIR = 1e-200;
 
-/** For `searchTree`: how far along the ray it first comes within `margin` of a node's faces. */
+/** For `searchTree`: how far along the ray it first comes within `margins`, one per axis, of a node's faces. */
 export function gapAlongRay(
   { nodes }: Tree,
   { origin, direction }: Ray,
-  margin: number,
+  margins: Vec3 = [0, 0, 0],
 ): (at: number) => number {
   const [x, y, z] = origin;
+  const [marginX, marginY, marginZ] = margins;
   const [perX, perY, perZ] = direction.map((step) => 1 / (step || HAIR));
   // The side of the box that the ray meets first, and last, on each axis.
   const [inX, inY, inZ] = [perX > 0 ? 0 : 3, perY > 0 ? 1 : 4, perZ > 0 ? 2 : 5];
@@ -19,10 +20,10 @@ export function gapAlongRay(
   const [slackX, slackY, slackZ] = [perX, perY, perZ].map(Math.abs);
   return (at) => {
     const boxes = nodes;
-    const pad = boxes[at + 6] + margin;
-    const padX = pad * slackX;
-    const padY = pad * slackY;
-    const padZ = pad * slackZ;
+    const reach = boxes[at + 6];
+    const padX = (reach + marginX) * slackX;
+    const padY = (reach + marginY) * slackY;
+    const padZ = (reach + marginZ) * slackZ;
     let enter = (boxes[at + inX] - x) * perX - padX;
     let leave = (boxes[at + outX] - x) * perX + padX;
     let next = (boxes[at + inY] - y) * perY - padY;

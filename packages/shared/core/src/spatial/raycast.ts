@@ -34,7 +34,7 @@ export function raycastTree(tree: Tree, ray: Ray, farthest = Infinity): SurfaceP
     forVerticesNear(tree, run, line, tryFacesOf);
     return limit;
   };
-  searchTree(tree, gapAlongRay(tree, ray, 0), visit, limit);
+  searchTree(tree, gapAlongRay(tree, ray), visit, limit);
   return nearest;
 }
 
@@ -56,7 +56,7 @@ function forVerticesNear(tree: Tree, run: number, line: Ray, found: (vertex: num
 }
 
 /** Where a ray first meets one face, if that is before `farthest`. */
-export function hitFace(mesh: MeshGeometry, face: number, ray: Ray, farthest: number): SurfacePoint | null {
+function hitFace(mesh: MeshGeometry, face: number, ray: Ray, farthest: number): SurfacePoint | null {
   const { positions, corners } = mesh;
   const { 0: originX, 1: originY, 2: originZ } = ray.origin;
   const { 0: alongX, 1: alongY, 2: alongZ } = ray.direction;

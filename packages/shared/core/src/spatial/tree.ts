@@ -19,6 +19,8 @@ const ROUNDING_MARGIN = 1.0001;
 export interface Tree {
   readonly mesh: MeshGeometry;
   readonly topology: Topology;
+  /** Of vertices. */
+  readonly count: number;
   /** The node of run 0. */
   readonly firstLeaf: number;
   readonly nodes: Float32Array;
@@ -35,11 +37,11 @@ export function* buildingTree(mesh: MeshGeometry): Job<Tree> {
   const cached = knownTree(mesh);
   if (cached) return cached;
   const topology = yield* stage(0, 0.7, findingTopology(mesh));
-  const runs = runCount(vertexCount(mesh));
-  const firstLeaf = 2 ** Math.ceil(Math.log2(runs || 1));
+  const count = vertexCount(mesh);
+  const firstLeaf = 2 ** Math.ceil(Math.log2(runCount(count) || 1));
   const { positions, faceStarts, corners } = mesh;
   const nodes = new Float32Array(2 * firstLeaf * NODE_SIZE);
-  const tree = { mesh: { positions, faceStarts, corners }, topology, firstLeaf, nodes };
+  const tree = { mesh: { positions, faceStarts, corners }, topology, count, firstLeaf, nodes };
   const fit = inChunks(firstLeaf, RUNS_PER_CHUNK, (start, end) => {
     const chunk: number[] = [];
     for (let run = start; run < end; run++) chunk.push(run);
@@ -125,7 +127,7 @@ function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): voi
   const { neighbourStarts, neighbours, fanStarts, fans, kinds } = tree.topology;
   const regular = REGULAR;
   const start = run << RUN_SHIFT;
-  const end = Math.min(kinds.length, start + RUN_SIZE);
+  const end = Math.min(tree.count, start + RUN_SIZE);
   let lowX = Infinity;
   let lowY = Infinity;
   let lowZ = Infinity;

@@ -1,0 +1,84 @@
+import type { Vec3 } from '../math/vector';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import type { Footprint } from './footprint';
+import type { Stamp } from './overlap';
+import type { Plane, RestSurface } from './rest-surface';
+
+/** Puts each vertex its weight's share of `shift` away from where `from` has it. */
+export function translate(stamp: Stamp, positions: Float32Array, from: Float32Array, shift: Vec3): void {
+  const { vertices, weights, count, sway } = stamp;
+  const { 0: x, 1: y, 2: z } = shift;
+  for (let i = 0; i < count; i++) {
+    const at = vertices[i] * 3;
+    const weight = weights[i];
+    positions[at] = from[at] + (sway ? x * sway[i * 3] : x) * weight;
+    positions[at + 1] = from[at + 1] + (sway ? y * sway[i * 3 + 1] : y) * weight;
+    positions[at + 2] = from[at + 2] + (sway ? z * sway[i * 3 + 2] : z) * weight;
+  }
+}
+
+/**
+ * Multiplies each weight by how far its vertex lies under a plane, kept between `least` and `most`.
+ * The plane's normal measures a step in the mesh's own space.
+ */
+export function weighByDepth(
+  { vertices, weights, count }: Footprint,
+  positions: Float32Array,
+  { point, normal }: Plane,
+  least: number,
+  most: number,
+): void {
+  const { 0: x, 1: y, 2: z } = normal;
+  const level = point[0] * x + point[1] * y + point[2] * z;
+  for (let i = 0; i < count; i++) {
+    const at = vertices[i] * 3;
+    const depth = level - (positions[at] * x + positions[at + 1] * y + positions[at + 2] * z);
+    weights[i] *= depth < least ? least : depth > most ? most : depth;
+  }
+}
+
+/** Narrows the falloff. */
+export function sharpen({ weights, count }: Footprint): void {
+  for (let i = 0; i < count; i++) weights[i] *= weights[i];
+}
+
+/** Draws vertices toward the line through `center` along `direction`. `measure` gives a step's share of that direction. */
+export function pinch(
+  { vertices, weights, count, sway }: Stamp,
+  positions: Float32Array,
+  line: { readonly center: Vec3; readonly direction: Vec3; readonly measure: Vec3 },
+  rate: number,
+): void {
+  const { 0: x, 1: y, 2: z } = line.center;
+  const { 0: alongX, 1: alongY, 2: alongZ } = line.direction;
+  const { 0: perX, 1: perY, 2: perZ } = line.measure;
+  for (let i = 0; i < count; i++) {
+    const at = vertices[i] * 3;
+    const dx = (sway ? x * sway[i * 3] : x) - positions[at];
+    const dy = (sway ? y * sway[i * 3 + 1] : y) - positions[at + 1];
+    const dz = (sway ? z * sway[i * 3 + 2] : z) - positions[at + 2];
+    const height = dx * perX + dy * perY + dz * perZ;
+    const share = weights[i] * rate;
+    positions[at] += (dx - height * alongX) * share;
+    positions[at + 1] += (dy - height * alongY) * share;
+    positions[at + 2] += (dz - height * alongZ) * share;
+  }
+}
+
+/** Moves each vertex along its own normal, by `reach` on each axis. */
+export function inflate(footprint: Footprint, positions: Float32Array, rest: RestSurface, reach: Vec3): void {
+  const { vertices, weights, count } = footprint;
+  const { 0: x, 1: y, 2: z } = reach;
+  for (let i = 0, shift = RUN_SHIFT, within = RUN_SIZE - 1; i < count;) {
+    const run = vertices[i] >> shift;
+    const { normals } = rest.touch(run);
+    for (; i < count && vertices[i] >> shift === run; i++) {
+      const at = vertices[i] * 3;
+      const from = (vertices[i] & within) * 3;
+      const weight = weights[i];
+      positions[at] += normals[from] * x * weight;
+      positions[at + 1] += normals[from + 1] * y * weight;
+      positions[at + 2] += normals[from + 2] * z * weight;
+    }
+  }
+}

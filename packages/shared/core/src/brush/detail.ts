@@ -1,0 +1,32 @@
+import { length } from '../math/vector';
+import { faceAreaVector } from '../mesh/face-measures';
+import { faceCount, type MeshGeometry } from '../mesh/mesh';
+import { meshBounds } from '../spatial/tree';
+
+/** In typical faces along a mesh's longest side: fewer than the first cannot show a stroke, and the second is enough. */
+const TOO_FEW = 44;
+const ENOUGH = 60;
+/** No more detail than this many faces is suggested. */
+const MOST_FACES = 200_000;
+
+/** How many subdivisions a mesh needs before it can show a stroke. 0 when it already can. */
+export function subdivisionsNeeded(mesh: MeshGeometry): number {
+  // The first subdivision makes a face of every corner, and each one after makes four of every face.
+  const mostLevels = Math.floor(Math.log(MOST_FACES / mesh.corners.length) / Math.log(4)) + 1;
+  if (mostLevels < 1) return 0;
+  const { min, max } = meshBounds(mesh);
+  const across = Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]) / typicalSide(mesh);
+  return across < TOO_FEW ? Math.min(mostLevels, Math.ceil(Math.log2(ENOUGH / across))) : 0;
+}
+
+/** The side of a square as large as the face that a brush is likely to land on. */
+function typicalSide(mesh: MeshGeometry): number {
+  let total = 0;
+  let sides = 0;
+  for (let face = 0, faces = faceCount(mesh); face < faces; face++) {
+    const area = length(faceAreaVector(mesh, face)) / 2;
+    total += area;
+    sides += area * Math.sqrt(area);
+  }
+  return sides / total;
+}

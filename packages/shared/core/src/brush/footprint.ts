@@ -1,0 +1,77 @@
+import type { Vec3 } from '../math/vector';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { gapFromPoint } from '../spatial/node-gaps';
+import { NODE_SIZE, searchTree, type Tree } from '../spatial/tree';
+
+/** Where a dab reaches. */
+export interface Ball {
+  readonly center: Vec3;
+  readonly radius: number;
+  readonly stretch: Vec3;
+}
+
+/** A list of vertices, each with how much of a dab it takes. */
+export class Footprint {
+  vertices = new Int32Array(RUN_SIZE);
+  weights = new Float64Array(RUN_SIZE);
+  count = 0;
+
+  /** Empties the list, and makes room for this many runs. */
+  reset(runs: number): void {
+    this.count = 0;
+    if (this.vertices.length >= runs * RUN_SIZE) return;
+    this.vertices = new Int32Array(2 * runs * RUN_SIZE);
+    this.weights = new Float64Array(2 * runs * RUN_SIZE);
+  }
+}
+
+/** The runs that may have a vertex in the ball or next to one, in order. */
+export function runsNear(tree: Tree, { center, radius, stretch }: Ball): Int32Array {
+  const runs: number[] = [];
+  const limit = radius * radius;
+  const visit = (run: number): number => {
+    runs.push(run);
+    return limit;
+  };
+  searchTree(tree, gapFromPoint(tree, center, stretch), visit, limit);
+  return new Int32Array(runs).sort();
+}
+
+/**
+ * Appends a run's vertices that are in the ball. Their weights fall from 1 to 0 with no slope at either end.
+ * Returns a bit for each vertex of the run that is in the ball or could be next to one that is.
+ * With a stride, it looks only at the vertices whose numbers are multiples of it.
+ */
+export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footprint, stride = 1): number {
+  const { positions } = tree.mesh;
+  const { vertices, weights } = footprint;
+  const { 0: x, 1: y, 2: z } = ball.center;
+  const perX = ball.stretch[0] / ball.radius;
+  const perY = ball.stretch[1] / ball.radius;
+  const perZ = ball.stretch[2] / ball.radius;
+  const most = perX > perY ? (perX > perZ ? perX : perZ) : perY > perZ ? perY : perZ;
+  const rim = 1 + tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6] * most;
+  const squaredRim = rim * rim;
+  const start = run << RUN_SHIFT;
+  const end = start + RUN_SIZE < tree.count ? start + RUN_SIZE : tree.count;
+  let { count } = footprint;
+  let near = 0;
+  for (let vertex = start + stride - 1 - ((start + stride - 1) % stride); vertex < end; vertex += stride) {
+    const at = vertex * 3;
+    const dx = (positions[at] - x) * perX;
+    const dy = (positions[at + 1] - y) * perY;
+    const dz = (positions[at + 2] - z) * perZ;
+    const squared = dx * dx + dy * dy + dz * dz;
+    if (squared > squaredRim) continue;
+    near |= 1 << vertex;
+    if (squared >= 1) continue;
+    vertices[count] = vertex;
+    weights[count] = (1 - squared) * (1 - squared);
+    count += 1;
+  }
+  footprint.count = count;
+  return near;
+}
+
+/** The weight that `weighRun` gives at a squared distance, in radii. */
+export const falloff = (squared: number): number => (squared < 1 ? (1 - squared) * (1 - squared) : 0);

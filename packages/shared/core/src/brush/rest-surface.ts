@@ -1,0 +1,163 @@
+import { add, length, normalize, scale, type Vec3 } from '../math/vector';
+import type { MeshGeometry, VertexRanges } from '../mesh/mesh';
+import { normalsOf } from '../mesh/normals';
+import { revisionOf } from '../mesh/revision';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { treeOf, type Tree } from '../spatial/tree';
+import type { Dab, Workpiece } from './dab';
+import { Footprint, weighRun, type Ball } from './footprint';
+
+/** A vertex takes all of a dab while the cosine between their normals is above the first, and none below the second. */
+const FACING = 0.1;
+const AVERTED = -0.5;
+/** About how many vertices a dab's plane is averaged from. */
+const PLANE_SAMPLES = 96;
+
+export interface Plane {
+  readonly point: Vec3;
+  readonly normal: Vec3;
+}
+
+/** What a stroke remembers of a run from before it touched it. */
+interface RunAtRest {
+  /** In stretched space. */
+  readonly normals: Float32Array;
+  /** How far any of them is from the first. */
+  readonly spread: number;
+  readonly isMasked: boolean;
+}
+
+/** The copy of the positions that was sculpted last, and no others. */
+let copies = new WeakMap<Float32Array, { values: Float32Array; revision: number }>();
+
+/** The mesh's tree over a copy of its positions, which a stroke leaves alone until it ends. */
+export function restTreeOf(mesh: MeshGeometry): Tree {
+  const { positions } = mesh;
+  let copy = copies.get(positions);
+  if (!copy) {
+    copy = { values: new Float32Array(positions.length), revision: -1 };
+    copies = new WeakMap([[positions, copy]]);
+  }
+  if (copy.revision !== revisionOf(positions)) copy.values.set(positions);
+  copy.revision = revisionOf(positions);
+  const tree = treeOf(mesh);
+  return { ...tree, mesh: { ...tree.mesh, positions: copy.values } };
+}
+
+/** Spares the next stroke from copying the whole mesh. */
+export function updateRestCopy({ positions }: MeshGeometry, moved: VertexRanges): void {
+  const copy = copies.get(positions);
+  if (!copy) return;
+  for (let i = 0; i < moved.length; i += 2)
+    copy.values.set(positions.subarray(moved[i] * 3, moved[i + 1] * 3), moved[i] * 3);
+  copy.revision = revisionOf(positions);
+}
+
+/**
+ * The surface as it was when a stroke began. Dabs are placed and weighed on it, so none is steered by the ones
+ * before: ridges come out even, and the tree needs no refitting until the end.
+ */
+export class RestSurface {
+  readonly tree: Tree;
+  private readonly work: Workpiece;
+  private readonly mask: Uint8Array;
+  private readonly liveNormals: Float32Array;
+  private readonly runs = new Map<number, RunAtRest>();
+  private readonly samples = new Footprint();
+
+  constructor(work: Workpiece, tree: Tree, mask: Uint8Array) {
+    this.work = work;
+    this.tree = tree;
+    this.mask = mask;
+    this.liveNormals = normalsOf(work.mesh);
+  }
+
+  /** Call it before a run's vertices or normals change. */
+  touch(run: number): RunAtRest {
+    return this.runs.get(run) ?? this.remember(run);
+  }
+
+  /** Lightens the footprint's vertices from `from` on, all of one run, by the sculpt mask. */
+  applyMask({ isMasked }: RunAtRest, { vertices, weights, count }: Footprint, from: number): void {
+    if (!isMasked) return;
+    const { mask } = this;
+    for (let i = from; i < count; i++) weights[i] *= 1 - mask[vertices[i]] / 255;
+  }
+
+  /** The same, for those that face away from `normal`: the far side of a thin part. */
+  spareFarSide({ normals, spread }: RunAtRest, footprint: Footprint, from: number, normal: Vec3): void {
+    const { 0: x, 1: y, 2: z } = normal;
+    const facing = FACING;
+    if (normals[0] * x + normals[1] * y + normals[2] * z - spread >= facing) return;
+    const { vertices, weights, count } = footprint;
+    for (let i = from, within = RUN_SIZE - 1; i < count; i++) {
+      const at = (vertices[i] & within) * 3;
+      const cosine = normals[at] * x + normals[at + 1] * y + normals[at + 2] * z;
+      if (cosine >= facing) continue;
+      const share = cosine > AVERTED ? (cosine - AVERTED) / (facing - AVERTED) : 0;
+      weights[i] *= share * share * (3 - 2 * share);
+    }
+  }
+
+  /** The plane that the near side of the surface under a dab lies along. */
+  planeUnder(dab: Dab, ball: Ball, runs: Int32Array): Plane {
+    const { samples, tree } = this;
+    const { positions } = tree.mesh;
+    const { 0: towardX, 1: towardY, 2: towardZ } = scale(dab.normal, dab.side);
+    const stride = Math.ceil((runs.length * RUN_SIZE) / 2 / PLANE_SAMPLES) | 1;
+    let [total, x, y, z, nx, ny, nz] = [0, 0, 0, 0, 0, 0, 0];
+    for (let index = 0, size = runs.length; index < size; index++) {
+      samples.count = 0;
+      weighRun(tree, runs[index], ball, samples, stride);
+      if (samples.count === 0) continue;
+      const { normals } = this.touch(runs[index]);
+      for (let i = 0, { vertices, weights, count } = samples; i < count; i++) {
+        const from = (vertices[i] & (RUN_SIZE - 1)) * 3;
+        const cosine = normals[from] * towardX + normals[from + 1] * towardY + normals[from + 2] * towardZ;
+        if (cosine <= AVERTED) continue;
+        const weight = weights[i] * (cosine < FACING ? (cosine - AVERTED) / (FACING - AVERTED) : 1);
+        const at = vertices[i] * 3;
+        total += weight;
+        x += positions[at] * weight;
+        y += positions[at + 1] * weight;
+        z += positions[at + 2] * weight;
+        nx += normals[from] * weight;
+        ny += normals[from + 1] * weight;
+        nz += normals[from + 2] * weight;
+      }
+    }
+    // The touched face counts for a little, which is all that there is on a coarse mesh.
+    const own = 0.05;
+    const normal = add(scale([nx, ny, nz], dab.side), scale(dab.normal, own));
+    return {
+      point: scale(add([x, y, z], scale(dab.center, own)), 1 / (total + own)),
+      normal: length(normal) > 0 ? normalize(normal) : dab.normal,
+    };
+  }
+
+  private remember(run: number): RunAtRest {
+    const { mask } = this;
+    const { 0: stretchX, 1: stretchY, 2: stretchZ } = this.work.stretch;
+    const start = run << RUN_SHIFT;
+    const end = Math.min(this.tree.count, start + RUN_SIZE);
+    const normals = this.liveNormals.slice(start * 3, end * 3);
+    const size = (end - start) * 3;
+    for (let at = 0; at < size && (stretchX !== stretchY || stretchX !== stretchZ); at += 3)
+      normals.set(
+        normalize([normals[at] / stretchX, normals[at + 1] / stretchY, normals[at + 2] / stretchZ]),
+        at,
+      );
+    const { 0: x, 1: y, 2: z } = normals;
+    let leastCosine = 1;
+    let masked = 0;
+    for (let vertex = start, at = 0; vertex < end; vertex++, at += 3) {
+      const cosine = normals[at] * x + normals[at + 1] * y + normals[at + 2] * z;
+      if (cosine < leastCosine) leastCosine = cosine;
+      masked |= mask[vertex];
+    }
+    const remembered = { normals, spread: Math.sqrt(2.001 - 2 * leastCosine), isMasked: masked !== 0 };
+    this.runs.set(run, remembered);
+    this.work.preserve(start, end);
+    return remembered;
+  }
+}

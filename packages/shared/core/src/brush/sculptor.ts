@@ -1,0 +1,175 @@
+import { add, scale, type Axis, type Vec3 } from '../math/vector';
+import type { VertexRanges } from '../mesh/mesh';
+import { updateNormals } from '../mesh/normals';
+import { VertexSet } from '../mesh/vertex-set';
+import { updateTree } from '../spatial/tree';
+import { mirrorsOf, over, times, type Dab, type Tool, type Workpiece } from './dab';
+import { inflate, pinch, sharpen, translate, weighByDepth } from './deform';
+import { runsNear, weighRun, type Ball } from './footprint';
+import { crossedAxes, holdPlane, shareWithTwins, Stamp } from './overlap';
+import { updateRestCopy, type Plane, type RestSurface } from './rest-surface';
+import type { SculptBrush } from './settings';
+import { moveTo, relaxed, type Seams } from './smooth';
+
+export type ShapingBrush = Exclude<SculptBrush, 'mask'>;
+
+/** At full strength, how far one dab moves its middle, in radii. About seven dabs' worth pass over each point. */
+const PULL_HEIGHT = 0.08;
+const INFLATE_HEIGHT = 0.06;
+const CREASE_DEPTH = 0.11;
+/** At full strength, how thick a layer one stroke of Clay lays, in radii. */
+const CLAY_THICKNESS = 0.32;
+/** At full strength, the share of the way that one dab goes. */
+const CLAY_RATE = 0.45;
+const FLATTEN_RATE = 0.6;
+const PINCH_RATE = 0.3;
+const SMOOTH_RATE = 2;
+
+/** Moves vertices. */
+export class Sculptor implements Tool {
+  private readonly work: Workpiece;
+  private readonly rest: RestSurface;
+  private readonly seams: Seams;
+  private readonly brush: ShapingBrush;
+  /** -1 when the brush is inverted. */
+  private readonly sign: number;
+  private readonly stamps: readonly Stamp[];
+  /** The vertices whose normals are out of date, and every run that has had any. */
+  private readonly stale: VertexSet;
+  private readonly touched: VertexSet;
+  private crossed: readonly Axis[] = [];
+  /** What Grab holds, and the vertices around it. */
+  private held: Map<number, number> | null = null;
+
+  constructor(work: Workpiece, rest: RestSurface, seams: Seams, brush: ShapingBrush, isInverted: boolean) {
+    this.work = work;
+    this.rest = rest;
+    this.seams = seams;
+    this.brush = brush;
+    this.sign = isInverted ? -1 : 1;
+    this.stamps = mirrorsOf(work.symmetry).map((mirror) => new Stamp(mirror));
+    this.stale = new VertexSet(rest.tree.count);
+    this.touched = new VertexSet(rest.tree.count);
+  }
+
+  dab(dab: Dab): void {
+    if (this.brush === 'grab') this.grab(dab);
+    else if (this.brush === 'smooth') this.smooth(dab);
+    else if (this.brush === 'inflate') this.inflate(dab);
+    else this.press(dab);
+    this.holdPlanes();
+  }
+
+  flush(): VertexRanges {
+    const { stale, touched } = this;
+    updateNormals(this.work.mesh, stale);
+    const ranges = stale.toRanges();
+    stale.runs.forEach((run) => touched.add(run, 1));
+    stale.clear();
+    return ranges;
+  }
+
+  end(): void {
+    updateTree(this.work.mesh, this.touched.runs);
+    updateRestCopy(this.work.mesh, this.touched.toRanges());
+  }
+
+  private grab(dab: Dab): void {
+    const { stale } = this;
+    if (this.held) this.held.forEach((bits, run) => stale.add(run, bits));
+    else {
+      this.gather(dab, null);
+      this.held = new Map(stale.runs.map((run) => [run, stale.bits[run]]));
+    }
+    const shift = scale(dab.drag, dab.strength);
+    for (const stamp of this.stamps)
+      translate(stamp, this.work.mesh.positions, this.rest.tree.mesh.positions, times(shift, stamp.mirror));
+  }
+
+  /** Every twin reads the surface before any writes to it, so that both sides stay alike. */
+  private smooth(dab: Dab): void {
+    const { positions } = this.work.mesh;
+    const rate = dab.strength * SMOOTH_RATE;
+    this.gather(dab, 'near side');
+    this.stamps
+      .map((stamp) => relaxed(stamp, positions, this.rest.tree.topology, this.seams, rate))
+      .forEach((places, twin) => moveTo(this.stamps[twin], positions, places));
+  }
+
+  private inflate(dab: Dab): void {
+    const height = INFLATE_HEIGHT * dab.radius * dab.strength * dab.side * this.sign;
+    const reach = over([height, height, height], this.work.stretch);
+    this.gather(dab, null);
+    for (const stamp of this.stamps) inflate(stamp, this.work.mesh.positions, this.rest, reach);
+  }
+
+  /** The brushes that move vertices along the averaged normal. */
+  private press(dab: Dab): void {
+    const { brush, sign } = this;
+    const { positions } = this.work.mesh;
+    const { stretch } = this.work;
+    const { radius, strength } = dab;
+    const plane = this.gather(dab, 'near side');
+    for (const stamp of this.stamps) {
+      const normal = times(plane.normal, stamp.mirror);
+      const direction = over(normal, stretch);
+      const measure = times(normal, stretch);
+      const point = times(plane.point, stamp.mirror);
+      let amount: number;
+      if (brush === 'clay') {
+        const thickness = CLAY_THICKNESS * radius * strength * sign;
+        const top = { point: add(point, scale(direction, thickness)), normal: measure };
+        weighByDepth(stamp, positions, top, Math.min(0, 2 * thickness), Math.max(0, 2 * thickness));
+        amount = CLAY_RATE;
+      } else if (brush === 'flatten') {
+        weighByDepth(stamp, positions, { point, normal: measure }, -radius, radius);
+        amount = FLATTEN_RATE * strength;
+      } else if (brush === 'crease') {
+        const center = times(dab.center, stamp.mirror);
+        sharpen(stamp);
+        pinch(stamp, positions, { center, direction, measure }, PINCH_RATE * strength);
+        sharpen(stamp);
+        amount = -CREASE_DEPTH * radius * strength * sign;
+      } else amount = (brush === 'pull' ? PULL_HEIGHT : -PULL_HEIGHT) * radius * strength;
+      translate(stamp, positions, positions, scale(direction, amount));
+    }
+  }
+
+  /** Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. */
+  private gather(dab: Dab, only: 'near side' | null): Plane {
+    const { rest, stale } = this;
+    const { tree } = rest;
+    const ballAt = (center: Vec3): Ball => ({ center, radius: dab.radius, stretch: this.work.stretch });
+    const ownBall = ballAt(dab.center);
+    const ownRuns = runsNear(tree, ownBall);
+    const plane = only ? rest.planeUnder(dab, ownBall, ownRuns) : { point: dab.center, normal: dab.normal };
+    const crossed = (this.crossed = crossedAxes(ownBall, this.work.symmetry));
+    for (const stamp of this.stamps) {
+      const ball = ballAt(times(dab.center, stamp.mirror));
+      const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball);
+      const outward = times(scale(plane.normal, dab.side), stamp.mirror);
+      stamp.reset(runs.length);
+      stamp.sway = null;
+      for (let i = 0, size = runs.length; i < size; i++) {
+        const from = stamp.count;
+        const near = weighRun(tree, runs[i], ball, stamp);
+        if (near === 0) continue;
+        const run = rest.touch(runs[i]);
+        stale.add(runs[i], near);
+        if (crossed.length > 0) shareWithTwins(stamp, from, ball, crossed, tree.mesh.positions);
+        rest.applyMask(run, stamp, from);
+        if (only) rest.spareFarSide(run, stamp, from, outward);
+      }
+    }
+    return plane;
+  }
+
+  private holdPlanes(): void {
+    const { axes, tolerance } = this.seams;
+    for (const axis of new Set([...this.crossed, ...axes])) {
+      const plane = { axis, tolerance, isSeam: axes.includes(axis) };
+      for (const stamp of this.stamps)
+        holdPlane(stamp, this.work.mesh.positions, this.rest.tree.mesh.positions, plane);
+    }
+  }
+}
