@@ -1,0 +1,29 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Hand from 'lucide-react-native/icons/hand';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Shapes from 'lucide-react-native/icons/shapes';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
+import type { ComponentType } from 'react';
+
+import type { IconShape } from '../../components/Icon';
+import type { Mode } from '../../store/workspace';
+
+export interface ModeEntry {
+  id: Mode;
+  label: string;
+  icon: IconShape;
+  /** Renders a `Toolbar`, then a `Dock`, and installs the mode's viewport tool. */
+  Controls?: ComponentType;
+}
+
+export const MODES: readonly ModeEntry[] = [
+  { id: 'object', label: 'Object', icon: Shapes },
+
+  { id: 'edit', label: 'Edit', icon: VectorSquare },
+
+  { id: 'sculpt', label: 'Sculpt', icon: Hand },
+
+  { id: 'paint', label: 'Paint', icon: Paintbrush },
+
+  { id: 'animate', label: 'Animate', icon: Clapperboard },
+];
