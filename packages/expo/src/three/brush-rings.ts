@@ -34,9 +34,10 @@ export class BrushRings {
   private readonly own = this.material(1);
   private readonly twin = this.material(0.55);
 
-  /** The first is the brush; the others are its mirrored twins. */
-  show(rings: readonly BrushRing[]): void {
+  /** The first is the brush; the others are its mirrored twins. Says whether there is anything new to draw. */
+  show(rings: readonly BrushRing[]): boolean {
     const { children } = this.group;
+    if (rings.length === 0 && !children[0]?.visible) return false;
     while (children.length < rings.length)
       this.group.add(new Mesh(this.geometry, children.length === 0 ? this.own : this.twin));
     children.forEach((mesh, index) => {
@@ -47,6 +48,7 @@ export class BrushRings {
       mesh.quaternion.setFromUnitVectors(OUT_OF_PLANE, new Vector3(...ring.normal).normalize());
       mesh.scale.setScalar(ring.radius);
     });
+    return true;
   }
 
   private material(opacity: number): RawShaderMaterial {

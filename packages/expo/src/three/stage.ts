@@ -5,6 +5,7 @@ import { type Object3D, type Texture, type WebGLRenderer, WebGLRenderTarget } fr
 import { colors } from '../lib/theme';
 import { cameraFor, type Size } from './camera';
 import { createRenderer } from './context';
+import { disposeTree } from './dispose';
 import { createPasses } from './passes';
 
 /** A scene and the view that it is drawn with. */
@@ -30,6 +31,8 @@ export interface Exposure {
 
 /** A capture is drawn at twice its size while that stays within this many pixels a side. */
 const LARGEST_SUPERSAMPLE = 4096;
+/** A capture's memory is kept this long, for the next frame of a video. */
+const CAPTURES_KEPT_MS = 3000;
 
 /**
  * All that belongs to one GL context. Scenes do not, so they are drawn again as they are on the next one.
@@ -42,6 +45,7 @@ export class Stage {
   private readonly screen = new WebGLRenderTarget();
   private readonly negative = new WebGLRenderTarget();
   private readonly print = new WebGLRenderTarget(1, 1, { depthBuffer: false });
+  private freeing: ReturnType<typeof setTimeout> | undefined;
 
   constructor(gl: ExpoWebGLRenderingContext) {
     this.gl = gl;
@@ -79,10 +83,11 @@ export class Stage {
     return this.read(size, () => this.passes.copyImage.run(this.renderer, image));
   }
 
-  /** Captures keep their memory until this is called, so that a run of them is quick. */
-  freeCaptures(): void {
-    this.negative.dispose();
-    this.print.dispose();
+  /** Lets go of the scenes that it drew, which would otherwise keep its renderer alive. */
+  retire(scenes: readonly Object3D[]): void {
+    clearTimeout(this.freeing);
+    scenes.forEach(disposeTree);
+    this.renderer.dispose();
   }
 
   private begin(target: WebGLRenderTarget, { width, height }: Size, transparent: boolean): void {
@@ -104,6 +109,8 @@ export class Stage {
     fill();
     gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, rgba);
     renderer.setRenderTarget(null);
+    clearTimeout(this.freeing);
+    this.freeing = setTimeout(() => [this.negative, print].forEach((target) => target.dispose()), CAPTURES_KEPT_MS);
     return rgba;
   }
 }

@@ -60,11 +60,20 @@ export class Textures {
     return texture;
   }
 
-  /** Any texture of the image that is already made, so that reading it takes no more memory. */
+  /** Any texture that the image already has, so that reading it takes no more memory. */
+  drawn(image: ImageAsset): Texture | null {
+    return this.entries.get(image.bytes)?.textures.values().next().value ?? null;
+  }
+
+  /** Null if the image cannot be decoded. */
   async load(image: ImageAsset): Promise<Texture | null> {
-    const { loaded, textures } = this.entryOf(image);
-    await loaded;
-    return textures.values().next().value ?? this.get(image);
+    await this.entryOf(image).loaded;
+    return this.drawn(image) ?? this.get(image);
+  }
+
+  /** Frees the GPU's copies. They are sent again when next drawn. */
+  unload(): void {
+    for (const { textures } of this.entries.values()) textures.forEach((texture) => texture.dispose());
   }
 
   /** Resolves when no image is still loading. */
