@@ -64,7 +64,7 @@ export class SurfaceGeometry {
   wire(mesh: Mesh): BufferGeometry {
     if (!this.lines) {
       this.lines = new BufferGeometry().setAttribute('position', this.faces.getAttribute('position'));
-      this.lines.setIndex(new BufferAttribute(edgesOf(mesh).vertices, 1));
+      this.lines.setIndex(new BufferAttribute(edgesOf(mesh).ends, 1));
       this.lines.boundingSphere = this.sphere;
     }
     return this.lines;

@@ -40,7 +40,7 @@ class Viewport {
       if (shot) setThroughCamera(false);
       return shot;
     },
-    onMove: () => this.requestDraw(),
+    onMove: () => this.redraw(),
   });
   /** Null while there is no GL context. */
   stage: Stage | null = null;
@@ -48,6 +48,7 @@ class Viewport {
   private pixelRatio = 1;
   private needsOpeningView = true;
   private isDrawRequested = false;
+  private isPreparing = false;
   private readonly beforeDraw = new Set<() => void>();
   private onFailure: ((error: unknown) => void) | null = null;
 
@@ -97,7 +98,7 @@ class Viewport {
 
   /** The brush first, then its mirrored twins. */
   setBrushRings(rings: readonly BrushRing[]): void {
-    if (this.scenery.rings.show(rings)) this.requestDraw();
+    if (this.scenery.rings.show(rings)) this.redraw();
   }
 
   /**
@@ -115,7 +116,7 @@ class Viewport {
 
   /** Follows the stores for as long as the view is mounted. Returns the way to stop. */
   mount(onFailure: (error: unknown) => void): () => void {
-    const redraw = (): void => this.requestDraw();
+    const redraw = (): void => this.redraw();
     let stopEditor = this.followEditor();
     const stops = [
       useWorkspace.subscribe(redraw),
@@ -169,7 +170,7 @@ class Viewport {
   private noteChange(change: Change): void {
     if (change.kind === 'vertices') this.scenery.model.noteWrite(change.target, change.ranges);
     if (change.kind === 'step') this.decodeImages();
-    else this.requestDraw();
+    else this.redraw();
   }
 
   private noteImages(): void {
@@ -181,17 +182,24 @@ class Viewport {
     if (this.stage) decodeNextImage(this.stage, this.scenery.textures, () => this.noteImages());
   }
 
+  /** What changes while a frame is being prepared is in that frame, and needs no other. */
+  private redraw(): void {
+    if (!this.isPreparing) this.requestDraw();
+  }
+
   private drawFrame(): void {
+    this.isDrawRequested = false;
+    if (!this.stage || !this.size || !useOpenProject.getState().editor) return;
+    this.isPreparing = true;
     try {
-      // What these callbacks change is in this frame. Only a request of their own brings another.
-      this.isDrawRequested = false;
-      if (!this.stage || !this.size || !useOpenProject.getState().editor) return;
       if (this.needsOpeningView) this.openView();
       this.beforeDraw.forEach((callback) => callback());
       this.draw(this.stage, this.size);
       this.decodeImages();
     } catch (error) {
       this.onFailure?.(error);
+    } finally {
+      this.isPreparing = false;
     }
   }
 
