@@ -9,4 +9,5 @@ export interface WheelTurn {
 }
 
 /** Returns the way to stop. Phones report no wheel to a view; an iPad's trackpad arrives as gestures. */
-export const listenToWheel: (view: unknown, listener: (turn: WheelTurn) => void) => () => void = () => () => undefined;
+export const listenToWheel: (view: unknown, listener: (turn: WheelTurn) => void) => () => void = () => () =>
+  undefined;

@@ -29,7 +29,8 @@ export class CameraMarks {
     this.group.clear();
     for (const { transform, lens, isSelected } of marks) {
       const size = worldPerPoint(view, transform.position) * CAMERA_MARK_SIZE;
-      const spread = lens.kind === 'perspective' ? Math.min(Math.max(slopeOf(lens.fieldOfView), 0.2), 0.5) : 0.3;
+      const spread =
+        lens.kind === 'perspective' ? Math.min(Math.max(slopeOf(lens.fieldOfView), 0.2), 0.5) : 0.3;
       const lines = new LineSegments(this.geometry, isSelected ? this.selected : this.plain);
       lines.position.set(...transform.position);
       lines.quaternion.set(...transform.rotation);

@@ -24,7 +24,9 @@ export function viewOf({ transform, lens }: Shot, { width, height }: Size, [near
   const top = isPerspective ? near * slopeOf(lens.fieldOfView) : lens.height / 2;
   const right = (top * width) / height;
   const sides = [-right, right, top, -top, near, far] as const;
-  const projection = isPerspective ? new Matrix4().makePerspective(...sides) : new Matrix4().makeOrthographic(...sides);
+  const projection = isPerspective
+    ? new Matrix4().makePerspective(...sides)
+    : new Matrix4().makeOrthographic(...sides);
   return { worldToCamera: worldToCamera(transform), projection: projection.elements, width, height };
 }
 

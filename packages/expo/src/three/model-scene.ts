@@ -75,7 +75,8 @@ export class ModelScene {
     this.inputs = inputs;
     for (const id of this.written.keys()) {
       const object = this.entries.get(id)?.shown.object;
-      if (object) this.bounds = unite([this.bounds, this.updateObject(project, object, presentation).shown.bounds]);
+      if (object)
+        this.bounds = unite([this.bounds, this.updateObject(project, object, presentation).shown.bounds]);
     }
     this.written.clear();
   }
@@ -111,7 +112,15 @@ export class ModelScene {
     const isOutlined = id === presentation.outlinedId;
     const showsMask = isBrushed && presentation.showsMask;
     const paintInputs = [project.materials, project.images, this.imagesVersion];
-    const inputs = [object, keyframes.length > 0 && frame, wireframe, isBrushed, isOutlined, showsMask, ...paintInputs];
+    const inputs = [
+      object,
+      keyframes.length > 0 && frame,
+      wireframe,
+      isBrushed,
+      isOutlined,
+      showsMask,
+      ...paintInputs,
+    ];
     const written = this.written.get(id);
     const known = this.entries.get(id);
     if (known && !written && areSame(inputs, known.inputs)) return known;

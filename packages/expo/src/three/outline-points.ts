@@ -11,7 +11,9 @@ const FEWEST_EACH = 8;
 
 /** Enough world-space points of the surfaces to frame them by. */
 export function outlinePoints(shown: readonly Shown[]): Vec3[] {
-  const copies = shown.flatMap(({ surface, matrices }) => matrices.map((matrix) => ({ mesh: surface.mesh, matrix })));
+  const copies = shown.flatMap(({ surface, matrices }) =>
+    matrices.map((matrix) => ({ mesh: surface.mesh, matrix })),
+  );
   const each = Math.floor(MOST_POINTS / copies.length);
   if (each < FEWEST_EACH) return cornersOf(unite(shown.map(({ bounds }) => bounds)));
   return copies.flatMap(({ mesh, matrix }) => {
@@ -24,5 +26,7 @@ export function outlinePoints(shown: readonly Shown[]): Vec3[] {
 }
 
 export function cornersOf({ min, max }: Bounds): Vec3[] {
-  return [min, max].flatMap(([x]) => [min, max].flatMap(([, y]) => [min, max].map(([, , z]): Vec3 => [x, y, z])));
+  return [min, max].flatMap(([x]) =>
+    [min, max].flatMap(([, y]) => [min, max].map(([, , z]): Vec3 => [x, y, z])),
+  );
 }

@@ -21,10 +21,11 @@ export function pickSurface(shown: readonly Shown[], ray: Ray): SceneHit | null 
     .map((item) => ({ item, gap: gapToBox(ray, item.bounds) }))
     .filter(({ gap }) => gap < Infinity)
     .sort((a, b) => a.gap - b.gap);
-  let nearest: SceneHit | null = null;
+  let nearest = null as SceneHit | null;
   for (const { item, gap } of candidates) {
     if (nearest && gap > nearest.distance) break;
-    for (const matrix of item.matrices) nearest = hitCopy(item, matrix, ray, nearest?.distance ?? Infinity) ?? nearest;
+    for (const matrix of item.matrices)
+      nearest = hitCopy(item, matrix, ray, nearest?.distance ?? Infinity) ?? nearest;
   }
   return nearest;
 }
@@ -32,10 +33,14 @@ export function pickSurface(shown: readonly Shown[], ray: Ray): SceneHit | null 
 function hitCopy({ object, surface }: Shown, matrix: Matrix, ray: Ray, farthest: number): SceneHit | null {
   const inverse = invert(matrix);
   if (!inverse) return null;
-  const local = { origin: transformPoint(inverse, ray.origin), direction: transformDirection(inverse, ray.direction) };
+  const local = {
+    origin: transformPoint(inverse, ray.origin),
+    direction: transformDirection(inverse, ray.direction),
+  };
   const hit = raycast(surface.mesh, local, farthest);
   if (!hit) return null;
-  const along = (column: number): number => dot(hit.normal, [inverse[column], inverse[column + 1], inverse[column + 2]]);
+  const along = (column: number): number =>
+    dot(hit.normal, [inverse[column], inverse[column + 1], inverse[column + 2]]);
   return {
     objectId: object.id,
     point: add(ray.origin, scale(ray.direction, hit.distance)),

@@ -46,7 +46,11 @@ export const GLAZE: ShaderMaterialParameters = {
 };
 
 /** Both shaders get `toLight` and `toSrgb`. The fragment shader writes sRGB values to `pixel`. */
-export function shaderMaterial(vertex: string, fragment: string, parameters: ShaderMaterialParameters): RawShaderMaterial {
+export function shaderMaterial(
+  vertex: string,
+  fragment: string,
+  parameters: ShaderMaterialParameters,
+): RawShaderMaterial {
   return new RawShaderMaterial({
     glslVersion: GLSL3,
     vertexShader: COMMON + VERTEX_INPUTS + vertex,

@@ -74,7 +74,10 @@ export class Stage {
     this.begin(this.negative, { width: size.width * factor, height: size.height * factor }, transparent);
     this.render(model);
     return this.read(size, () =>
-      this.passes.develop.run(this.renderer, this.negative.texture, { softens: factor === 1, flips: !bottomUp }),
+      this.passes.develop.run(this.renderer, this.negative.texture, {
+        softens: factor === 1,
+        flips: !bottomUp,
+      }),
     );
   }
 
@@ -110,7 +113,10 @@ export class Stage {
     gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, rgba);
     renderer.setRenderTarget(null);
     clearTimeout(this.freeing);
-    this.freeing = setTimeout(() => [this.negative, print].forEach((target) => target.dispose()), CAPTURES_KEPT_MS);
+    this.freeing = setTimeout(
+      () => [this.negative, print].forEach((target) => target.dispose()),
+      CAPTURES_KEPT_MS,
+    );
     return rgba;
   }
 }

@@ -46,7 +46,8 @@ export class SurfaceGeometry {
     this.measure(positions, moved, moved[1] - moved[0] === weldedCount);
     if (isFlat) return;
     const normals = this.send('normal', normalsOf(mesh), moved);
-    if (fans) writeFanNormals(fans, positions, normals, this.faces.getAttribute('normal').array as Float32Array);
+    if (fans)
+      writeFanNormals(fans, positions, normals, this.faces.getAttribute('normal').array as Float32Array);
   }
 
   setPaint({ offset, gain }: Composite, written: VertexRanges): void {
@@ -98,7 +99,8 @@ export class SurfaceGeometry {
 
   private measure(positions: Float32Array, moved: VertexRanges, isWhole: boolean): void {
     const boxes: Bounds[] = isWhole ? [] : [this.bounds];
-    for (let i = 0; i < moved.length; i += 2) boxes.push(boundsOf(positions.subarray(moved[i] * 3, moved[i + 1] * 3)));
+    for (let i = 0; i < moved.length; i += 2)
+      boxes.push(boundsOf(positions.subarray(moved[i] * 3, moved[i + 1] * 3)));
     const { min, max } = (this.bounds = boxes.length === 1 ? boxes[0] : unite(boxes));
     const center = lerp(min, max, 0.5);
     const size = distance(min, max);

@@ -53,7 +53,9 @@ export class SurfaceMaterials {
           ...this.shared,
           isSelected: { value: isSelected },
           anchor: { value: anchor },
-          baseColor: { value: [LINEAR_OF_BYTE[red], LINEAR_OF_BYTE[green], LINEAR_OF_BYTE[blue], alpha / 255] },
+          baseColor: {
+            value: [LINEAR_OF_BYTE[red], LINEAR_OF_BYTE[green], LINEAR_OF_BYTE[blue], alpha / 255],
+          },
           roughness: { value: Math.max(roughness, 0.02) },
           metallic: { value: metallic },
           alphaCutoff: { value: alphaCutoff ?? 0 },

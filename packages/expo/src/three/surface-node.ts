@@ -48,7 +48,10 @@ export class SurfaceNode {
     const { surface, matrices, isOutlined, showsMask } = piece;
     const { mesh } = surface;
     const looks = slotLooks(project, surface, readImage);
-    const layout = layoutOf(mesh, looks.some(({ texture }) => texture !== null));
+    const layout = layoutOf(
+      mesh,
+      looks.some(({ texture }) => texture !== null),
+    );
     if (this.geometry?.layout !== layout) {
       this.dispose();
       this.geometry = new SurfaceGeometry(layout);
@@ -79,14 +82,19 @@ export class SurfaceNode {
 
     const fromAnchor = matrixOf({ ...IDENTITY_TRANSFORM, position: anchor });
     const parts = wireMaterial ? 2 : 1;
-    if (this.group.children.length !== matrices.length * parts || this.group.userData.parts !== parts) this.group.clear();
+    if (this.group.children.length !== matrices.length * parts || this.group.userData.parts !== parts)
+      this.group.clear();
     this.group.userData.parts = parts;
     matrices.forEach((matrix, copy) => {
       const placed = multiply(matrix, fromAnchor);
       const faces = this.childAt(copy * parts, () => new Mesh(geometry.faces, faceMaterials), placed);
       faces.material = faceMaterials.length === 1 ? faceMaterials[0] : faceMaterials;
       if (!wireMaterial) return;
-      const lines = this.childAt(copy * parts + 1, () => new LineSegments(geometry.wire(mesh), wireMaterial), placed);
+      const lines = this.childAt(
+        copy * parts + 1,
+        () => new LineSegments(geometry.wire(mesh), wireMaterial),
+        placed,
+      );
       lines.material = wireMaterial;
     });
     this.bounds = unite(matrices.map((matrix) => transformBounds(matrix, geometry.bounds)));

@@ -34,10 +34,15 @@ export function Dock({ tools, children, above }: DockProps): ReactElement {
     >
       {above}
       {landscape ? null : values}
-      <View style={floating.area} className={`items-start gap-2 ${leftHanded ? 'flex-row-reverse' : 'flex-row'}`}>
+      <View
+        style={floating.area}
+        className={`items-start gap-2 ${leftHanded ? 'flex-row-reverse' : 'flex-row'}`}
+      >
         <UndoRedo />
         {landscape ? values : null}
-        {tools ? <ChipRow className={landscape && values ? 'max-w-[50%] shrink' : 'shrink'}>{tools}</ChipRow> : null}
+        {tools ? (
+          <ChipRow className={landscape && values ? 'max-w-[50%] shrink' : 'shrink'}>{tools}</ChipRow>
+        ) : null}
       </View>
     </View>
   );

@@ -41,7 +41,9 @@ function ViewChoices(): ReactElement {
     <>
       <Segmented label="Look" options={looks} value={look} onChange={setLook} />
       <Toggle label="Wireframe" value={wireframe} onChange={setWireframe} />
-      {hasCamera ? <Toggle label="Look through camera" value={throughCamera} onChange={setThroughCamera} /> : null}
+      {hasCamera ? (
+        <Toggle label="Look through camera" value={throughCamera} onChange={setThroughCamera} />
+      ) : null}
     </>
   );
 }

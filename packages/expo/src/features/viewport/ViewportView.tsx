@@ -43,7 +43,8 @@ export function ViewportView(): ReactElement {
           aria-label={LABEL}
           className="flex-1"
           onLayout={({ nativeEvent: { layout } }) => {
-            if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+            if (layout.width > 0 && layout.height > 0)
+              setSize({ width: layout.width, height: layout.height });
           }}
         >
           {size ? (

@@ -50,7 +50,12 @@ export async function captureThumbnail(): Promise<Uint8Array | null> {
   if (!viewport.stage || editor.hasDraft || editor !== useOpenProject.getState().editor) return null;
   scenery.update({ wireframe: false });
   const { shown } = scenery.model;
-  const { orbit } = frameWithin(THREE_QUARTERS, shown.length > 0 ? outlinePoints(shown) : [[0, 0, 0]], THUMBNAIL, THUMBNAIL_ROOM);
+  const { orbit } = frameWithin(
+    THREE_QUARTERS,
+    shown.length > 0 ? outlinePoints(shown) : [[0, 0, 0]],
+    THUMBNAIL,
+    THUMBNAIL_ROOM,
+  );
   const camera = freeShot(orbit, THUMBNAIL);
   const pixels = expose(viewport.stage, { ...THUMBNAIL, camera, look: 'lit', transparent: true });
   return runJob(encodePng(pixels), { clock: jobClock, sliceMs: 6 });
@@ -71,7 +76,10 @@ function expose(stage: Stage, request: RenderRequest): ImagePixels {
   scenery.materials.show(look, false);
   scenery.showGuides(false);
   const view = viewOf(shot, size, tightRange(shot, scenery.model.bounds));
-  return { ...size, rgba: stage.capture({ size, model: [scenery.model.scene, view], transparent, bottomUp }) };
+  return {
+    ...size,
+    rgba: stage.capture({ size, model: [scenery.model.scene, view], transparent, bottomUp }),
+  };
 }
 
 function liveStage(): Stage {

@@ -87,7 +87,8 @@ export class Gestures {
       this.state = { name: this.targets.tool.press(input) ? 'tool' : 'pressed', contact };
       return;
     }
-    const canTap = state.name === 'chord' ? state.canTap : 'contact' in state && state.contact.reach <= TAP_SLOP;
+    const canTap =
+      state.name === 'chord' ? state.canTap : 'contact' in state && state.contact.reach <= TAP_SLOP;
     this.state = { name: 'chord', spread: this.spread(), time: input.time, canTap };
   }
 
@@ -149,7 +150,11 @@ export class Gestures {
     const turn = Math.atan2(Math.sin(to.angle - from.angle), Math.cos(to.angle - from.angle));
     const isTwisting = Math.abs(state.turned) > TWIST_THRESHOLD;
     if (!isTwisting) state.turned += turn;
-    this.targets.pinch({ shift: between(from.center, to.center), zoom: to.gap / from.gap, twist: isTwisting ? turn : 0 });
+    this.targets.pinch({
+      shift: between(from.center, to.center),
+      zoom: to.gap / from.gap,
+      twist: isTwisting ? turn : 0,
+    });
   }
 
   private spread(): Spread {

@@ -79,7 +79,9 @@ export class Navigator {
     const [x, y] = toScreen(view, center);
     const isInView = this.depthOf(center) > 0 && x >= 0 && x <= view.width && y >= 0 && y <= view.height;
     if (isInView && this.depthOf(center) > radius * (CLOSE_UP + 1)) this.pivot = center;
-    else this.pivot = this.surroundings.surfaceAt(middle) ?? (isInView ? center : this.atPivotDepth(view, middle));
+    else
+      this.pivot =
+        this.surroundings.surfaceAt(middle) ?? (isInView ? center : this.atPivotDepth(view, middle));
   }
 
   orbit([right, down]: Vec2): void {
@@ -114,7 +116,9 @@ export class Navigator {
 
   /** For a gesture over empty space. */
   private atPivotDepth(view: View, point: Vec2): Vec3 {
-    const depth = [this.pivot, this.focus.center].map((place) => this.depthOf(place)).find((along) => along > 0);
+    const depth = [this.pivot, this.focus.center]
+      .map((place) => this.depthOf(place))
+      .find((along) => along > 0);
     const { direction } = rayThrough(view, point);
     const slant = dot(direction, worldDirection(this.current, [0, 0, -1]));
     return add(this.current.position, scale(direction, (depth ?? this.focus.radius) / slant));

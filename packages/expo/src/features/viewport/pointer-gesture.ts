@@ -32,10 +32,15 @@ export function createPointerGesture(): ComposedGesture {
   const hover = Gesture.Hover()
     .runOnJS(true)
     .onUpdate(({ x, y, pointerType }) => {
-      if (gestures.isIdle && pointerType !== PointerType.TOUCH) tools.hover({ point: [x, y], pressure: null });
+      if (gestures.isIdle && pointerType !== PointerType.TOUCH)
+        tools.hover({ point: [x, y], pressure: null });
     })
     .onFinalize(() => tools.hover(null));
-  return Gesture.Simultaneous(contacts(gestures), hover, ...(Platform.OS === 'ios' ? trackpad() : mouseButtons()));
+  return Gesture.Simultaneous(
+    contacts(gestures),
+    hover,
+    ...(Platform.OS === 'ios' ? trackpad() : mouseButtons()),
+  );
 }
 
 export function turnWheel({ point, right, down, pans }: WheelTurn): void {
@@ -58,7 +63,13 @@ function contacts(gestures: Gestures): PanGesture {
   const inputsOf = ({ changedTouches, pointerType }: GestureTouchEvent): PointerInput[] => {
     const isPen = pointerType === PointerType.STYLUS;
     const time = performance.now();
-    return changedTouches.map(({ id, x, y }) => ({ id, isPen, time, point: [x, y], pressure: isPen ? pressure : null }));
+    return changedTouches.map(({ id, x, y }) => ({
+      id,
+      isPen,
+      time,
+      point: [x, y],
+      pressure: isPen ? pressure : null,
+    }));
   };
   const notePressure = ({ stylusData }: { stylusData?: { pressure: number } }): void => {
     pressure = stylusData?.pressure ?? pressure;
@@ -126,6 +137,8 @@ function panning(pan: PanGesture): PanGesture {
 }
 
 /** Phones hand these gestures fingers too. */
-function byMouse<Event extends { pointerType: PointerType }>(handler: (event: Event) => void): (event: Event) => void {
+function byMouse<Event extends { pointerType: PointerType }>(
+  handler: (event: Event) => void,
+): (event: Event) => void {
   return (event) => (event.pointerType === PointerType.MOUSE ? handler(event) : undefined);
 }

@@ -75,7 +75,10 @@ export class Scenery {
     for (const { id, transform } of marksInView(getProject(), view, near)) {
       const normal = worldDirection(orbitAt(transform), [0, 0, -1]);
       const point = transform.position;
-      const middle = toScreen(view, add(point, scale(normal, worldPerPoint(view, point) * CAMERA_MARK_SIZE * 0.6)));
+      const middle = toScreen(
+        view,
+        add(point, scale(normal, worldPerPoint(view, point) * CAMERA_MARK_SIZE * 0.6)),
+      );
       if (Math.hypot(middle[0] - x, middle[1] - y) > CAMERA_MARK_SIZE * 0.7) continue;
       return { objectId: id, point, normal, distance: distance(point, rayThrough(view, [x, y]).origin) };
     }

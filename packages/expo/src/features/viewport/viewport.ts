@@ -240,7 +240,10 @@ class Viewport {
 
   private frameFrom(orbit: Navigator['current'], objectId: string | null): void {
     const { width, height } = this.screenSize;
-    const room = { width: width * 0.8, height: Math.max(height * 0.5, Math.min(height * 0.72, height - 150)) };
+    const room = {
+      width: width * 0.8,
+      height: Math.max(height * 0.5, Math.min(height * 0.72, height - 150)),
+    };
     this.navigator.jumpTo(frameWithin(orbit, this.pointsToFrame(objectId), this.screenSize, room));
   }
 
@@ -258,7 +261,9 @@ function cameraLookedThrough(): Shot | null {
   if (!useView.getState().throughCamera) return null;
   const { objects, activeCameraId } = getProject();
   const camera = findById(objects, activeCameraId);
-  return camera?.kind === 'camera' ? { transform: poseAt(camera, useWorkspace.getState().frame), lens: camera.lens } : null;
+  return camera?.kind === 'camera'
+    ? { transform: poseAt(camera, useWorkspace.getState().frame), lens: camera.lens }
+    : null;
 }
 
 export const viewport = new Viewport();

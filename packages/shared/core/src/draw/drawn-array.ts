@@ -40,8 +40,13 @@ export class DrawnArray<Values extends VertexValues> {
       values.set(source.subarray(ranges[i] * stride, ranges[i + 1] * stride), ranges[i] * stride);
     const places = placesOf(copySources, ranges);
     for (let i = 0; i < places.length; i += 2) {
-      for (let copy = places[i], end = places[i + 1], to = (weldedCount + copy) * stride; copy < end; copy++) {
-        for (let from = copySources[copy] * stride, last = from + stride; from < last; ) values[to++] = source[from++];
+      for (
+        let copy = places[i], end = places[i + 1], to = (weldedCount + copy) * stride;
+        copy < end;
+        copy++
+      ) {
+        for (let from = copySources[copy] * stride, last = from + stride; from < last;)
+          values[to++] = source[from++];
       }
     }
     return [...ranges, ...mergeRanges(places).map((place) => weldedCount + place)];

@@ -60,7 +60,11 @@ export function* layingOut(source: Mesh, withUvs: boolean): Job<DrawLayout> {
     uvs: uvs && new Float32Array(yield* stage(0.75, 0.8, perVertex(uvs, drawnCorners, drawnCount))),
     tints: tints && new Uint8Array(yield* stage(0.8, 0.85, perVertex(tints, drawnCorners, drawnCount))),
     fans: seams?.cornerFans
-      ? yield* stage(0.85, 1, gatherFans(seams.fanVertices, seams.cornerFans, triangles, corners, drawnCorners))
+      ? yield* stage(
+          0.85,
+          1,
+          gatherFans(seams.fanVertices, seams.cornerFans, triangles, corners, drawnCorners),
+        )
       : null,
   };
   known.set(corners, { inputs, layout });
@@ -80,12 +84,13 @@ function* sortBySlot(
   const indices = new Uint32Array(triangles.length);
   yield* inChunks(faces, CHUNK / 4, (start, end) => {
     let from = (faceStarts[start] - 2 * start) * 3;
-    for (let face = start; face < end; ) {
+    for (let face = start; face < end;) {
       const slot = slots ? slots[face] : 0;
       if (slots) while (face < end && slots[face] === slot) face++;
       else face = end;
       let to = filled[slot];
-      for (const last = (faceStarts[face] - 2 * face) * 3; from < last; ) indices[to++] = drawnCorners[triangles[from++]];
+      for (const last = (faceStarts[face] - 2 * face) * 3; from < last;)
+        indices[to++] = drawnCorners[triangles[from++]];
       filled[slot] = to;
     }
   });
@@ -101,7 +106,11 @@ function groupsOf(faceStarts: Uint32Array, slots: Uint16Array): SlotGroup[] {
 }
 
 /** Moves an array of one or two words per corner to the corners' drawn vertices. */
-function* perVertex(values: Float32Array | Uint8Array, drawnCorners: Uint32Array, count: number): Job<ArrayBuffer> {
+function* perVertex(
+  values: Float32Array | Uint8Array,
+  drawnCorners: Uint32Array,
+  count: number,
+): Job<ArrayBuffer> {
   const source = wordsOf(values);
   const isPair = values instanceof Float32Array;
   const moved = new Int32Array(isPair ? count * 2 : count);

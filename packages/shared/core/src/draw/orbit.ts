@@ -20,7 +20,11 @@ export function uprightOrbit(yaw: number, pitch: number, position: Vec3 = [0, 0,
 }
 
 export function transformOf({ position, yaw, pitch, tilt }: Orbit): Transform {
-  return { position, rotation: asQuat(quat.rotateX([], quat.rotateY([], tilt, yaw), pitch)), scale: [1, 1, 1] };
+  return {
+    position,
+    rotation: asQuat(quat.rotateX([], quat.rotateY([], tilt, yaw), pitch)),
+    scale: [1, 1, 1],
+  };
 }
 
 /** The orbit that sees what a camera at `transform` sees. */
@@ -38,13 +42,21 @@ export function worldDirection(orbit: Orbit, direction: Vec3): Vec3 {
 /** `pivot` keeps its place on the screen. The camera stops over the poles. */
 export function turnAround(orbit: Orbit, pivot: Vec3, yaw: number, pitch: number): Orbit {
   const limit = Math.PI / 2;
-  return swing(orbit, { ...orbit, yaw: orbit.yaw + yaw, pitch: clamp(orbit.pitch + pitch, -limit, limit) }, pivot);
+  return swing(
+    orbit,
+    { ...orbit, yaw: orbit.yaw + yaw, pitch: clamp(orbit.pitch + pitch, -limit, limit) },
+    pivot,
+  );
 }
 
 /** Turns the picture clockwise around `pivot`. */
 export function twistAround(orbit: Orbit, pivot: Vec3, angle: number): Orbit {
   const turn = quat.setAxisAngle([], worldDirection(orbit, [0, 0, 1]), angle);
-  return swing(orbit, { ...orbit, tilt: asQuat(quat.normalize([], quat.multiply([], turn, orbit.tilt))) }, pivot);
+  return swing(
+    orbit,
+    { ...orbit, tilt: asQuat(quat.normalize([], quat.multiply([], turn, orbit.tilt))) },
+    pivot,
+  );
 }
 
 /** Things at `anchor` grow by `factor`, and stay in place on the screen. */

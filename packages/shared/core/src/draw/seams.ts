@@ -75,7 +75,9 @@ class Splitter {
         const first = heads[vertex] - 1;
         if (first < 0) heads[vertex] = corner + 1;
         else if (
-          (uvWords && (uvWords[corner * 2] !== uvWords[first * 2] || uvWords[corner * 2 + 1] !== uvWords[first * 2 + 1])) ||
+          (uvWords &&
+            (uvWords[corner * 2] !== uvWords[first * 2] ||
+              uvWords[corner * 2 + 1] !== uvWords[first * 2 + 1])) ||
           (tintWords && tintWords[corner] !== tintWords[first])
         )
           marks[vertex] |= SEAM;
@@ -165,16 +167,17 @@ class Splitter {
   private join(corner: number, neighbour: number): void {
     const { corners } = this.mesh;
     const other = this.edgeOwners[neighbour] - 1;
-    if (other >= 0 && corners[other] === corners[corner]) this.parents[this.rootOf(corner)] = this.rootOf(other);
+    if (other >= 0 && corners[other] === corners[corner])
+      this.parents[this.rootOf(corner)] = this.rootOf(other);
     else this.edgeOwners[neighbour] = corner + 1;
   }
 
   private rootOf(corner: number): number {
     const { parents } = this;
     while (parents[corner] !== corner) {
- parents[corner] = parents[parents[corner]];
- corner = parents[corner];
-}
+      parents[corner] = parents[parents[corner]];
+      corner = parents[corner];
+    }
     return corner;
   }
 }

@@ -29,7 +29,7 @@ function filterRows(rgba: Uint8Array, rowSize: number, start: number, end: numbe
   for (let row = start, to = 0; row < end; row++) {
     let from = row * rowSize;
     rows[to++] = SUB_FILTER;
-    for (const second = from + 4; from < second; ) rows[to++] = rgba[from++];
+    for (const second = from + 4; from < second;) rows[to++] = rgba[from++];
     for (const last = (row + 1) * rowSize; from < last; from++) rows[to++] = rgba[from] - rgba[from - 4];
   }
   return rows;

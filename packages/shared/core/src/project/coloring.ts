@@ -10,8 +10,9 @@ export function isColored(project: Project): boolean {
   const surfaces = meshObjects(project).map(({ surface }) => surface);
   const used = new Set(surfaces.flatMap(({ materialIds }) => materialIds));
   return (
-    project.materials.some(({ id, baseColor, texture }) => used.has(id) && (texture || `${baseColor}` !== plain)) ||
-    surfaces.some(({ mesh, layers }) => mesh.tints !== null || layers.filter(isShown).some(hasPaint))
+    project.materials.some(
+      ({ id, baseColor, texture }) => used.has(id) && (texture || `${baseColor}` !== plain),
+    ) || surfaces.some(({ mesh, layers }) => mesh.tints !== null || layers.filter(isShown).some(hasPaint))
   );
 }
 
