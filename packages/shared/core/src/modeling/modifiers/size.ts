@@ -61,3 +61,10 @@ function timesOver({ vertices, edges, faces, corners }: MeshSize, copies: number
     corners: corners * copies,
   };
 }
+
+/** A stack that passes through no more corners than this is worked out within a frame or two on a phone. */
+const LIGHT_CORNERS = 40_000;
+
+export function isLight(source: MeshSize, modifiers: readonly Modifier[]): boolean {
+  return stackSizes(source, modifiers).every(({ corners }) => corners <= LIGHT_CORNERS);
+}

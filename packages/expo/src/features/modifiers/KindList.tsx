@@ -1,0 +1,29 @@
+import type { Modifier } from '@sculpt/core/modeling/modifiers/modifier';
+import { MODIFIER_NAMES } from '@sculpt/core/modeling/modifiers/settings';
+import type { MeshObject } from '@sculpt/core/project/project';
+import type { ReactElement } from 'react';
+
+import { Row } from '../../components/Row';
+import { MODIFIER_KINDS } from './kinds';
+
+/** The modifiers that can be added. */
+export function KindList({ object, onChoose }: { object: MeshObject; onChoose: () => void }): ReactElement {
+  return (
+    <>
+      {Object.entries(MODIFIER_KINDS).map(([type, { icon, purpose, badge, add, Choices }]) => (
+        <Row
+          key={type}
+          label={MODIFIER_NAMES[type as Modifier['type']]}
+          detail={purpose}
+          icon={icon}
+          badge={badge}
+          trailing={Choices ? <Choices object={object} onChoose={onChoose} /> : null}
+          onPress={() => {
+            onChoose();
+            void add(object);
+          }}
+        />
+      ))}
+    </>
+  );
+}
