@@ -19,7 +19,13 @@ export function addMirror(object: MeshObject, axis?: Axis): Promise<void> {
 }
 
 /** The axis is chosen before adding, since adding cuts the mesh along it. */
-export function MirrorChoices({ object, onChoose }: { object: MeshObject; onChoose: () => void }): ReactElement {
+export function MirrorChoices({
+  object,
+  onChoose,
+}: {
+  object: MeshObject;
+  onChoose: () => void;
+}): ReactElement {
   return (
     <View className="flex-row gap-1.5 py-1.5 pr-2">
       {AXES.map(({ value, label }) => (

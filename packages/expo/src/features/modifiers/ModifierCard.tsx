@@ -57,7 +57,8 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
   const name = MODIFIER_NAMES[modifier.type];
   const address = { objectId: object.id, modifierId: modifier.id };
   const index = object.modifiers.indexOf(modifier);
-  const move = (by: number): void => void changeStack(`Move ${name}`, object.id, moveModifier(address, index + by));
+  const move = (by: number): void =>
+    void changeStack(`Move ${name}`, object.id, moveModifier(address, index + by));
   const apply = (): void => {
     const baked = bakedWith(object, modifier.id);
     if (baked.every((other) => kindOf(other)?.mayApply?.({ object, modifier: other }) ?? true))

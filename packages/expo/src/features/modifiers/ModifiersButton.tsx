@@ -13,7 +13,13 @@ export function ModifiersButton(): ReactElement {
   if (open && !object) setOpen(false);
   return (
     <>
-      <IconButton label="Modifiers" icon={Wrench} selected={open} disabled={!object} onPress={() => setOpen(!open)} />
+      <IconButton
+        label="Modifiers"
+        icon={Wrench}
+        selected={open}
+        disabled={!object}
+        onPress={() => setOpen(!open)}
+      />
       {open && object ? (
         <Sheet live title="Modifiers" onClose={() => setOpen(false)}>
           <ModifierStack key={object.id} object={object} />

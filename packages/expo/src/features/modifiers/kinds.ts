@@ -12,7 +12,13 @@ import type { IconShape } from '../../components/Icon';
 import { newId } from '../../lib/ids';
 import { appendModifier, AXES } from './actions';
 import { addMirror, MirrorChoices } from './MirrorChoices';
-import { ArraySettings, MirrorSettings, type SettingsProps, SmoothSettings, SubsurfSettings } from './ModifierSettings';
+import {
+  ArraySettings,
+  MirrorSettings,
+  type SettingsProps,
+  SmoothSettings,
+  SubsurfSettings,
+} from './ModifierSettings';
 
 export interface ModifierKind<Kind extends Modifier = Modifier> {
   icon: IconShape;

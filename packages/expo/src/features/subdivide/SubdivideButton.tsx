@@ -20,7 +20,8 @@ export function SubdivideButton(): ReactElement {
     getEditor().settle();
     const object = getSelectedMesh();
     // The sheet's count needs the edges, which a large mesh is slow to list.
-    if (object && (await runWithProgress('Counting vertices', findEdges(object.surface.mesh)))) setSubject(object);
+    if (object && (await runWithProgress('Counting vertices', findEdges(object.surface.mesh))))
+      setSubject(object);
   };
   return (
     <>

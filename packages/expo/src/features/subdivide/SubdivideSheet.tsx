@@ -39,7 +39,13 @@ function obstacleTo(object: MeshObject, size: MeshSize): string | null {
 }
 
 /** A light mesh shows the result while the sheet is open. */
-export function SubdivideSheet({ object, onClose }: { object: MeshObject; onClose: () => void }): ReactElement {
+export function SubdivideSheet({
+  object,
+  onClose,
+}: {
+  object: MeshObject;
+  onClose: () => void;
+}): ReactElement {
   const [style, setStyle] = useState<SubdivisionStyle>('smooth');
   const before = sizeOf(object.surface.mesh);
   const after = subdividedSize(before, 1);

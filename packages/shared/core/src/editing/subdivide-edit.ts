@@ -3,6 +3,8 @@ import { remapSurface } from '../layers/remap';
 import type { Surface } from '../layers/surface';
 import type { SubdivisionStyle } from '../mesh/subdivision/points';
 import { subdivideMesh } from '../mesh/subdivision/subdivide';
+import { seamsOf } from '../modeling/modifiers/mirror-plane';
+import type { Modifier } from '../modeling/modifiers/modifier';
 import { sizeOf, subdividedSize } from '../modeling/modifiers/size';
 import { getMeshObject, updateSurface } from '../project/access';
 import { checkNewMeshSize } from '../project/limits';
@@ -19,14 +21,19 @@ export function subdivideObject(objectId: string, style: SubdivisionStyle, level
       surface = yield* stage(
         progressAfter(level),
         progressAfter(level + 1),
-        subdivideSurface(surface, style),
+        subdivideSurface(surface, style, object.modifiers),
       );
     }
     return updateSurface(project, objectId, () => surface);
   };
 }
 
-function* subdivideSurface(surface: Surface, style: SubdivisionStyle): Job<Surface> {
-  const rebuild = yield* stage(0, 0.7, subdivideMesh(surface.mesh, style));
+function* subdivideSurface(
+  surface: Surface,
+  style: SubdivisionStyle,
+  modifiers: readonly Modifier[],
+): Job<Surface> {
+  const seams = seamsOf(surface.mesh.positions, modifiers);
+  const rebuild = yield* stage(0, 0.7, subdivideMesh(surface.mesh, style, seams));
   return (yield* stage(0.7, 1, remapSurface(surface, rebuild))).surface;
 }

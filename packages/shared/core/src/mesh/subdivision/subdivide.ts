@@ -2,19 +2,23 @@ import { inChunks, stage, type Job } from '../../jobs/job';
 import { uniformFaceStarts, type Mesh } from '../mesh';
 import { NEW_SMOOTH_EDGE, type Rebuild, type Weights } from '../rebuild';
 import { CHUNK, planSubdivision, type Plan } from './plan';
-import { placePoints, type SubdivisionStyle } from './points';
+import { placePoints, type Seams, type SubdivisionStyle } from './points';
 import { continueEdges, cornerWeightCount, joinQuads, splitUvs, weighCorners } from './quads';
 
 /** An inherited order frays a little at each level, so a mesh is sorted afresh while that is cheap. */
 const FEWEST_TO_INHERIT_ORDER = 50_000;
 
 /** Splits every face into a quad per corner. Smooth subdivision leaves no hard edges; flat keeps them. */
-export function* subdivideMesh(mesh: Mesh, style: SubdivisionStyle): Job<Rebuild & { readonly plan: Plan }> {
+export function* subdivideMesh(
+  mesh: Mesh,
+  style: SubdivisionStyle,
+  seams: Seams | null = null,
+): Job<Rebuild & { readonly plan: Plan }> {
   const plan = yield* stage(0, 0.25, planSubdivision(mesh));
   const overFaces = (from: number, to: number, work: (start: number, end: number) => void): Job<void> =>
     stage(from, to, inChunks(plan.facePoints.length, CHUNK, work));
   const quads = mesh.corners.length;
-  const positions = yield* stage(0.25, 0.55, placePoints(plan, mesh.positions, style));
+  const positions = yield* stage(0.25, 0.55, placePoints(plan, mesh.positions, style, seams));
 
   const corners = new Uint32Array(quads * 4);
   yield* overFaces(0.55, 0.65, (start, end) => joinQuads(plan, corners, start, end));
