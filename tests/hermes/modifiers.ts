@@ -6,7 +6,12 @@ import { finish } from '@sculpt/core/jobs/job';
 import { boundsOf } from '@sculpt/core/math/bounds';
 import { faceCount, vertexCount } from '@sculpt/core/mesh/mesh';
 import { createShape } from '@sculpt/core/mesh/shapes';
-import { createArray, createMirror, createSmooth, createSubsurf } from '@sculpt/core/modeling/modifiers/settings';
+import {
+  createArray,
+  createMirror,
+  createSmooth,
+  createSubsurf,
+} from '@sculpt/core/modeling/modifiers/settings';
 import { meshObjects } from '@sculpt/core/project/access';
 import { evaluatedSurface } from '@sculpt/core/project/evaluate';
 import { countingIds, projectWith } from '../core/support/projects';
@@ -29,7 +34,11 @@ check('a stack of every free modifier is built, applied and undone', async () =>
   const mirror = createMirror('mirror', 0);
   assertEqual(finish(mirrorLoss(editor.project, id, mirror)), null);
   editor.apply('Mirror', (project) => finish(putMirror(id, mirror)(project)));
-  for (const modifier of [createSubsurf('subsurf', surface), createArray('array', surface), createSmooth('smooth')])
+  for (const modifier of [
+    createSubsurf('subsurf', surface),
+    createArray('array', surface),
+    createSmooth('smooth'),
+  ])
     editor.apply('Add', addModifier(id, modifier));
   const shown = evaluatedSurface(object());
   assert(evaluatedSurface(object()) === shown);

@@ -1,4 +1,5 @@
 import { stage, type Job } from '../jobs/job';
+import { findEdges } from '../mesh/edges';
 import { getMeshObject } from '../project/access';
 import { evaluate } from '../project/evaluate';
 import { checkProjectLimits } from '../project/limits';
@@ -12,9 +13,13 @@ export type SlowEdit = (project: Project) => Job<Project>;
 export function* readyToShow(edited: Project | Job<Project>, objectId: string): Job<Project> {
   const isJob = 'next' in edited;
   const project = isJob ? yield* stage(0, 0.4, edited) : edited;
-  checkProjectLimits(project);
   const object = getMeshObject(project, objectId);
-  const { mesh } = yield* stage(isJob ? 0.4 : 0, 0.5, evaluate(object));
+  const begun = isJob ? 0.4 : 0;
+  // The limits would otherwise list the edges in one go, to predict the count.
+  if (object.modifiers.some(({ type, enabled }) => enabled && type === 'subsurf'))
+    yield* stage(begun, begun, findEdges(object.surface.mesh));
+  checkProjectLimits(project);
+  const { mesh } = yield* stage(begun, 0.5, evaluate(object));
   yield* stage(0.5, 0.9, prepareMesh(mesh));
   yield* stage(0.9, 1, prepareMesh(object.surface.mesh));
   return project;

@@ -46,9 +46,15 @@ function mixColors(old: Int32Array, blended: Int32Array, blend: Blend, start: nu
     const last = starts[row + 1];
     const lead = old[sources[first]];
     let i = first + 1;
-    while (i < last && old[sources[i]] === lead) i++;
+    let other = lead;
+    while (i < last && (other = old[sources[i]]) === lead) i++;
     if (i === last) {
       if (lead !== 0) blended[element] = lead;
+      continue;
+    }
+    if (last - first === 2 && (lead ^ other) >>> 24 === 0 && shares[first] === 0.5) {
+      // The middle of an edge at one alpha: the mean of all four bytes at once, rounded up.
+      blended[element] = (lead | other) - (((lead ^ other) & 0xfefefe) >> 1);
       continue;
     }
     let red = 0;

@@ -20,7 +20,13 @@ export type Paint = Pick<Surface, 'layers' | 'sculptMask'>;
 export function* remapSurface(surface: Surface, rebuild: Rebuild): Job<Remapped> {
   const { mesh, blend } = yield* stage(0, 0.5, remapMesh(surface.mesh, rebuild));
   const paint = yield* stage(0.5, 1, remapPaint(surface, blend));
-  return { surface: { ...surface, ...paint, mesh }, order: blend.order ?? countingUp(vertexCount(mesh)) };
+  let { order } = blend;
+  return {
+    surface: { ...surface, ...paint, mesh },
+    get order(): Uint32Array {
+      return (order ??= countingUp(vertexCount(mesh)));
+    },
+  };
 }
 
 /** The first half of `remapSurface`: the new mesh, and the blend that takes per-vertex values to it. */
