@@ -1,5 +1,6 @@
 import { add, cross, dot, normalize, scale, subtract, vectorAt, type Vec3 } from '../math/vector';
 import { edgesOf, type Edges } from '../mesh/edges';
+import { faceNormal, measuredOnce } from '../mesh/face-measures';
 import type { Mesh } from '../mesh/mesh';
 
 /**
@@ -15,11 +16,12 @@ export interface Fan {
 export class Connectivity {
   readonly mesh: Mesh;
   readonly edges: Edges;
-  private readonly normals = new Map<number, Vec3>();
+  readonly normal: (face: number) => Vec3;
 
   constructor(mesh: Mesh) {
     this.mesh = mesh;
     this.edges = edgesOf(mesh);
+    this.normal = measuredOnce(mesh, faceNormal);
   }
 
   face(corner: number): number {
@@ -45,7 +47,8 @@ export class Connectivity {
   cornersOf(face: number): number[] {
     const { faceStarts } = this.mesh;
     const corners: number[] = [];
-    for (let corner = faceStarts[face], end = faceStarts[face + 1]; corner < end; corner++) corners.push(corner);
+    for (let corner = faceStarts[face], end = faceStarts[face + 1]; corner < end; corner++)
+      corners.push(corner);
     return corners;
   }
 
@@ -102,25 +105,6 @@ export class Connectivity {
   /** The unit direction from a corner's edge into its face. */
   inward(corner: number): Vec3 {
     return normalize(cross(this.normal(this.face(corner)), this.ahead(corner)));
-  }
-
-  /** Zero for a face with no area. */
-  normal(face: number): Vec3 {
-    let normal = this.normals.get(face);
-    if (!normal) {
-      const first = this.mesh.faceStarts[face];
-      const origin = this.point(first);
-      let sum: Vec3 = [0, 0, 0];
-      let from = subtract(this.point(first + 1), origin);
-      for (let corner = first + 2, end = this.mesh.faceStarts[face + 1]; corner < end; corner++) {
-        const to = subtract(this.point(corner), origin);
-        sum = add(sum, cross(from, to));
-        from = to;
-      }
-      normal = normalize(sum);
-      this.normals.set(face, normal);
-    }
-    return normal;
   }
 
   /** The mean of a fan's face normals, by the angle that each face has there. */

@@ -41,7 +41,7 @@ function continuation(links: Connectivity, corner: number): number {
 export function edgeRings(links: Connectivity, edges: Selection): Selection {
   const flags = edges.flags.slice();
   const crossFrom = (start: number): void => {
-    for (let corner = start; corner >= 0 && links.sides(links.face(corner)) === 4; ) {
+    for (let corner = start; corner >= 0 && links.sides(links.face(corner)) === 4;) {
       const opposite = links.next(links.next(corner));
       if (flags[links.edge(opposite)]) return;
       flags[links.edge(opposite)] = 1;

@@ -8,7 +8,10 @@ import { MeshBuilder, type ToolResult } from './builder';
 export function* deleteElements(mesh: Mesh, selection: Selection): Job<ToolResult> {
   const { members } = facesWith(mesh, selection, 'some');
   if (members.length === faceCount(mesh))
-    throw notAllowed('A mesh needs at least one face.', 'To remove all of it, delete the object in Object mode.');
+    throw notAllowed(
+      'A mesh needs at least one face.',
+      'To remove all of it, delete the object in Object mode.',
+    );
   const builder = new MeshBuilder(mesh);
   members.forEach((face) => builder.removeFace(face));
   return yield* builder.build();

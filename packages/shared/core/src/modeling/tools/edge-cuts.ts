@@ -48,7 +48,11 @@ export class EdgeCuts {
     const next = links.next(corner);
     const share = piece / (cuts + 1);
     const place = links.vertex(corner) < links.vertex(next) ? piece - 1 : cuts - piece;
-    return { vertex: this.firstVertex[links.edge(corner)] + place, mix: [corner, 1 - share, next, share], edge: corner };
+    return {
+      vertex: this.firstVertex[links.edge(corner)] + place,
+      mix: [corner, 1 - share, next, share],
+      edge: corner,
+    };
   }
 
   /** Edges inside a flat-shaded face are hard, so that it stays crisp when they are moved. */

@@ -39,7 +39,9 @@ function* extrudeBorders({ links, seam }: ToolInput, borders: number[], amount: 
     const { corners } = links.fan(corner);
     let tip = tips.get(corners[0]);
     if (!tip) {
-      const ends = [corners[0], links.previous(corners[corners.length - 1])].filter((end) => isChosen.has(end));
+      const ends = [corners[0], links.previous(corners[corners.length - 1])].filter((end) =>
+        isChosen.has(end),
+      );
       const inward = mitre(links.inward(ends[0]), links.inward(ends[ends.length - 1]));
       const step = alongPlanes(scale(inward, -amount), seam[links.vertex(corner)]);
       const rest = links.point(corner);

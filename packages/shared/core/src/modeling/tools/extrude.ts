@@ -60,12 +60,18 @@ function* findSheets(region: Region): Job<Uint8Array> {
         }
       }
     }
-    if (rim.length > 0 && rim.every((corner) => links.isBorder(corner))) for (const face of patch) isSheet[face] = 1;
+    if (rim.length > 0 && rim.every((corner) => links.isBorder(corner)))
+      for (const face of patch) isSheet[face] = 1;
   });
   return isSheet;
 }
 
-function* extrude(region: Region, lifts: readonly Lift[], isSheet: Uint8Array, amount: number): Job<ToolResult> {
+function* extrude(
+  region: Region,
+  lifts: readonly Lift[],
+  isSheet: Uint8Array,
+  amount: number,
+): Job<ToolResult> {
   const { links } = region;
   const builder = new MeshBuilder(links.mesh);
   const liftedVertex = new Uint32Array(links.mesh.corners.length);
@@ -78,8 +84,16 @@ function* extrude(region: Region, lifts: readonly Lift[], isSheet: Uint8Array, a
       spokeAt[corner] = spoke;
     }
   });
-  const low = (corner: number, edge: number): NewCorner => ({ vertex: links.vertex(corner), mix: [corner, 1], edge });
-  const high = (corner: number, edge: number): NewCorner => ({ vertex: liftedVertex[corner], mix: [corner, 1], edge });
+  const low = (corner: number, edge: number): NewCorner => ({
+    vertex: links.vertex(corner),
+    mix: [corner, 1],
+    edge,
+  });
+  const high = (corner: number, edge: number): NewCorner => ({
+    vertex: liftedVertex[corner],
+    mix: [corner, 1],
+    edge,
+  });
   const creased = (corner: number): number => (region.isRim(corner) ? NEW_HARD_EDGE : corner);
 
   yield* visit(0.2, 0.7, region.faces.members, (face) => {
@@ -88,7 +102,10 @@ function* extrude(region: Region, lifts: readonly Lift[], isSheet: Uint8Array, a
     const addFace = (outline: NewCorner[], isSelected = false): void =>
       builder.addFace(face, isInsideOut ? flipped(outline) : outline, isSelected);
     builder.removeFace(face);
-    addFace(corners.map((corner) => high(corner, creased(corner))), true);
+    addFace(
+      corners.map((corner) => high(corner, creased(corner))),
+      true,
+    );
     if (isSheet[face]) addFace(flipped(corners.map((corner) => low(corner, creased(corner)))));
     for (const corner of corners) {
       if (!region.isRim(corner)) continue;
@@ -96,7 +113,12 @@ function* extrude(region: Region, lifts: readonly Lift[], isSheet: Uint8Array, a
       const twin = links.twin(corner);
       if (twin >= 0) builder.harden(twin);
       const foot = twin >= 0 || links.isBorder(corner) ? NEW_HARD_EDGE : corner;
-      addFace([low(corner, foot), low(next, spokeAt[next]), high(next, NEW_HARD_EDGE), high(corner, spokeAt[corner])]);
+      addFace([
+        low(corner, foot),
+        low(next, spokeAt[next]),
+        high(next, NEW_HARD_EDGE),
+        high(corner, spokeAt[corner]),
+      ]);
     }
   });
   return yield* stage(0.7, 1, builder.build());

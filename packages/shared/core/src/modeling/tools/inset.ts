@@ -6,7 +6,7 @@ import { MeshBuilder, type NewCorner, type ToolResult } from './builder';
 import { AT_REST, clearance } from './clearance';
 import { visit, type ToolInput, type ToolPlan } from './plan';
 import { Region } from './region';
-import { SurfacePoints, type SurfacePoint } from './surface-point';
+import { Offshoots, type Offshoot } from './offshoots';
 
 const LEAST_REACH = 0.1;
 
@@ -32,7 +32,10 @@ export function* planInset(input: ToolInput): Job<ToolPlan> {
   yield* visit(0.6, 1, region.faces.members, (face) => {
     const corners = links.cornersOf(face);
     if (!corners.some((corner) => shiftAt.has(corner))) return;
-    const movers = corners.map((corner) => ({ point: links.point(corner), step: shiftAt.get(corner)?.step ?? AT_REST }));
+    const movers = corners.map((corner) => ({
+      point: links.point(corner),
+      step: shiftAt.get(corner)?.step ?? AT_REST,
+    }));
     limit = Math.min(limit, clearance(movers, links.normal(face)));
   });
   return {
@@ -60,8 +63,8 @@ function shiftOf({ links, seam }: ToolInput, region: Region, fan: Fan): Shift | 
 function* inset(region: Region, shifts: readonly Shift[], amount: number): Job<ToolResult> {
   const { links } = region;
   const builder = new MeshBuilder(links.mesh);
-  const points = new SurfacePoints(links, builder, amount);
-  const moved = new Map<number, SurfacePoint>();
+  const points = new Offshoots(links, builder, amount);
+  const moved = new Map<number, Offshoot>();
   const spokeAt = new Int32Array(links.mesh.corners.length);
   yield* visit(0, 0.3, shifts, ({ corners, step, spoke }) => {
     const point = points.add(corners, step);
@@ -78,7 +81,11 @@ function* inset(region: Region, shifts: readonly Shift[], amount: number): Job<T
   yield* visit(0.3, 0.7, region.faces.members, (face) => {
     const corners = links.cornersOf(face);
     builder.removeFace(face);
-    builder.addFace(face, corners.map((corner) => inner(corner, corner)), true);
+    builder.addFace(
+      face,
+      corners.map((corner) => inner(corner, corner)),
+      true,
+    );
     for (const corner of corners) {
       if (!region.isRim(corner)) continue;
       const next = links.next(corner);

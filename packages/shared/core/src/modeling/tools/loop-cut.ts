@@ -21,7 +21,11 @@ export function* planLoopCut({ links, selection }: ToolInput): Job<ToolPlan> {
 function* cutLoops(links: Connectivity, rings: Selection, count: number): Job<ToolResult> {
   const builder = new MeshBuilder(links.mesh);
   const cuts = new EdgeCuts(links, builder, rings, count);
-  yield* stage(0, 0.7, cuts.cut((face) => splitQuad(links, builder, cuts, face)));
+  yield* stage(
+    0,
+    0.7,
+    cuts.cut((face) => splitQuad(links, builder, cuts, face)),
+  );
   return yield* stage(0.7, 1, builder.build());
 }
 

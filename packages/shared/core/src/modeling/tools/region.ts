@@ -7,7 +7,9 @@ import { visit, type ToolInput } from './plan';
 
 /** Whether a corner's edge is a border that a Mirror modifier joins to its image. */
 export function isOnSeam(links: Connectivity, seam: Seam, corner: number): boolean {
-  return links.isBorder(corner) && (seam[links.vertex(corner)] & seam[links.vertex(links.next(corner))]) !== 0;
+  return (
+    links.isBorder(corner) && (seam[links.vertex(corner)] & seam[links.vertex(links.next(corner))]) !== 0
+  );
 }
 
 /** The selected faces, as Extrude and Inset see them: patches with a rim, along which a band of quads is added. */

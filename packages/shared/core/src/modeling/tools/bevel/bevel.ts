@@ -57,7 +57,8 @@ export function* planBevel(input: ToolInput): Job<ToolPlan> {
   return {
     limit,
     growth: (segments) => segments * (domed * Math.ceil(segments / 2) + strips.length * 2 - domed),
-    build: ({ amount, count }) => bevel(links, { junctions, strips, faces }, { amount: Math.min(amount, limit), count }),
+    build: ({ amount, count }) =>
+      bevel(links, { junctions, strips, faces }, { amount: Math.min(amount, limit), count }),
   };
 }
 

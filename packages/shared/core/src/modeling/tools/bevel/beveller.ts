@@ -4,10 +4,13 @@ import { angleBetween, turnsSharply, type Connectivity } from '../../connectivit
 import type { MeshBuilder, NewCorner } from '../builder';
 import { AT_REST } from '../clearance';
 import type { ToolSettings } from '../plan';
-import { SurfacePoints } from '../surface-point';
+import { Offshoots } from '../offshoots';
 import { arcPoint } from './arc';
 import type { Junction, Stop } from './junction';
 import { patchHole, type Knot } from './patch';
+
+/** At a pole of more faces than this, trying each of them for every knot would take quadratic time. */
+const FEW_FACES = 8;
 
 /** Knots in a row, counter-clockwise around their old vertex, and the kind of the edges between them. */
 interface Run {
@@ -19,7 +22,7 @@ interface Run {
 export class Beveller {
   private readonly links: Connectivity;
   private readonly builder: MeshBuilder;
-  private readonly points: SurfacePoints;
+  private readonly points: Offshoots;
   private readonly segments: number;
   /** By the corner that starts a bevelled edge, its profile at that end. */
   private readonly profiles = new Map<number, Run>();
@@ -28,7 +31,7 @@ export class Beveller {
   constructor(links: Connectivity, builder: MeshBuilder, { amount, count }: ToolSettings) {
     this.links = links;
     this.builder = builder;
-    this.points = new SurfacePoints(links, builder, amount);
+    this.points = new Offshoots(links, builder, amount);
     this.segments = count;
   }
 
@@ -57,14 +60,18 @@ export class Beveller {
     fan.corners.forEach((corner, index) => {
       const stops = junction.stops[index];
       const isEndFace = !hasHole && stops.length === 2;
-      this.replacements.set(corner, { knots: isEndFace ? [...arcs[0]].reverse() : knotsOf(stops), edge: sectorEdge });
+      this.replacements.set(corner, {
+        knots: isEndFace ? [...arcs[0]].reverse() : knotsOf(stops),
+        edge: sectorEdge,
+      });
     });
     if (!hasHole) return;
     patchHole(
       { arcs, sectors: around, arcEdge, sectorEdge },
       {
         normal: links.fanNormal(fan),
-        addKnot: (corners, step) => this.addKnot(corners, step),
+        addKnot: ({ home }, step) =>
+          this.addKnot(fan.corners.length <= FEW_FACES ? fan.corners : [home], step),
         addFace: (outline, edges) => {
           const side = outline[0].home;
           const corners = outline.map((knot, index) => this.points.corner(knot, side, edges[index]));
@@ -87,7 +94,11 @@ export class Beveller {
       const outline = [
         points.corner(end.knots[segment], atEnd, segment === 0 ? corner : NEW_SMOOTH_EDGE),
         points.corner(start.knots[segments - segment], atStart, start.edge),
-        points.corner(start.knots[segments - segment - 1], atStart, segment === segments - 1 ? twin : NEW_SMOOTH_EDGE),
+        points.corner(
+          start.knots[segments - segment - 1],
+          atStart,
+          segment === segments - 1 ? twin : NEW_SMOOTH_EDGE,
+        ),
         points.corner(end.knots[segment + 1], atEnd, end.edge),
       ];
       this.builder.addFace(links.face(atStart), outline, true);
@@ -122,7 +133,8 @@ export class Beveller {
     const knots = [from];
     for (let segment = 1; segment < segments; segment++) {
       const share = segment / segments;
-      knots.push(this.addKnot([share < 0.5 ? other : corner], arcPoint(from.step, peak, to.step, angle, share)));
+      const sides = share < 0.5 ? [other, corner] : [corner, other];
+      knots.push(this.addKnot(sides, arcPoint(from.step, peak, to.step, angle, share)));
     }
     knots.push(to);
     return knots;

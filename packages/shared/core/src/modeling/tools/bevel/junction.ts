@@ -35,7 +35,8 @@ export function junctionOf(links: Connectivity, fan: Fan, isBevelled: (corner: n
     const inward = links.inward(corner);
     const [ahead, behind] = [links.ahead(corner), links.behind(corner)];
     const sine = dot(inward, behind);
-    const isWide = sine < 0 || (sine < NEARLY_STRAIGHT && dot(ahead, behind) < 0) || (isClosed && count === 2);
+    const isWide =
+      sine < 0 || (sine < NEARLY_STRAIGHT && dot(ahead, behind) < 0) || (isClosed && count === 2);
     const [opens, closes] = [isBevelled(corner), isBevelled(links.previous(corner))];
     // Sliding along its plain edge at this speed keeps pace with its bevelled one.
     const speed = opens !== closes && !isWide ? 1 / Math.max(sine, LEAST_REACH) : 0;

@@ -1,10 +1,10 @@
 import { add, dot, length, scale, subtract, type Vec3 } from '../../../math/vector';
 import { NEW_SMOOTH_EDGE } from '../../../mesh/rebuild';
-import type { SurfacePoint } from '../surface-point';
+import type { Offshoot } from '../offshoots';
 import { arcPoint } from './arc';
 
 /** A new vertex at a junction, with its move from the old one per unit of amount. */
-export interface Knot extends SurfacePoint {
+export interface Knot extends Offshoot {
   readonly step: Vec3;
 }
 
@@ -19,7 +19,7 @@ export interface Hole {
 
 export interface Patching {
   readonly normal: Vec3;
-  addKnot(corners: readonly number[], step: Vec3): Knot;
+  addKnot(beside: Knot, step: Vec3): Knot;
   addFace(knots: readonly Knot[], edges: readonly number[]): void;
 }
 
@@ -61,7 +61,7 @@ function dome({ arcs }: Hole, rim: Outline, { normal, addKnot }: Patching): Outl
   const ends = arcs.flatMap((arc) => [arc[0], arc[segments]]);
   const depth = ends.reduce((sum, { step }) => sum + depthOfBall(step, normal), 0) / ends.length;
   const centre = scale(rim.map(({ step }) => step).reduce(add), 1 / rim.length);
-  const top = addKnot([rim[0].home], subtract(centre, scale(normal, dot(centre, normal) + depth)));
+  const top = addKnot(rim[0], subtract(centre, scale(normal, dot(centre, normal) + depth)));
   const rings = Math.ceil(segments / 2);
   const ribs = rim.map((knot) => {
     const offset = subtract(knot.step, top.step);
@@ -71,7 +71,7 @@ function dome({ arcs }: Hole, rim: Outline, { normal, addKnot }: Patching): Outl
     const peak = add(top.step, scale(across, (1 + slope * slope) / 2));
     const rib = [knot];
     for (let ring = 1; ring < rings; ring++)
-      rib.push(addKnot([knot.home], arcPoint(knot.step, peak, top.step, 2 * Math.atan(slope), ring / rings)));
+      rib.push(addKnot(knot, arcPoint(knot.step, peak, top.step, 2 * Math.atan(slope), ring / rings)));
     return [...rib, top];
   });
   return ribs.flatMap((rib, index) => {

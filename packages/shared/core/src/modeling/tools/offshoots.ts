@@ -1,13 +1,15 @@
 import { add, distance, dot, scale, subtract, type Vec3 } from '../../math/vector';
-import { firstTriangleOf, triangulate } from '../../mesh/triangulate';
+import { faceTriangles } from '../../mesh/triangulate';
 import type { Connectivity } from '../connectivity';
 import type { MeshBuilder, Mix, NewCorner } from './builder';
 
 /** Past this, searching all of a face's triangles for each of its corners would take quadratic time. */
 const MOST_SIDES_SEARCHED = 32;
+/** Of the amount: a fit so close that no other face need be tried. */
+const EXACT = 1e-6;
 
 /** A new vertex on or near the old surface, which takes the paint and texture found there. */
-export interface SurfacePoint {
+export interface Offshoot {
   readonly vertex: number;
   readonly position: Vec3;
   /** The corner whose face it is nearest to. */
@@ -22,7 +24,7 @@ interface Fit {
 }
 
 /** Splits new vertices off old ones without shifting the picture on the surface. */
-export class SurfacePoints {
+export class Offshoots {
   private readonly links: Connectivity;
   private readonly builder: MeshBuilder;
   private readonly amount: number;
@@ -34,12 +36,12 @@ export class SurfacePoints {
   }
 
   /** The point `amount` steps from the vertex that all of `corners` share, over one of their faces. */
-  add(corners: readonly number[], step: Vec3): SurfacePoint {
+  add(corners: readonly number[], step: Vec3): Offshoot {
     const rest = this.links.point(corners[0]);
     const position = add(rest, scale(step, this.amount));
     let home = corners[0];
     let best = this.fit(home, position);
-    for (let i = 1; i < corners.length; i++) {
+    for (let i = 1; i < corners.length && best.miss > this.amount * EXACT; i++) {
       const fit = this.fit(corners[i], position);
       if (fit.miss < best.miss) [home, best] = [corners[i], fit];
     }
@@ -47,7 +49,7 @@ export class SurfacePoints {
   }
 
   /** The point as a corner of a face that is textured like the face of `side`, a corner of the same old vertex. */
-  corner({ vertex, position, home, mix }: SurfacePoint, side: number, edge: number): NewCorner {
+  corner({ vertex, position, home, mix }: Offshoot, side: number, edge: number): NewCorner {
     return { vertex, edge, mix: this.looksAlike(home, side) ? mix : this.fit(side, position).mix };
   }
 
@@ -72,8 +74,7 @@ export class SurfacePoints {
     const { mesh } = links;
     const face = links.face(corner);
     const sides = links.sides(face);
-    if (sides <= MOST_SIDES_SEARCHED)
-      return triangulate(mesh).subarray(firstTriangleOf(mesh, face) * 3, firstTriangleOf(mesh, face + 1) * 3);
+    if (sides <= MOST_SIDES_SEARCHED) return faceTriangles(mesh, face);
     const first = mesh.faceStarts[face];
     const round = (share: number): number => first + ((corner - first + Math.floor(sides * share)) % sides);
     return [corner, round(1 / 3), round(2 / 3)];
@@ -81,7 +82,8 @@ export class SurfacePoints {
 }
 
 function sameValues(values: ArrayLike<number> | null, stride: number, a: number, b: number): boolean {
-  for (let i = 0; values && i < stride; i++) if (values[a * stride + i] !== values[b * stride + i]) return false;
+  for (let i = 0; values && i < stride; i++)
+    if (values[a * stride + i] !== values[b * stride + i]) return false;
   return true;
 }
 

@@ -1,0 +1,75 @@
+import { notAllowed } from '../errors/refusal';
+import { boundsOf } from '../math/bounds';
+import { invert, multiply, transformPositions, type Matrix } from '../math/transform';
+import { lerp, type Vec3 } from '../math/vector';
+import { vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh';
+import { RUN_SHIFT, VertexSet } from '../mesh/vertex-set';
+import { seamOf } from '../modeling/seam';
+import { convert, type Selection } from '../modeling/selection/selection';
+import { gatherPositions } from '../modeling/tools/builder';
+import { getMeshObject } from '../project/access';
+import { refreshMesh } from '../spatial/prepare';
+import type { Draft, ProjectEditor } from './editor';
+
+export interface SelectionMove extends Draft {
+  /** Shows the selection under a change of world space, measured from where the move began. */
+  show(change: Matrix): void;
+}
+
+export interface MoveTarget {
+  readonly objectId: string;
+  readonly toWorld: Matrix;
+  readonly selection: Selection;
+}
+
+/** The middle of the selection's box, in the mesh's own space. It turns and scales about this point. */
+export function pivotOf(mesh: MeshGeometry, selection: Selection): Vec3 {
+  const { min, max } = boundsOf(gatherPositions(mesh.positions, convert(mesh, selection, 'vertex').members));
+  return lerp(min, max, 0.5);
+}
+
+/** One undo step that moves, rotates or scales the selection. Vertices on a Mirror's plane stay on it. */
+export function beginSelectionMove(editor: ProjectEditor, label: string, target: MoveTarget): SelectionMove {
+  const { objectId, toWorld, selection } = target;
+  const toLocal = invert(toWorld);
+  if (!toLocal)
+    throw notAllowed('This object is scaled flat.', 'Give it a scale other than 0 in Object mode.');
+  const draft = editor.editVertices(label, { objectId, array: 'positions' });
+  const { surface, modifiers } = getMeshObject(editor.project, objectId);
+  const { mesh } = surface;
+  const vertices = convert(mesh, selection, 'vertex').members;
+  const start = gatherPositions(mesh.positions, vertices);
+  const seam = seamOf(mesh.positions, modifiers);
+  const ranges = rangesOf(vertices, vertexCount(mesh));
+  for (let i = 0; i < ranges.length; i += 2) draft.preserve(ranges[i], ranges[i + 1]);
+
+  function show(change: Matrix): void {
+    if (!draft.isOpen || !toLocal) return;
+    const moved = transformPositions(multiply(toLocal, multiply(change, toWorld)), start);
+    if (!Number.isFinite(sumOf(moved))) throw notAllowed('That is too far to move the selection.');
+    const { positions } = mesh;
+    for (let i = 0, count = vertices.length; i < count; i++) {
+      const vertex = vertices[i];
+      const planes = seam[vertex];
+      positions[vertex * 3] = planes & 1 ? 0 : moved[i * 3];
+      positions[vertex * 3 + 1] = planes & 2 ? 0 : moved[i * 3 + 1];
+      positions[vertex * 3 + 2] = planes & 4 ? 0 : moved[i * 3 + 2];
+    }
+    draft.announce(refreshMesh(mesh, ranges));
+  }
+
+  return Object.assign(draft, { show });
+}
+
+function rangesOf(vertices: Uint32Array, total: number): VertexRanges {
+  const set = new VertexSet(total);
+  for (let i = 0, count = vertices.length; i < count; i++)
+    if (set.bits[vertices[i] >> RUN_SHIFT] === 0) set.addRun(vertices[i] >> RUN_SHIFT);
+  return set.toRanges();
+}
+
+function sumOf(values: Float32Array): number {
+  let sum = 0;
+  for (let i = 0, size = values.length; i < size; i++) sum += values[i];
+  return sum;
+}
