@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { APP, CACHE, ROOT } from '../support/paths';
@@ -7,6 +7,9 @@ import { fail, runProgram } from '../support/programs';
 
 /** The stand-in sells Pro for nothing, so a release must never hold it. */
 type BillingChoice = 'stand-in' | 'store';
+
+/** Its product id, which survives minifying and compiling to bytecode. */
+const STAND_IN_MARK = 'stand-in-pro';
 
 const PLATFORMS = ['web', 'ios', 'android'];
 
@@ -20,13 +23,22 @@ export function runExpo(args: string[], billing: BillingChoice, env = {}): Promi
   });
 }
 
-function exportApp(platform: string, folder: string, billing: BillingChoice): Promise<void> {
+function runExport(platform: string, folder: string, billing: BillingChoice): Promise<void> {
   const args = ['export', '--platform', platform, '--output-dir', folder];
   // Relative addresses let the web app run from any folder of a server.
   if (platform === 'web') return runExpo(args, billing, { WEB_BASE_URL: '.' });
   if (CAN_COMPILE_BYTECODE) return runExpo(args, billing);
   console.error(`The Hermes compiler cannot run here, so the ${platform} bundle stays JavaScript.`);
   return runExpo([...args, '--no-bytecode'], billing);
+}
+
+/** A test build must hold the stand-in, which proves that the search would find it in a release. */
+async function exportApp(platform: string, folder: string, billing: BillingChoice): Promise<void> {
+  await runExport(platform, folder, billing);
+  const holdsStandIn = sourceFiles(folder).some((file) => readFileSync(file).includes(STAND_IN_MARK));
+  if (holdsStandIn === (billing === 'stand-in')) return;
+  rmSync(folder, { recursive: true });
+  fail(`The ${platform} build ${holdsStandIn ? 'holds' : 'lacks'} the stand-in Billing, so it was deleted.`);
 }
 
 /** Writes `dist/PLATFORM` for each of the given platforms, or for all three. */

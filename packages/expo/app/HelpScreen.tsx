@@ -7,6 +7,7 @@ import { About } from '../src/features/help/About';
 import { GestureList } from '../src/features/help/GestureList';
 import { Handedness } from '../src/features/help/Handedness';
 import { ShortcutList } from '../src/features/help/ShortcutList';
+import { ProSection } from '../src/features/purchase/ProSection';
 
 export function HelpScreen(): ReactElement {
   const { insets } = useLayout();
@@ -21,6 +22,7 @@ export function HelpScreen(): ReactElement {
           Help
         </Text>
         <Handedness />
+        <ProSection />
         <GestureList />
         <ShortcutList />
         <About />

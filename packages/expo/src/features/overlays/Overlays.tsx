@@ -4,6 +4,7 @@ import { Coverable } from '../../components/Coverable';
 import { SheetHost } from '../../components/SheetHost';
 import { useKeys } from '../../lib/keys';
 import { useSettings } from '../../store/settings';
+import { PurchaseSheet } from '../purchase/PurchaseSheet';
 import { runShortcut } from '../shortcuts/use-shortcut';
 import { Dialogs } from './Dialogs';
 import { JobProgress } from './JobProgress';
@@ -16,6 +17,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       <Coverable>{children}</Coverable>
+      <PurchaseSheet />
       {/* Opposite the toolbar, which stays in reach. */}
       <SheetHost dockSide={leftHanded ? 'right' : 'left'} />
       <JobProgress />
