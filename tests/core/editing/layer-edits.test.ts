@@ -84,7 +84,7 @@ test('an opacity drag previews closely, ends exactly and is one undo step', asyn
     drag.show(opacity);
     expect(error()).toBeLessThanOrEqual(1);
   }
-  drag.finish();
+  drag.finish(83);
   expect([surface().layers[3].opacity, error()]).toEqual([83, 0]);
   await editor.undo();
   expect(surface().layers[3].opacity).toBe(60);

@@ -7,7 +7,7 @@ import { setLayer, type LayerAddress } from './layer-edits';
 
 export interface OpacityDrag {
   show(opacity: number): void;
-  finish(): void;
+  finish(opacity: number): void;
 }
 
 /**
@@ -20,7 +20,6 @@ export function beginOpacityDrag(editor: ProjectEditor, address: LayerAddress): 
   const start = getById(surface.layers, address.layerId).opacity;
   const startPicture = compositeOf(editor.project, surface, editor.readImage);
   const endPictures = new Map<number, Composite>();
-  let latest = start;
 
   function pictureAt(opacity: number): Composite {
     const end = opacity < start || start === 100 ? 0 : 100;
@@ -35,7 +34,6 @@ export function beginOpacityDrag(editor: ProjectEditor, address: LayerAddress): 
 
   return {
     show(opacity: number): void {
-      latest = opacity;
       preview.show((project, newId) => {
         const edited = setLayer(address, { opacity })(project, newId);
         const { layers } = getMeshObject(edited, address.objectId).surface;
@@ -43,8 +41,8 @@ export function beginOpacityDrag(editor: ProjectEditor, address: LayerAddress): 
         return edited;
       });
     },
-    finish(): void {
-      preview.show(setLayer(address, { opacity: latest }));
+    finish(opacity: number): void {
+      preview.show(setLayer(address, { opacity }));
       preview.commit();
     },
   };

@@ -1,0 +1,51 @@
+import { subdivisionsNeeded } from '@sculpt/core/brush/detail';
+import { MODIFIER_NAMES } from '@sculpt/core/modeling/modifiers/settings';
+import type { MeshObject } from '@sculpt/core/project/project';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Surface } from '../../components/Surface';
+import { Text } from '../../components/Text';
+import { chooseForMesh, useMeshChoices } from '../../store/mesh-choices';
+import { applyDownTo } from '../modifiers/apply';
+import { addDetail } from '../subdivide/add-detail';
+
+/** What a mesh needs before brushes work well on it, offered in one tap. */
+export function MeshOffer({ object }: { object: MeshObject }): ReactElement | null {
+  const { id, surface, modifiers } = object;
+  const { keepsCoarse, editsSource } = useMeshChoices(id);
+  const levels = useMemo(() => subdivisionsNeeded(surface.mesh), [surface.mesh]);
+  const paused = modifiers.filter(({ enabled, type }) => enabled && type !== 'mirror' && type !== 'array').at(-1);
+
+  if (paused && !editsSource) {
+    return (
+      <Offer
+        message={`Brushes work on the mesh under ${MODIFIER_NAMES[paused.type]}. Apply it to work on the result.`}
+        accept={['Apply', () => void applyDownTo(object, paused)]}
+        decline={['Edit the source', () => chooseForMesh(id, { editsSource: true })]}
+      />
+    );
+  }
+  return levels > 0 && !keepsCoarse ? (
+    <Offer
+      message="This mesh is too coarse to show a stroke. More detail keeps its shape."
+      accept={['Add detail', () => void addDetail(id, levels)]}
+      decline={['Not now', () => chooseForMesh(id, { keepsCoarse: true })]}
+    />
+  ) : null;
+}
+
+type Choice = [label: string, onPress: () => void];
+
+function Offer({ message, accept, decline }: { message: string; accept: Choice; decline: Choice }): ReactElement {
+  return (
+    <Surface fill="custard" className="mb-1 w-full max-w-md gap-2 self-center p-3">
+      <Text role="status">{message}</Text>
+      <View className="flex-row justify-end gap-2">
+        <Button label={decline[0]} onPress={decline[1]} />
+        <Button kind="main" label={accept[0]} onPress={accept[1]} />
+      </View>
+    </Surface>
+  );
+}

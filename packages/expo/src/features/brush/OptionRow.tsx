@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useSettings } from '../../store/settings';
+import { floating } from '../editor/floating';
+
+/** A short row over the Dock, which starts at the side away from the toolbar. */
+export function OptionRow({ children }: { children: ReactNode }): ReactElement {
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  return (
+    <View style={floating.area} className={`flex-row gap-2 pb-0.5 ${leftHanded ? 'justify-end' : ''}`}>
+      {children}
+    </View>
+  );
+}
