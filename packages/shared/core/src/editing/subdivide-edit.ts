@@ -4,9 +4,9 @@ import type { Surface } from '../layers/surface';
 import { findEdges } from '../mesh/edges';
 import type { SubdivisionStyle } from '../mesh/subdivision/points';
 import { subdivideMesh } from '../mesh/subdivision/subdivide';
-import { seamsOf } from '../modeling/modifiers/mirror-plane';
 import type { Modifier } from '../modeling/modifiers/modifier';
 import { sizeOf, subdividedSize, trianglesOf } from '../modeling/modifiers/size';
+import { seamOf } from '../modeling/seam';
 import { getMeshObject, updateSurface } from '../project/access';
 import { checkLimit, checkNewMeshSize } from '../project/limits';
 import type { SlowEdit } from './slow-edit';
@@ -41,7 +41,7 @@ function* subdivideSurface(
   style: SubdivisionStyle,
   modifiers: readonly Modifier[],
 ): Job<Surface> {
-  const seams = seamsOf(surface.mesh.positions, modifiers);
+  const seams = seamOf(surface.mesh.positions, modifiers);
   const rebuild = yield* stage(0, 0.7, subdivideMesh(surface.mesh, style, seams));
   return (yield* stage(0.7, 1, remapSurface(surface, rebuild))).surface;
 }

@@ -1,7 +1,5 @@
 import { boundsOf } from '../../math/bounds';
 import type { Axis } from '../../math/vector';
-import type { Seams } from '../../mesh/subdivision/points';
-import type { Modifier } from './modifier';
 
 /** Of a mesh's longest side: wide enough for a file's rounding, and far below any edge that a brush can use. */
 const NEARNESS = 1e-5;
@@ -23,20 +21,6 @@ export function sidesOf(positions: Float32Array, axis: Axis): Int8Array {
     else if (distance < -tolerance) sides[vertex] = -1;
   }
   return sides;
-}
-
-/** Where a source meets the planes of its Mirror modifiers, on or off. Null when it has none. */
-export function seamsOf(positions: Float32Array, modifiers: readonly Modifier[]): Seams | null {
-  let seams: Seams | null = null;
-  for (const modifier of modifiers) {
-    if (modifier.type !== 'mirror') continue;
-    const sides = sidesOf(positions, modifier.axis);
-    seams ??= new Uint8Array(sides.length);
-    for (let vertex = sides.indexOf(0); vertex >= 0; vertex = sides.indexOf(0, vertex + 1)) {
-      seams[vertex] |= 1 << modifier.axis;
-    }
-  }
-  return seams;
 }
 
 export function straddles(positions: Float32Array, axis: Axis): boolean {
