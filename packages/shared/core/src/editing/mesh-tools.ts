@@ -21,6 +21,7 @@ import { readyToShow, type SlowEdit } from './slow-edit';
 export interface ToolOutcome {
   readonly project: Project;
   readonly mesh: Mesh;
+  /** The faces that the tool moved or made, or else its new edges. */
   readonly selection: Selection;
   /** The project with the tool's amount multiplied by `ratio`. Only the shape follows, which makes it quick. */
   stretched(ratio: number): Project;
@@ -77,7 +78,7 @@ export function* prepareTool(
     return {
       project: yield* stage(0.8, 1, readyToShow(withMesh(surface.mesh), objectId)),
       mesh: surface.mesh,
-      selection: inKindOf(surface.mesh, made.selection, selection),
+      selection: made.selection,
       stretched: (ratio) => withMesh({ ...surface.mesh, positions: positionsAt(ratio) }),
     };
   }
@@ -144,11 +145,6 @@ function* carryOut(old: Surface, build: Job<ToolResult>): Job<Made> {
 function stretch(rest: Float32Array, moved: Float32Array, ratio: number): Float32Array {
   for (let i = 0, size = rest.length; i < size; i++) rest[i] += (moved[i] - rest[i]) * ratio;
   return rest;
-}
-
-/** New loops enclose no faces, so they stay edges for a user who was selecting faces. */
-function inKindOf(mesh: Mesh, made: Selection, { kind }: Selection): Selection {
-  return kind === 'face' ? made : convert(mesh, made, kind);
 }
 
 /** In a mesh of quads, each new vertex brings a face. */

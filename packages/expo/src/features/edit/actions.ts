@@ -1,0 +1,24 @@
+import { deleteSelection } from '@sculpt/core/editing/mesh-tools';
+import { edgeLoops } from '@sculpt/core/modeling/selection/loops';
+import { selectAll, selectNone } from '@sculpt/core/modeling/selection/selection';
+
+import { applySlowEdit } from '../../store/slow-edit';
+import { changeSelection, getSubject } from './edit-store';
+
+export function selectEverything(): void {
+  changeSelection(({ mesh, selection }) => selectAll(mesh, selection.kind));
+}
+
+export function selectNothing(): void {
+  changeSelection(({ mesh, selection }) => selectNone(mesh, selection.kind));
+}
+
+export function selectLoops(): void {
+  changeSelection(({ mesh, selection }) => edgeLoops(mesh, selection));
+}
+
+export function deleteSelected(): void {
+  const subject = getSubject();
+  if (!subject || subject.selection.members.length === 0) return;
+  void applySlowEdit('Delete', subject.objectId, deleteSelection(subject.objectId, subject.selection));
+}
