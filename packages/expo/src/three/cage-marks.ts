@@ -64,7 +64,8 @@ export class Marks {
   /** Disposing of a geometry frees its attributes, so the positions are first taken out if other marks still use them. */
   dispose({ keepsPositions }: { keepsPositions: boolean }): void {
     for (const geometry of this.geometries) {
-      if (keepsPositions && geometry.getAttribute('position') === this.position) geometry.deleteAttribute('position');
+      if (keepsPositions && geometry.getAttribute('position') === this.position)
+        geometry.deleteAttribute('position');
       geometry.dispose();
     }
     this.group.removeFromParent();
@@ -88,7 +89,10 @@ export class Marks {
     geometry.instanceCount = pairs.length / 2;
     ['start', 'end'].forEach((name, side) => {
       const vertices = pairs.filter((_, index) => index % 2 === side);
-      const attribute = new InstancedBufferAttribute(gatherPositions(this.position.array as Float32Array, vertices), 3);
+      const attribute = new InstancedBufferAttribute(
+        gatherPositions(this.position.array as Float32Array, vertices),
+        3,
+      );
       geometry.setAttribute(name, attribute);
       this.ribbonEnds.push({ attribute, vertices });
     });

@@ -1,4 +1,11 @@
-import { Color, DoubleSide, GreaterDepth, type IUniform, LessEqualDepth, type RawShaderMaterial } from 'three';
+import {
+  Color,
+  DoubleSide,
+  GreaterDepth,
+  type IUniform,
+  LessEqualDepth,
+  type RawShaderMaterial,
+} from 'three';
 
 import { colors } from '../lib/theme';
 import { GLAZE, shaderMaterial } from './shading';
@@ -101,9 +108,13 @@ export class Ink {
         uniforms: {
           ...this.shared,
           size: this.size,
-          opacity: isHidden ? { value: HIDDEN_OPACITY[this.isSelected ? 'selected' : 'plain'] } : this.opacity,
+          opacity: isHidden
+            ? { value: HIDDEN_OPACITY[this.isSelected ? 'selected' : 'plain'] }
+            : this.opacity,
           color: { value: new Color(this.isSelected ? colors.accent : colors.outline) },
-          rimColor: { value: new Color(shape === 'dot' && !this.isSelected ? colors.surface : colors.outline) },
+          rimColor: {
+            value: new Color(shape === 'dot' && !this.isSelected ? colors.surface : colors.outline),
+          },
         },
       });
       this.materials.set(key, material);

@@ -1,11 +1,21 @@
 import { mergeRanges } from '@sculpt/core/draw/ranges';
-import { IDENTITY_TRANSFORM, matrixOf, multiply, transformDirection, transformPoint } from '@sculpt/core/math/transform';
+import {
+  IDENTITY_TRANSFORM,
+  matrixOf,
+  multiply,
+  transformDirection,
+  transformPoint,
+} from '@sculpt/core/math/transform';
 import { clamp, length, lerp, vectorAt } from '@sculpt/core/math/vector';
 import { worldPerPoint } from '@sculpt/core/math/view';
 import { edgesOf } from '@sculpt/core/mesh/edges';
 import type { MeshGeometry, VertexRanges } from '@sculpt/core/mesh/mesh';
 import { triangleVertices } from '@sculpt/core/mesh/triangulate';
-import { highlightedEdges, highlightedTriangles, typicalEdgeLength } from '@sculpt/core/modeling/selection/highlight';
+import {
+  highlightedEdges,
+  highlightedTriangles,
+  typicalEdgeLength,
+} from '@sculpt/core/modeling/selection/highlight';
 import type { Sight } from '@sculpt/core/modeling/selection/picking';
 import type { Selection } from '@sculpt/core/modeling/selection/selection';
 import { meshBounds } from '@sculpt/core/spatial/tree';
@@ -31,7 +41,11 @@ interface Shown {
  */
 export class Cage {
   readonly group = new Group();
-  private readonly shared: CageUniforms = { anchor: { value: [0, 0, 0] }, screen: { value: [1, 1] }, pixelRatio: { value: 1 } };
+  private readonly shared: CageUniforms = {
+    anchor: { value: [0, 0, 0] },
+    screen: { value: [1, 1] },
+    pixelRatio: { value: 1 },
+  };
   private readonly occluder = occluderMaterial(this.shared);
   private readonly inks = {
     edge: new Ink(this.shared, false),
@@ -110,7 +124,8 @@ export class Cage {
   private follow({ mesh, position, wire, selected }: Shown): void {
     const ranges = mergeRanges(this.moved);
     position.array = mesh.positions;
-    for (let i = 0; i < ranges.length; i += 2) position.addUpdateRange(ranges[i] * 3, (ranges[i + 1] - ranges[i]) * 3);
+    for (let i = 0; i < ranges.length; i += 2)
+      position.addUpdateRange(ranges[i] * 3, (ranges[i + 1] - ranges[i]) * 3);
     position.needsUpdate = true;
     wire.follow();
     selected?.marks.follow();

@@ -72,7 +72,12 @@ function SelectionControls({ selection }: { selection: Selection }): ReactElemen
       <Dock
         above={<StatusLine selection={selection} />}
         tools={TOOL_ICONS.map(([id, icon]) => (
-          <Chip key={id} label={TOOLS[id].name} icon={wide ? icon : undefined} onPress={() => void startTool(id)} />
+          <Chip
+            key={id}
+            label={TOOLS[id].name}
+            icon={wide ? icon : undefined}
+            onPress={() => void startTool(id)}
+          />
         ))}
       >
         <SelectionBar />

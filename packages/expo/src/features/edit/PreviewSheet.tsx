@@ -13,7 +13,13 @@ interface PreviewSheetProps {
 }
 
 /** The settings of a change that already shows on the model, until it is applied or cancelled. */
-export function PreviewSheet({ title, canApply = true, onApply, onCancel, children }: PreviewSheetProps): ReactElement {
+export function PreviewSheet({
+  title,
+  canApply = true,
+  onApply,
+  onCancel,
+  children,
+}: PreviewSheetProps): ReactElement {
   return (
     <Sheet
       live

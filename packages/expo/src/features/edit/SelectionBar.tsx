@@ -23,7 +23,13 @@ export function SelectionBar(): ReactElement {
   const { wide, landscape } = useLayout();
   return (
     <ChipRow className="shrink">
-      <Segmented label="Select by" options={KINDS} value={kind} onChange={setKind} iconsOnly={!wide || landscape} />
+      <Segmented
+        label="Select by"
+        options={KINDS}
+        value={kind}
+        onChange={setKind}
+        iconsOnly={!wide || landscape}
+      />
       <Chip label="Box select" text="Box" selected={isBoxing} onPress={() => setBoxing(!isBoxing)} />
       <Chip label="Select all" text="All" onPress={selectEverything} />
       <Chip label="Select none" text="None" onPress={selectNothing} />

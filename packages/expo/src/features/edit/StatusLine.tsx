@@ -22,7 +22,10 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
   const canLoop = !hint && selection.kind === 'edge' && selection.members.length > 0;
   return (
     <View style={floating.area} className="h-target flex-row items-end justify-between gap-2">
-      <View style={floating.note} className={`shrink rounded-pill px-3 py-1 ${hint ? 'bg-outline' : 'bg-surface'}`}>
+      <View
+        style={floating.note}
+        className={`shrink rounded-pill px-3 py-1 ${hint ? 'bg-outline' : 'bg-surface'}`}
+      >
         <Text
           aria-live="polite"
           variant={hint ? 'body' : 'caption'}

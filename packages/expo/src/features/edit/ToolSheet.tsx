@@ -76,7 +76,15 @@ function Setting({ field, label, value, range, rules }: SettingProps): ReactElem
         onEnd={set}
         className="flex-1"
       />
-      <NumberField {...rules} centered label={label} prefix="" value={value} onCommit={set} className="w-24" />
+      <NumberField
+        {...rules}
+        centered
+        label={label}
+        prefix=""
+        value={value}
+        onCommit={set}
+        className="w-24"
+      />
     </View>
   );
 }

@@ -22,7 +22,13 @@ interface ToolState {
   obstacle: string | null;
 }
 
-const IDLE: ToolState = { id: null, session: null, settings: { amount: 0, count: 1 }, progress: null, obstacle: null };
+const IDLE: ToolState = {
+  id: null,
+  session: null,
+  settings: { amount: 0, count: 1 },
+  progress: null,
+  obstacle: null,
+};
 
 export const useTool = create<ToolState>(() => IDLE);
 
@@ -71,7 +77,8 @@ export function adjustTool(change: Partial<ToolSettings>, how: 'show' | 'sketch'
   showing = session[how](settings).then(
     (isShown) => (isShown ? update({ progress: null }) : undefined),
     (error: unknown) => {
-      if (error instanceof Refusal) return update({ progress: null, obstacle: `${error.message} ${error.detail ?? ''}` });
+      if (error instanceof Refusal)
+        return update({ progress: null, obstacle: `${error.message} ${error.detail ?? ''}` });
       cancelTool();
       showFailure(error);
     },
@@ -80,7 +87,7 @@ export function adjustTool(change: Partial<ToolSettings>, how: 'show' | 'sketch'
 
 export async function applyTool(): Promise<void> {
   const { session } = useTool.getState();
-  for (let awaited; awaited !== showing; ) await (awaited = showing);
+  for (let awaited; awaited !== showing;) await (awaited = showing);
   const now = useTool.getState();
   if (!session || now.session !== session || now.obstacle) return;
   session.commit();

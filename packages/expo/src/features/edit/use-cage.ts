@@ -46,7 +46,8 @@ export function useCage(): void {
   );
   useBeforeDraw(() => {
     const subject = getSubject();
-    if (subject && hasEdges(subject.mesh)) cage.show({ ...subject, view: viewport.view() }, subject.selection);
+    if (subject && hasEdges(subject.mesh))
+      cage.show({ ...subject, view: viewport.view() }, subject.selection);
     else cage.hide();
   });
 }

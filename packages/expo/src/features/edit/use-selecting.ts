@@ -48,7 +48,12 @@ export function useSelecting(): void {
     release: ({ point }) => {
       hideBox();
       changeSelection(({ mesh, toWorld, selection }) => {
-        const boxed = pickInBox({ mesh, toWorld, view: viewport.view() }, selection.kind, start.current, point);
+        const boxed = pickInBox(
+          { mesh, toWorld, view: viewport.view() },
+          selection.kind,
+          start.current,
+          point,
+        );
         return including(selection, boxed.members);
       });
     },

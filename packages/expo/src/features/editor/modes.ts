@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 
 import type { IconShape } from '../../components/Icon';
 import type { Mode } from '../../store/workspace';
+import { EditControls } from '../edit/EditControls';
 
 export interface ModeEntry {
   id: Mode;
@@ -19,7 +20,7 @@ export interface ModeEntry {
 export const MODES: readonly ModeEntry[] = [
   { id: 'object', label: 'Object', icon: Shapes },
 
-  { id: 'edit', label: 'Edit', icon: VectorSquare },
+  { id: 'edit', label: 'Edit', icon: VectorSquare, Controls: EditControls },
 
   { id: 'sculpt', label: 'Sculpt', icon: Hand },
 

@@ -28,7 +28,8 @@ export function highlightedTriangles(mesh: MeshGeometry, selection: Selection): 
   let filled = 0;
   for (let i = 0, count = members.length; i < count; i++) {
     const end = firstTriangleOf(mesh, members[i] + 1) * 3;
-    for (let at = firstTriangleOf(mesh, members[i]) * 3; at < end; at++) vertices[filled++] = corners[triangles[at]];
+    for (let at = firstTriangleOf(mesh, members[i]) * 3; at < end; at++)
+      vertices[filled++] = corners[triangles[at]];
   }
   return vertices.slice(0, filled);
 }
