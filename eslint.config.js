@@ -10,7 +10,7 @@ const CORE_TIERS = [
   ['errors', 'math', 'jobs'],
   ['mesh'],
   ['spatial', 'layers'],
-  ['modeling', 'animation', 'draw'],
+  ['modeling', 'animation', 'draw', 'handles'],
   ['project', 'brush'],
   ['editing', 'formats'],
   ['storage'],

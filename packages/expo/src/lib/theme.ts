@@ -10,3 +10,5 @@ const PASTELS: readonly ColorName[] = ['custard', 'blush', 'seafoam', 'heather',
 export function pastelAt(index: number): ColorName {
   return PASTELS[index % PASTELS.length];
 }
+
+export const AXIS_COLORS = [colors.axisX, colors.axisY, colors.axisZ] as const;

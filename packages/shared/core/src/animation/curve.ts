@@ -1,6 +1,6 @@
 import { quat } from 'gl-matrix';
 import { clamp } from '../math/vector';
-import type { Channel, Handle, Keyframe } from './keyframe';
+import { keysOf, type Channel, type Handle, type Keyframe } from './keyframe';
 
 function bezier(start: number, first: number, second: number, end: number, t: number): number {
   const rest = 1 - t;
@@ -35,7 +35,7 @@ export function channelValue(
   channel: Channel,
   frame: number,
 ): readonly number[] | null {
-  const keys = keyframes.filter((key) => key.channel === channel);
+  const keys = keysOf(keyframes, channel);
   if (keys.length === 0) return null;
   const next = keys.findIndex((key) => key.frame >= frame);
   if (next === -1) return keys[keys.length - 1].value;

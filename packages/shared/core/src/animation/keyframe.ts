@@ -21,3 +21,18 @@ export interface Keyframe {
   readonly inHandles: readonly Handle[];
   readonly outHandles: readonly Handle[];
 }
+
+export type HandleSide = 'inHandles' | 'outHandles';
+
+/** How many curves a channel has, and so how many handles each side of its keys has. */
+export function curveCount(channel: Channel): number {
+  return channel === 'rotation' ? 1 : 3;
+}
+
+export function keysOf(keyframes: readonly Keyframe[], channel: Channel): Keyframe[] {
+  return keyframes.filter((key) => key.channel === channel);
+}
+
+export function keyAt(keyframes: readonly Keyframe[], channel: Channel, frame: number): Keyframe | undefined {
+  return keyframes.find((key) => key.channel === channel && key.frame === frame);
+}

@@ -1,5 +1,6 @@
-import { quat, vec3 } from 'gl-matrix';
+import { quat } from 'gl-matrix';
 import { boundsOf } from '../math/bounds';
+import { asQuat, combine, reverse, rotate } from '../math/rotation';
 import type { Quat, Transform } from '../math/transform';
 import { add, clamp, distance, dot, lerp, scale, subtract, type Vec2, type Vec3 } from '../math/vector';
 
@@ -106,13 +107,5 @@ function swing(from: Orbit, to: Orbit, pivot: Vec3): Orbit {
 }
 
 function between(from: Quat, to: Quat): Quat {
-  return asQuat(quat.multiply([], to, quat.conjugate([], from)));
-}
-
-function rotate(rotation: Quat, vector: Vec3): Vec3 {
-  return vec3.transformQuat([0, 0, 0], vector, rotation) as [number, number, number];
-}
-
-function asQuat(values: quat): Quat {
-  return values as [number, number, number, number];
+  return combine(to, reverse(from));
 }
