@@ -1,5 +1,5 @@
 import { prepareTool } from '@sculpt/core/editing/mesh-tools';
-import { beginSelectionMove, pivotOf } from '@sculpt/core/editing/selection-move';
+import { beginSelectionMove, pivotOf, placementMatrix } from '@sculpt/core/editing/selection-move';
 import { ToolSession } from '@sculpt/core/editing/tool-session';
 import { finish } from '@sculpt/core/jobs/job';
 import type { JobClock } from '@sculpt/core/jobs/run-job';
@@ -94,9 +94,20 @@ describe('moving the selection', () => {
     move.show(by([9, 9, 9]));
     move.show(by([0, 2, 0]));
     move.commit();
-    expect([pivotOf(mesh, selection), volumeOf(mesh)]).toEqual([[0, 2, 0], expect.closeTo(12)]);
+    expect([pivotOf(mesh, { selection, toWorld }), volumeOf(mesh)]).toEqual([[5, 9, 5], expect.closeTo(12)]);
     await editor.undo();
     expect(mesh.positions).toEqual(before);
+  });
+
+  it('scales, rotates and then moves about its own middle', () => {
+    const { editor, objectId, surface } = editorWith(createShape('cube'));
+    const { mesh } = surface();
+    const target = { objectId, toWorld: IDENTITY_MATRIX, selection: selectWhere(mesh, 'face', ([, y]) => y > 0) };
+    const typed = placementMatrix({ offset: [0, 1, 0], degrees: [0, 90, 0], factors: [3, 1, 0.5] }, pivotOf(mesh, target));
+    beginSelectionMove(editor, 'Transform', target).show(typed);
+    const top = pointsOf(mesh).filter(([, y]) => y > 0);
+    expect(top.map((point) => point.map(Math.abs))).toEqual(Array(4).fill([0.5, 2, 3]));
+    expect(pivotOf(mesh, target)).toEqual([0, 2, 0]);
   });
 
   it("keeps a Mirror's seam on its plane", () => {

@@ -2,11 +2,12 @@ import type { Selection } from '@sculpt/core/modeling/selection/selection';
 import { type ToolId, TOOLS } from '@sculpt/core/modeling/tools/tools';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import Grid from 'lucide-react-native/icons/grid-2x2';
+import Ruler from 'lucide-react-native/icons/ruler';
 import RoundCorner from 'lucide-react-native/icons/square-round-corner';
 import Split from 'lucide-react-native/icons/square-split-horizontal';
 import SquareSquare from 'lucide-react-native/icons/square-square';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Chip } from '../../components/Chip';
 import type { IconShape } from '../../components/Icon';
@@ -17,14 +18,16 @@ import { Toolbar } from '../editor/Toolbar';
 import { ModifiersButton } from '../modifiers/ModifiersButton';
 import { useShortcut } from '../shortcuts/use-shortcut';
 import { SubdivideButton } from '../subdivide/SubdivideButton';
-import { deleteSelected, selectEverything } from './actions';
+import { beginTypedMove, deleteSelected, selectEverything } from './actions';
 import { setBoxing, useSelection } from './edit-store';
 import { SelectionBar } from './SelectionBar';
 import { StatusLine } from './StatusLine';
 import { cancelTool, startTool, useTool } from './tool-store';
 import { ToolSheet } from './ToolSheet';
+import { TransformSheet, type TypedMove } from './TransformSheet';
 import { useCage } from './use-cage';
 import { useSelecting } from './use-selecting';
+import { useSelectionHandles } from './use-selection-handles';
 
 const TOOL_ICONS: readonly (readonly [ToolId, IconShape])[] = [
   ['extrude', ArrowUpFromLine],
@@ -37,6 +40,7 @@ const TOOL_ICONS: readonly (readonly [ToolId, IconShape])[] = [
 export function EditControls(): ReactElement {
   const selection = useSelection();
   const toolId = useTool((state) => state.id);
+  const [typedMove, setTypedMove] = useState<TypedMove | null>(null);
   useCage();
   useEffect(
     () => () => {
@@ -45,20 +49,28 @@ export function EditControls(): ReactElement {
     },
     [],
   );
-  if (selection && !toolId) return <SelectionControls selection={selection} />;
+  if (selection && !toolId && !typedMove)
+ return <SelectionControls selection={selection} onTransform={() => setTypedMove(beginTypedMove())} />;
   return (
     <>
       <Dock />
       {toolId ? <ToolSheet id={toolId} /> : null}
+{typedMove ? <TransformSheet {...typedMove} onClose={() => setTypedMove(null)} /> : null}
     </>
   );
 }
 
+interface SelectionControlsProps {
+  selection: Selection;
+  onTransform: () => void;
+}
+
 /** All that acts on the selection. It gives way while a change is previewed. */
-function SelectionControls({ selection }: { selection: Selection }): ReactElement {
+function SelectionControls({ selection, onTransform }: SelectionControlsProps): ReactElement {
   const { wide } = useLayout();
   const isEmpty = selection.members.length === 0;
   useSelecting();
+  useSelectionHandles();
   useShortcut('selectAll', selectEverything);
   useShortcut('delete', deleteSelected);
   useShortcut('extrude', () => void startTool('extrude'));
@@ -66,6 +78,7 @@ function SelectionControls({ selection }: { selection: Selection }): ReactElemen
     <>
       <Toolbar>
         <IconButton label="Delete" icon={Trash} disabled={isEmpty} onPress={deleteSelected} />
+        <IconButton label="Transform" icon={Ruler} disabled={isEmpty} onPress={onTransform} />
         <SubdivideButton />
         <ModifiersButton />
       </Toolbar>

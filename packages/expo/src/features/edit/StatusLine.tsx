@@ -1,13 +1,15 @@
 import type { ElementKind, Selection } from '@sculpt/core/modeling/selection/selection';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { CONTROL_TEXT_GROWTH, Text } from '../../components/Text';
 import { floating } from '../editor/floating';
+import { HandleKinds } from '../handles/HandleKinds';
 import { selectLoops } from './actions';
-import { useEdit } from './edit-store';
+import { showHint, useEdit } from './edit-store';
 
+const HINT_MS = 5000;
 const PLURALS: Record<ElementKind, string> = { vertex: 'vertices', edge: 'edges', face: 'faces' };
 
 function describe({ kind, members }: Selection, isBoxing: boolean): string {
@@ -16,10 +18,15 @@ function describe({ kind, members }: Selection, isBoxing: boolean): string {
   return `${members.length.toLocaleString('en')} ${members.length === 1 ? kind : PLURALS[kind]} selected`;
 }
 
-/** Says what is selected, or what to select. */
+/** Says what is selected or what to select, beside the controls that need a selection. */
 export function StatusLine({ selection }: { selection: Selection }): ReactElement {
   const { hint, isBoxing } = useEdit();
-  const canLoop = !hint && selection.kind === 'edge' && selection.members.length > 0;
+  const hasHandles = !hint && !isBoxing && selection.members.length > 0;
+  useEffect(() => {
+    if (!hint) return;
+    const timer = setTimeout(() => showHint(null), HINT_MS);
+    return () => clearTimeout(timer);
+  }, [hint]);
   return (
     <View style={floating.area} className="h-target flex-row items-end justify-between gap-2">
       <View
@@ -35,7 +42,7 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
           {hint ?? describe(selection, isBoxing)}
         </Text>
       </View>
-      {canLoop ? <Chip label="Select edge loop" text="Edge loop" onPress={selectLoops} /> : null}
+      {hasHandles ? (<View style={floating.area} className="flex-row gap-2 pr-0.5">{selection.kind === 'edge' ? <Chip label="Select loop" text="Loop" onPress={selectLoops} /> : null}<HandleKinds iconsOnly /></View>) : null}
     </View>
   );
 }

@@ -1,9 +1,13 @@
 import { deleteSelection } from '@sculpt/core/editing/mesh-tools';
+import { beginSelectionMove, pivotOf } from '@sculpt/core/editing/selection-move';
 import { edgeLoops } from '@sculpt/core/modeling/selection/loops';
 import { selectAll, selectNone } from '@sculpt/core/modeling/selection/selection';
 
+import { showFailure } from '../../store/dialogs';
+import { getEditor } from '../../store/open-project';
 import { applySlowEdit } from '../../store/slow-edit';
 import { changeSelection, getSubject } from './edit-store';
+import type { TypedMove } from './TransformSheet';
 
 export function selectEverything(): void {
   changeSelection(({ mesh, selection }) => selectAll(mesh, selection.kind));
@@ -15,6 +19,16 @@ export function selectNothing(): void {
 
 export function selectLoops(): void {
   changeSelection(({ mesh, selection }) => edgeLoops(mesh, selection));
+}
+
+export function beginTypedMove(): TypedMove | null {
+  const subject = getSubject();
+  try {
+    return subject && { move: beginSelectionMove(getEditor(), 'Transform', subject), pivot: pivotOf(subject.mesh, subject) };
+  } catch (error) {
+    showFailure(error);
+    return null;
+  }
 }
 
 export function deleteSelected(): void {

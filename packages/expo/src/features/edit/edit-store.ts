@@ -13,7 +13,7 @@ interface EditState {
   kind: ElementKind;
   /** The next drag draws a box. */
   isBoxing: boolean;
-  /** Why the last tool did nothing. It goes when the selection changes. */
+  /** Why the last tool did nothing. */
   hint: string | null;
 }
 
@@ -61,6 +61,6 @@ export function setBoxing(isBoxing: boolean): void {
   useEdit.setState({ isBoxing, hint: null });
 }
 
-export function showHint(hint: string): void {
+export function showHint(hint: string | null): void {
   useEdit.setState({ hint, isBoxing: false });
 }

@@ -13,7 +13,7 @@ import { selectNothing } from './actions';
 import { changeSelection, getSubject, useEdit } from './edit-store';
 
 /** A tap adds or removes an element. Off the mesh it clears the selection, or else moves on to the mesh there. */
-export function selectAt(tap: Vec2): void {
+function selectAt(tap: Vec2): void {
   const subject = getSubject();
   if (!subject) return;
   const { object, mesh, toWorld, selection } = subject;

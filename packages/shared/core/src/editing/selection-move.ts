@@ -1,8 +1,10 @@
 import { notAllowed } from '../errors/refusal';
 import { boundsOf } from '../math/bounds';
-import { invert, multiply, transformPositions, type Matrix } from '../math/transform';
-import { lerp, type Vec3 } from '../math/vector';
+import { rotationOfDegrees } from '../math/rotation';
+import { IDENTITY_TRANSFORM, invert, matrixOf, multiply, transformPoint, transformPositions, type Matrix } from '../math/transform';
+import { add, lerp, scale, type Vec3 } from '../math/vector';
 import { vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh';
+import { revisionOf } from '../mesh/revision';
 import { RUN_SHIFT, VertexSet } from '../mesh/vertex-set';
 import { seamOf } from '../modeling/seam';
 import { convert, type Selection } from '../modeling/selection/selection';
@@ -22,10 +24,33 @@ export interface MoveTarget {
   readonly selection: Selection;
 }
 
-/** The middle of the selection's box, in the mesh's own space. It turns and scales about this point. */
-export function pivotOf(mesh: MeshGeometry, selection: Selection): Vec3 {
-  const { min, max } = boundsOf(gatherPositions(mesh.positions, convert(mesh, selection, 'vertex').members));
-  return lerp(min, max, 0.5);
+/** A typed change along the world's axes: scaled first, then rotated, then moved. */
+export interface Placement {
+  readonly offset: Vec3;
+  readonly degrees: Vec3;
+  readonly factors: Vec3;
+}
+
+export const UNMOVED: Placement = { offset: [0, 0, 0], degrees: [0, 0, 0], factors: [1, 1, 1] };
+
+export function placementMatrix({ offset, degrees, factors }: Placement, pivot: Vec3): Matrix {
+  const placed = matrixOf({ position: add(pivot, offset), rotation: rotationOfDegrees(degrees), scale: factors });
+  return multiply(placed, matrixOf({ ...IDENTITY_TRANSFORM, position: scale(pivot, -1) }));
+}
+
+const middles = new WeakMap<Selection, { positions: Float32Array; revision: number; middle: Vec3 }>();
+
+/** The middle of the selection's box in world space, about which it turns and scales. Handles ask on every frame. */
+export function pivotOf(mesh: MeshGeometry, { selection, toWorld }: Omit<MoveTarget, 'objectId'>): Vec3 {
+  const { positions } = mesh;
+  const revision = revisionOf(positions);
+  let known = middles.get(selection);
+  if (known?.positions !== positions || known.revision !== revision) {
+    const { min, max } = boundsOf(gatherPositions(positions, convert(mesh, selection, 'vertex').members));
+    known = { positions, revision, middle: lerp(min, max, 0.5) };
+    middles.set(selection, known);
+  }
+  return transformPoint(toWorld, known.middle);
 }
 
 /** One undo step that moves, rotates or scales the selection. Vertices on a Mirror's plane stay on it. */
