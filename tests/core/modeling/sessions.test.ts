@@ -102,8 +102,15 @@ describe('moving the selection', () => {
   it('scales, rotates and then moves about its own middle', () => {
     const { editor, objectId, surface } = editorWith(createShape('cube'));
     const { mesh } = surface();
-    const target = { objectId, toWorld: IDENTITY_MATRIX, selection: selectWhere(mesh, 'face', ([, y]) => y > 0) };
-    const typed = placementMatrix({ offset: [0, 1, 0], degrees: [0, 90, 0], factors: [3, 1, 0.5] }, pivotOf(mesh, target));
+    const target = {
+      objectId,
+      toWorld: IDENTITY_MATRIX,
+      selection: selectWhere(mesh, 'face', ([, y]) => y > 0),
+    };
+    const typed = placementMatrix(
+      { offset: [0, 1, 0], degrees: [0, 90, 0], factors: [3, 1, 0.5] },
+      pivotOf(mesh, target),
+    );
     beginSelectionMove(editor, 'Transform', target).show(typed);
     const top = pointsOf(mesh).filter(([, y]) => y > 0);
     expect(top.map((point) => point.map(Math.abs))).toEqual(Array(4).fill([0.5, 2, 3]));

@@ -1,4 +1,4 @@
-import type { Edit, Preview } from '@sculpt/core/editing/editor';
+import type { Draft, Edit } from '@sculpt/core/editing/editor';
 import { useEffect, useMemo } from 'react';
 
 import { useLatest } from '../components/use-latest';
@@ -6,16 +6,23 @@ import { showFailure } from './dialogs';
 import { useOpenProject } from './open-project';
 
 /** A drag's worth of edits, shown at most once a frame, which becomes one undo step. */
-export interface LiveEdit {
+export interface LiveEdit<Value = Edit> {
   /** `edit` is applied to the project as it was when the drag began. */
-  show(edit: Edit): void;
+  show(edit: Value): void;
   commit(): void;
   cancel(): void;
 }
 
 export function createLiveEdit(label: string): LiveEdit {
-  let preview: Preview | undefined;
-  let waiting: Edit | null = null;
+  return createLiveDraft<Edit>(() => useOpenProject.getState().editor?.preview(label));
+}
+
+/** The same for any draft that shows values. `open` is called at the first of them. */
+export function createLiveDraft<Value>(
+  open: () => (Draft & { show(value: Value): void }) | undefined,
+): LiveEdit<Value> {
+  let preview: ReturnType<typeof open>;
+  let waiting: Value | null = null;
   let refusal: unknown = null;
 
   const flush = (): void => {
@@ -38,7 +45,7 @@ export function createLiveEdit(label: string): LiveEdit {
 
   return {
     show(edit) {
-      preview ??= useOpenProject.getState().editor?.preview(label);
+      preview ??= open();
       if (!waiting) requestAnimationFrame(flush);
       waiting = edit;
     },

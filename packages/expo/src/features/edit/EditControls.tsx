@@ -50,12 +50,12 @@ export function EditControls(): ReactElement {
     [],
   );
   if (selection && !toolId && !typedMove)
- return <SelectionControls selection={selection} onTransform={() => setTypedMove(beginTypedMove())} />;
+    return <SelectionControls selection={selection} onTransform={() => setTypedMove(beginTypedMove())} />;
   return (
     <>
       <Dock />
       {toolId ? <ToolSheet id={toolId} /> : null}
-{typedMove ? <TransformSheet {...typedMove} onClose={() => setTypedMove(null)} /> : null}
+      {typedMove ? <TransformSheet {...typedMove} onClose={() => setTypedMove(null)} /> : null}
     </>
   );
 }

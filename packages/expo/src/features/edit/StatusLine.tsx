@@ -42,7 +42,12 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
           {hint ?? describe(selection, isBoxing)}
         </Text>
       </View>
-      {hasHandles ? (<View style={floating.area} className="flex-row gap-2 pr-0.5">{selection.kind === 'edge' ? <Chip label="Select loop" text="Loop" onPress={selectLoops} /> : null}<HandleKinds iconsOnly /></View>) : null}
+      {hasHandles ? (
+        <View style={floating.area} className="flex-row gap-2 pr-0.5">
+          {selection.kind === 'edge' ? <Chip label="Select loop" text="Loop" onPress={selectLoops} /> : null}
+          <HandleKinds iconsOnly />
+        </View>
+      ) : null}
     </View>
   );
 }

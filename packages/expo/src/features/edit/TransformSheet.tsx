@@ -1,4 +1,9 @@
-import { placementMatrix, type Placement, type SelectionMove, UNMOVED } from '@sculpt/core/editing/selection-move';
+import {
+  placementMatrix,
+  type Placement,
+  type SelectionMove,
+  UNMOVED,
+} from '@sculpt/core/editing/selection-move';
 import type { Vec3 } from '@sculpt/core/math/vector';
 import { type ReactElement, useEffect, useState } from 'react';
 
@@ -43,8 +48,18 @@ export function TransformSheet({ move, pivot, onClose }: TypedMove & { onClose: 
   return (
     <PreviewSheet title="Transform" onApply={apply} onCancel={onClose}>
       <VectorField label="Move" value={placement.offset} onCommit={(offset) => change({ offset })} />
-      <VectorField label="Rotate" unit="°" value={placement.degrees} onCommit={(degrees) => change({ degrees })} />
-      <VectorField label="Scale" min={0} value={placement.factors} onCommit={(factors) => change({ factors })} />
+      <VectorField
+        label="Rotate"
+        unit="°"
+        value={placement.degrees}
+        onCommit={(degrees) => change({ degrees })}
+      />
+      <VectorField
+        label="Scale"
+        min={0}
+        value={placement.factors}
+        onCommit={(factors) => change({ factors })}
+      />
     </PreviewSheet>
   );
 }

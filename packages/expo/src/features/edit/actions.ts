@@ -24,7 +24,12 @@ export function selectLoops(): void {
 export function beginTypedMove(): TypedMove | null {
   const subject = getSubject();
   try {
-    return subject && { move: beginSelectionMove(getEditor(), 'Transform', subject), pivot: pivotOf(subject.mesh, subject) };
+    return (
+      subject && {
+        move: beginSelectionMove(getEditor(), 'Transform', subject),
+        pivot: pivotOf(subject.mesh, subject),
+      }
+    );
   } catch (error) {
     showFailure(error);
     return null;

@@ -29,11 +29,25 @@ export interface HandleOptions {
 interface Drag {
   readonly grab: Grab;
   /** Null until the finger has left the slop. */
-  moving: { live: LiveEdit; editFor: (motion: Motion) => Edit; motion: Motion } | null;
+  moving: { live: LiveEdit<Motion>; motion: Motion } | null;
 }
 
 /** Move, rotate or scale handles over the viewport, for as long as the caller is mounted. */
 export function useHandles(options: HandleOptions): void {
+  useLiveHandles({
+    ...options,
+    begin(rig) {
+      const editFor = options.begin(rig);
+      const live = createLiveEdit(HANDLE_LABELS[rig.kind]);
+      return { ...live, show: (motion) => live.show(editFor(motion)) };
+    },
+  });
+}
+
+/** The same for a drag that is not a tree edit, such as one that writes vertices in place. */
+export function useLiveHandles(
+  options: Omit<HandleOptions, 'begin'> & { begin(rig: HandleRig): LiveEdit<Motion> },
+): void {
   const [marks] = useState(() => new ScreenMarks());
   const drag = useRef<Drag | null>(null);
 
@@ -70,11 +84,11 @@ export function useHandles(options: HandleOptions): void {
       if (!drag.current) return;
       const { grab, moving } = drag.current;
       if (!moving && Math.hypot(point[0] - grab.start[0], point[1] - grab.start[1]) < SLOP) return;
-      const live = moving?.live ?? createLiveEdit(HANDLE_LABELS[grab.rig.kind]);
-      const editFor = moving?.editFor ?? options.begin(grab.rig);
+      const live = moving?.live ?? options.begin(grab.rig);
       const motion = motionAt(grab, point);
-      drag.current.moving = { live, editFor, motion };
-      live.show(editFor(motion));
+      drag.current.moving = { live, motion };
+      live.show(motion);
+      viewport.requestDraw();
     },
     release(sample) {
       const moving = letGo();

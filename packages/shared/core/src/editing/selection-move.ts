@@ -1,7 +1,15 @@
 import { notAllowed } from '../errors/refusal';
 import { boundsOf } from '../math/bounds';
 import { rotationOfDegrees } from '../math/rotation';
-import { IDENTITY_TRANSFORM, invert, matrixOf, multiply, transformPoint, transformPositions, type Matrix } from '../math/transform';
+import {
+  IDENTITY_TRANSFORM,
+  invert,
+  matrixOf,
+  multiply,
+  transformPoint,
+  transformPositions,
+  type Matrix,
+} from '../math/transform';
 import { add, lerp, scale, type Vec3 } from '../math/vector';
 import { vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh';
 import { revisionOf } from '../mesh/revision';
@@ -34,7 +42,11 @@ export interface Placement {
 export const UNMOVED: Placement = { offset: [0, 0, 0], degrees: [0, 0, 0], factors: [1, 1, 1] };
 
 export function placementMatrix({ offset, degrees, factors }: Placement, pivot: Vec3): Matrix {
-  const placed = matrixOf({ position: add(pivot, offset), rotation: rotationOfDegrees(degrees), scale: factors });
+  const placed = matrixOf({
+    position: add(pivot, offset),
+    rotation: rotationOfDegrees(degrees),
+    scale: factors,
+  });
   return multiply(placed, matrixOf({ ...IDENTITY_TRANSFORM, position: scale(pivot, -1) }));
 }
 
