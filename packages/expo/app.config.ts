@@ -1,3 +1,4 @@
+import { PROJECT_EXTENSION, PROJECT_MIME_TYPE } from '@sculpt/core/formats/project/file-type';
 import { FORMAT_VERSION } from '@sculpt/core/project/format-version';
 import tokens from '@sculpt/tailwind-config/tokens.json';
 import type { ExpoConfig } from 'expo/config';
@@ -6,6 +7,7 @@ import { version } from './package.json';
 
 const NAME = '3D Modeling Sculpting';
 const APP_ID = 'app.modelingsculpting';
+const PROJECT_TYPE = `${APP_ID}.project`;
 
 const config: ExpoConfig = {
   name: NAME,
@@ -16,7 +18,31 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   backgroundColor: tokens.colors.surface,
   icon: '../../assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: PROJECT_TYPE,
+          UTTypeDescription: 'Sculpting project',
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': [PROJECT_EXTENSION.slice(1)],
+            'public.mime-type': [PROJECT_MIME_TYPE],
+          },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Sculpting project',
+          CFBundleTypeRole: 'Editor',
+          LSHandlerRank: 'Owner',
+          LSItemContentTypes: [PROJECT_TYPE],
+        },
+      ],
+    },
+  },
   android: {
     package: APP_ID,
     // A backup would upload the user's projects.
@@ -25,6 +51,17 @@ const config: ExpoConfig = {
       foregroundImage: '../../assets/adaptive-icon.png',
       backgroundColor: tokens.colors.accent,
     },
+    // Android knows no type for the extension, so a project usually arrives as plain bytes.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [PROJECT_MIME_TYPE, 'application/octet-stream'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
     // The system's pickers grant access to what is picked, so storage needs no permission.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,8 +1,14 @@
-import Box from 'lucide-react-native/icons/box';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { EmptyState } from '../src/components/EmptyState';
+import { useLayout } from '../src/components/use-layout';
+import { Gallery } from '../src/features/gallery/Gallery';
 
 export function GalleryScreen(): ReactElement {
-  return <EmptyState icon={Box} title="No projects yet" />;
+  const { top, left, right } = useLayout().insets;
+  return (
+    <View role="main" className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <Gallery />
+    </View>
+  );
 }

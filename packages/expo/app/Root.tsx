@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
 import { Overlays } from '../src/features/overlays/Overlays';
+import { StorageGate } from '../src/features/saving/StorageGate';
 import { navigationRef } from '../src/lib/navigation';
 import { colors } from '../src/lib/theme';
 import { Tabs } from './Tabs';
@@ -30,7 +31,9 @@ export function Root(): ReactElement | null {
         <ErrorBoundary>
           <NavigationContainer ref={navigationRef} documentTitle={{ enabled: false }}>
             <Overlays>
-              <Tabs />
+              <StorageGate>
+                <Tabs />
+              </StorageGate>
             </Overlays>
           </NavigationContainer>
         </ErrorBoundary>

@@ -1,12 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
 import { useLayout } from '../../components/use-layout';
-import { goToTab } from '../../lib/navigation';
 import { setMode, useWorkspace } from '../../store/workspace';
+import { LeaveButton } from '../saving/LeaveButton';
+import { SaveIndicator } from '../saving/SaveIndicator';
 import { floating } from './floating';
 import { MODES } from './modes';
 import { ViewControls } from './ViewControls';
@@ -18,13 +17,13 @@ export function TopBar(): ReactElement {
   const { width, insets, wide, landscape } = useLayout();
   const mode = useWorkspace((state) => state.mode);
   const oneRow = wide || landscape;
-  const saveState = null;
+  const saveState = <SaveIndicator />;
   const exportButton = null;
   return (
     <View style={floating.area} className="gap-2 px-row pt-row">
       <View style={floating.area} className="flex-row items-center gap-2">
         <View style={floating.area} className="flex-1 flex-row items-center gap-2">
-          <IconButton label="Back to Gallery" icon={ChevronLeft} onPress={() => goToTab('Gallery')} />
+          <LeaveButton />
           {oneRow ? saveState : null}
         </View>
         <Segmented

@@ -3,13 +3,8 @@ import { Refusal } from '../../errors/refusal';
 import type { Job } from '../../jobs/job';
 import type { ByteSource } from './bytes';
 import { damaged } from './damaged';
-import {
-  DOCUMENT_ENTRY,
-  MOST_DOCUMENT_BYTES,
-  MOST_THUMBNAIL_BYTES,
-  PROJECT_EXTENSION,
-  THUMBNAIL_ENTRY,
-} from './project-file';
+import { PROJECT_EXTENSION } from './file-type';
+import { DOCUMENT_ENTRY, MOST_DOCUMENT_BYTES, MOST_THUMBNAIL_BYTES, THUMBNAIL_ENTRY } from './project-file';
 import { parsed, versionSchema } from './schema';
 import { ZipReader, type ZipEntry } from './zip/zip-reader';
 

@@ -1,6 +1,5 @@
 import type { Project } from '../../project/project';
 
-export const PROJECT_EXTENSION = '.sculpt';
 export const DOCUMENT_ENTRY = 'project.json';
 export const THUMBNAIL_ENTRY = 'thumbnail.png';
 

@@ -1,0 +1,93 @@
+import { type ByteSource, sourceOf } from '@sculpt/core/formats/project/bytes';
+import { type Job, stage, wait } from '@sculpt/core/jobs/job';
+import { createShape, type Shape } from '@sculpt/core/mesh/shapes';
+import { meshObjects, unusedName } from '@sculpt/core/project/access';
+import { createProject, withMesh } from '@sculpt/core/project/create';
+import { evaluate } from '@sculpt/core/project/evaluate';
+import type { Project } from '@sculpt/core/project/project';
+import { prepareMesh } from '@sculpt/core/spatial/prepare';
+import type { StoredProject } from '@sculpt/core/storage/library';
+
+import { readBundled } from '../../lib/bundled-files';
+import { newId } from '../../lib/ids';
+import type { IncomingFile } from '../../lib/incoming-files';
+import { goToTab } from '../../lib/navigation';
+import { askToKeepStorage } from '../../lib/storage-claim';
+import { runWithProgress } from '../../store/jobs';
+import { library, now, refreshListings } from '../saving/library';
+import { beginSession, endSession, useSaving } from '../saving/session';
+import type { Example } from './examples';
+import { SHAPE_NAMES } from './shape-names';
+
+/** Does in slices what the Editor's first frame would otherwise do all at once. */
+function* readied(load: Job<StoredProject>): Job<StoredProject> {
+  const stored = yield* stage(0, 0.6, load);
+  const meshes = meshObjects(stored.file.project).filter(({ visible }) => visible);
+  for (const [index, object] of meshes.entries()) {
+    const at = (part: number): number => 0.6 + (0.4 * (index + part)) / meshes.length;
+    const { mesh } = yield* stage(at(0), at(0.5), evaluate(object));
+    yield* stage(at(0.5), at(1), prepareMesh(mesh));
+  }
+  return stored;
+}
+
+let isOpening = false;
+
+/** Says whether it opened. Any failure has been shown. */
+async function open(title: string, load: Job<StoredProject>): Promise<boolean> {
+  // The second half of a double tap can arrive before the progress dialog does.
+  if (isOpening) return false;
+  isOpening = true;
+  try {
+    if (!(await endSession())) return false;
+    askToKeepStorage();
+    const stored = await runWithProgress(title, readied(load));
+    if (stored) beginSession(stored);
+    else void refreshListings();
+    return stored !== undefined;
+  } finally {
+    isOpening = false;
+  }
+}
+
+/** Stores a new project, with " copy" if its name is taken, and opens it in the Editor. */
+export function addAndOpen(project: Project): Promise<boolean> {
+  return open('Saving the project', library.add(project));
+}
+
+/** Opens a separate copy of a `.sculpt` file. */
+export function importProjectFile(source: ByteSource): Promise<boolean> {
+  return open('Importing the project', library.import(source));
+}
+
+export async function openStored(fileName: string): Promise<boolean> {
+  if (useSaving.getState().session?.slot.fileName !== fileName)
+    return open('Opening the project', library.open(fileName));
+  goToTab('Editor');
+  return true;
+}
+
+export function openIncoming({ ownFileName, reading }: IncomingFile): Promise<boolean> {
+  if (ownFileName !== null) return openStored(ownFileName);
+  return open(
+    'Importing the project',
+    reading((source) => library.import(source)),
+  );
+}
+
+export function startShape(shape: Shape): Promise<boolean> {
+  function* make(): Job<StoredProject> {
+    const name = unusedName(yield* stage(0, 0, library.list()), SHAPE_NAMES[shape]);
+    const project = createProject(newId(), name, now());
+    return yield* library.add(withMesh(project, SHAPE_NAMES[shape], createShape(shape), newId));
+  }
+  return open('Making the project', make());
+}
+
+/** Opens a fresh copy, so that the example itself never changes. */
+export function startExample({ file }: Example): Promise<boolean> {
+  function* copy(): Job<StoredProject> {
+    return yield* library.import(sourceOf(yield* wait(readBundled(file))));
+  }
+  return open('Opening the example', copy());
+}

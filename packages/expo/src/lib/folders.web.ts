@@ -1,0 +1,84 @@
+import type { FileInfo, Folder } from '@sculpt/core/storage/folder';
+import { type IDBPDatabase, openDB } from 'idb';
+
+import { BlobWriter } from './blob-writer';
+
+const STORES = ['projects', 'undo'] as const;
+type StoreName = (typeof STORES)[number];
+
+interface StoredFile {
+  name: string;
+  content: Blob;
+  changedAt: number;
+}
+
+type Database = IDBPDatabase<Record<StoreName, { key: string; value: StoredFile }>>;
+
+let opening: Promise<Database> | null = null;
+
+/** Opens it again after a failure, or after the browser has closed it. */
+function database(): Promise<Database> {
+  opening ??= openDB<Record<StoreName, { key: string; value: StoredFile }>>('files', 1, {
+    upgrade: (created) => STORES.forEach((name) => created.createObjectStore(name, { keyPath: 'name' })),
+    terminated: () => (opening = null),
+  }).catch((error: unknown) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
+}
+
+const infoOf = ({ name, content, changedAt }: StoredFile): FileInfo => ({
+  name,
+  size: content.size,
+  changedAt,
+});
+
+function storeFolder(store: StoreName): Folder {
+  const get = async (name: string): Promise<StoredFile> => {
+    const file = await (await database()).get(store, name);
+    if (!file) throw new Error(`${name} is not there.`);
+    return file;
+  };
+  const put = async (file: StoredFile, inPlaceOf?: string): Promise<void> => {
+    const change = (await database()).transaction(store, 'readwrite');
+    await Promise.all([change.store.put(file), inPlaceOf && change.store.delete(inPlaceOf), change.done]);
+  };
+  return {
+    list: async () => (await (await database()).getAll(store)).map(infoOf),
+    async stat(name) {
+      const file = await (await database()).get(store, name);
+      return file ? infoOf(file) : null;
+    },
+    async open(name) {
+      const { content } = await get(name);
+      const read = async (position: number, length: number): Promise<Uint8Array> =>
+        new Uint8Array(await content.slice(position, position + length).arrayBuffer());
+      return { size: content.size, read, close: () => undefined };
+    },
+    async create(name) {
+      const writer = new BlobWriter();
+      return {
+        write: (bytes, position) => writer.write(bytes, position),
+        close: () => put({ name, content: writer.toBlob(), changedAt: Date.now() }),
+      };
+    },
+    move: async (from, to) => put({ ...(await get(from)), name: to }, from),
+    remove: async (name) => (await database()).delete(store, name),
+    isFull: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
+  };
+}
+
+export const projectsFolder: Folder = storeFolder('projects');
+export const undoFolder: Folder = storeFolder('undo');
+
+/** A browser has no folder to show them in, so it offers none. */
+export const projectsAreHidden: boolean = false;
+
+export async function pickFolder(): Promise<string | null> {
+  return null;
+}
+
+export function pickedFolder(): Folder | null {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** No other app hands files to a page. */
+export function onIncomingFile(): () => void {
+  return () => undefined;
+}
