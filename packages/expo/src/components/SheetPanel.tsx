@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { useOverlay } from './overlay-stack';
 import { type DockSide, placeSheet } from './sheet-placement';
-import { forgetSheet, type ShownSheet } from './sheet-store';
+import { forgetSheet, measureSheet, type ShownSheet } from './sheet-store';
 import { Text } from './Text';
 import { finishTyping } from './typing';
 import { useLayout } from './use-layout';
@@ -35,7 +35,7 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
   const { docked, area, panel } = placeSheet(layout, live, dockSide);
   const overlayId = useOverlay('sheet', !live, onClose, !leaving);
   const focusRef = useLentFocus(!leaving);
-  const [height, setHeight] = useState(layout.height);
+  const height = sheet.size?.height ?? layout.height;
 
   /** 0 in place, 1 gone. */
   const away = useSharedValue(1);
@@ -117,7 +117,7 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
       <KeyboardSafe style={area}>
         <Animated.View
           style={[panel, leaving ? [styles.untouchable, { height }] : null, panelMotion]}
-          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => measureSheet(id, event.nativeEvent.layout)}
         >
           {body}
         </Animated.View>

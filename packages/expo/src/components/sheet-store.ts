@@ -16,6 +16,8 @@ export interface ShownSheet {
   content: SheetContent;
   /** Closed, and sliding away. */
   leaving: boolean;
+  /** Once it is laid out. */
+  size?: { width: number; height: number };
 }
 
 /** From bottom to top. */
@@ -26,10 +28,14 @@ export function showSheet(id: string, content: SheetContent): void {
   useSheets.setState(
     (sheets) =>
       sheets.some((sheet) => sheet.id === id && !sheet.leaving)
-        ? sheets.map((sheet) => (sheet.id === id ? shown : sheet))
+        ? sheets.map((sheet) => (sheet.id === id ? { ...sheet, content } : sheet))
         : [...sheets.filter((sheet) => sheet.id !== id), shown],
     true,
   );
+}
+
+export function measureSheet(id: string, size: ShownSheet['size']): void {
+  useSheets.setState((sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, size } : sheet)), true);
 }
 
 export function closeSheet(id: string): void {

@@ -1,9 +1,9 @@
-import { layoutOf } from '@sculpt/core/draw/layout';
 import type { Surface } from '@sculpt/core/layers/surface';
 import { type Bounds, transformBounds, unite } from '@sculpt/core/math/bounds';
 import { IDENTITY_TRANSFORM, type Matrix, matrixOf, multiply } from '@sculpt/core/math/transform';
 import { slotLooks } from '@sculpt/core/project/backdrop';
 import { findById, getById } from '@sculpt/core/project/access';
+import { drawLayoutOf } from '@sculpt/core/project/drawing';
 import type { ImageReader } from '@sculpt/core/project/material';
 import { compositeOf } from '@sculpt/core/project/paint';
 import type { Project } from '@sculpt/core/project/project';
@@ -48,12 +48,10 @@ export class SurfaceNode {
     const { surface, matrices, isOutlined, showsMask } = piece;
     const { mesh } = surface;
     const looks = slotLooks(project, surface, readImage);
-    const layout = layoutOf(
-      mesh,
-      looks.some(({ texture }) => texture !== null),
-    );
+    const layout = drawLayoutOf(project, surface);
     if (this.geometry?.layout !== layout) {
-      this.dispose();
+      this.geometry?.dispose();
+      this.group.clear();
       this.geometry = new SurfaceGeometry(layout);
     }
     const { geometry } = this;
@@ -102,7 +100,7 @@ export class SurfaceNode {
 
   dispose(): void {
     this.geometry?.dispose();
-    this.group.clear();
+    this.group.removeFromParent();
   }
 
   private childAt(index: number, make: () => Object3D, matrix: Matrix): Mesh {

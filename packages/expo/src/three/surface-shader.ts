@@ -69,13 +69,13 @@ float wrapped(vec3 n, vec3 light, float wrap) {
 // A raking key and a broad sheen change quickly with the normal, which is what shows shallow form.
 vec3 clay(vec3 n, vec3 toEye) {
   float facing = max(dot(n, toEye), 0.0);
-  vec3 light = mix(vec3(0.095, 0.078, 0.072), vec3(0.115, 0.120, 0.135), n.y * 0.5 + 0.5);
-  light += vec3(0.93, 0.90, 0.86) * pow(wrapped(n, KEY, 0.22), 1.75);
-  light += vec3(0.105, 0.125, 0.165) * pow(wrapped(n, FILL, 0.1), 2.0);
-  light *= 0.5 + 0.5 * sqrt(facing);
+  vec3 light = mix(vec3(0.115, 0.085, 0.072), vec3(0.135, 0.130, 0.135), n.y * 0.5 + 0.5);
+  light += vec3(1.00, 0.98, 0.95) * pow(wrapped(n, KEY, 0.22), 1.75);
+  light += vec3(0.130, 0.130, 0.150) * pow(wrapped(n, FILL, 0.1), 2.0);
+  light *= 0.42 + 0.58 * sqrt(facing);
   float sheen = max(dot(n, normalize(KEY + toEye)), 0.0);
-  float rim = pow(1.0 - facing, 2.5) * wrapped(n, RIM, 0.35);
-  return vec3(0.700, 0.590, 0.505) * light + 0.085 * pow(sheen, 26.0) + vec3(0.26, 0.29, 0.34) * rim;
+  float rim = pow(1.0 - facing, 3.0) * wrapped(n, RIM, 0.35);
+  return vec3(0.760, 0.625, 0.515) * light + 0.1 * pow(sheen, 26.0) + vec3(0.10, 0.10, 0.11) * rim;
 }
 
 // A soft box, whose reflection spreads and dims as the surface gets rougher.
@@ -136,8 +136,10 @@ void main() {
   color += vGain * toSrgb(backdrop.rgb);
 #endif
   if (look != ${LOOK_NUMBERS.unlit}) {
-    vec3 n = normalize(dot(vNormal, vNormal) < 1e-6 ? faceNormal : gl_FrontFacing ? vNormal : -vNormal);
     vec3 toEye = normalize(vToEye);
+    vec3 n = normalize(dot(vNormal, vNormal) < 1e-6 ? faceNormal : vNormal);
+    // The slivers of far side that peep out at a silhouette are lit like the near side.
+    if (!gl_FrontFacing && dot(n, toEye) < -0.12) n = -n;
     color = toSrgb(look == ${LOOK_NUMBERS.clay} ? clay(n, toEye) : studio(n, toEye, toLight(min(color, 1.0))));
   }
   if (showsGuides) color *= 1.0 - vMask * vec3(0.56, 0.53, 0.46);

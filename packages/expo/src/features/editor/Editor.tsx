@@ -9,6 +9,8 @@ import { redo, undo } from '../../store/open-project';
 import { setWireframe, useView } from '../../store/view';
 import { needsMesh, setMode, useWorkspace } from '../../store/workspace';
 import { useShortcut } from '../shortcuts/use-shortcut';
+import { ClearOfSheets } from '../viewport/ClearOfSheets';
+import { Preparing } from '../viewport/Preparing';
 import { viewport } from '../viewport/viewport';
 import { ViewportView } from '../viewport/ViewportView';
 import { Dock } from './Dock';
@@ -20,8 +22,11 @@ export function Editor(): ReactElement {
   const { insets } = useLayout();
   useEditorShortcuts();
   return (
-    <View className="flex-1 bg-stage">
-      <ViewportView />
+    <View className="flex-1 overflow-hidden bg-stage">
+      <ClearOfSheets>
+        <ViewportView />
+      </ClearOfSheets>
+      <Preparing />
       <View style={[floating.area, { position: 'absolute', ...insets }]}>
         <TopBar />
         <View style={floating.area} className="flex-1 justify-end pt-2">

@@ -26,14 +26,15 @@ export interface RenderRequest extends Size {
   readonly bottomUp?: boolean;
 }
 
-const THUMBNAIL: Size = { width: 320, height: 320 };
-const THUMBNAIL_ROOM: Size = { width: 276, height: 276 };
+const THUMBNAIL: Size = { width: 384, height: 384 };
+const THUMBNAIL_ROOM: Size = { width: 330, height: 330 };
 
 /** The meshes alone, after their modifiers, as straight-alpha sRGB bytes. */
 export async function renderPixels(request: RenderRequest): Promise<ImagePixels> {
   const { scenery } = viewport;
   const { frame } = request;
-  const presentation = { wireframe: false, brushedId: null, ...(frame === undefined ? {} : { frame }) };
+  const presentation = { wireframe: false, showsSource: false, ...(frame === undefined ? {} : { frame }) };
+  await viewport.prepared;
   scenery.update(presentation);
   await scenery.textures.settled();
   scenery.update(presentation);
@@ -44,6 +45,7 @@ export async function renderPixels(request: RenderRequest): Promise<ImagePixels>
 export async function captureThumbnail(): Promise<Uint8Array | null> {
   const { scenery } = viewport;
   const { editor } = useOpenProject.getState();
+  await viewport.prepared;
   if (!viewport.stage || !editor) return null;
   scenery.update();
   await scenery.textures.settled();

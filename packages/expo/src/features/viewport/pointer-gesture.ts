@@ -32,7 +32,7 @@ export function createPointerGesture(): ComposedGesture {
   const hover = Gesture.Hover()
     .runOnJS(true)
     .onUpdate(({ x, y, pointerType }) => {
-      if (gestures.isIdle && pointerType !== PointerType.TOUCH)
+      if (viewport.isShowing && gestures.isIdle && pointerType !== PointerType.TOUCH)
         tools.hover({ point: [x, y], pressure: null });
     })
     .onFinalize(() => tools.hover(null));
@@ -91,6 +91,7 @@ function contacts(gestures: Gestures): PanGesture {
     .onStart(notePressure)
     .onUpdate(notePressure)
     .onTouchesDown((event) => {
+      if (!viewport.isShowing) return;
       for (const input of inputsOf(event)) {
         if (input.isPen && !hasBegun) earlyPen = input;
         else gestures.down(input);

@@ -49,8 +49,9 @@ export class Scenery {
     this.model.update(getProject(), {
       frame,
       wireframe: useView.getState().wireframe,
-      outlinedId: needsMesh(mode) ? null : selectedId,
-      brushedId: isBrushMode(mode) ? selectedId : null,
+      selectedId,
+      isOutlined: !needsMesh(mode),
+      showsSource: isBrushMode(mode),
       showsMask: mode === 'sculpt',
       ...overrides,
     });

@@ -19,6 +19,7 @@ import type { SceneHit } from '../../three/pick';
 import { Stage } from '../../three/stage';
 import { decodeNextImage } from './decoding';
 import { frameWithin, freeShot, FRONT, Navigator, THREE_QUARTERS } from './navigator';
+import { prepare } from './preparation';
 import { Scenery } from './scenery';
 import { Tools } from './tools';
 
@@ -44,13 +45,21 @@ class Viewport {
   });
   /** Null while there is no GL context. */
   stage: Stage | null = null;
+  /** Resolves once the open project can be drawn without a long wait. */
+  prepared: Promise<void> = Promise.resolve();
   private size: Size | null = null;
   private pixelRatio = 1;
-  private needsOpeningView = true;
+  /** A newly opened project is prepared, then framed, then just drawn. */
+  private phase: 'preparing' | 'framing' | 'showing' = 'preparing';
   private isDrawRequested = false;
-  private isPreparing = false;
+  private isDrawing = false;
   private readonly beforeDraw = new Set<() => void>();
   private onFailure: ((error: unknown) => void) | null = null;
+
+  /** False until a newly opened project is on the screen. */
+  get isShowing(): boolean {
+    return this.phase === 'showing';
+  }
 
   /** What the screen shows. Its near and far planes are wide, so that its rays serve for dragging. */
   view(): View {
@@ -79,6 +88,7 @@ class Viewport {
 
   /** Fits the model to the screen: in Edit, Sculpt and Paint the selected mesh, and otherwise all. */
   frame(): void {
+    if (!this.isShowing) return;
     const { mode, selectedId } = useWorkspace.getState();
     setThroughCamera(false);
     this.frameFrom(this.navigator.current, needsMesh(mode) ? selectedId : null);
@@ -117,6 +127,7 @@ class Viewport {
   /** Follows the stores for as long as the view is mounted. Returns the way to stop. */
   mount(onFailure: (error: unknown) => void): () => void {
     const redraw = (): void => this.redraw();
+    this.onFailure = onFailure;
     let stopEditor = this.followEditor();
     const stops = [
       useWorkspace.subscribe(redraw),
@@ -127,7 +138,6 @@ class Viewport {
         stopEditor = this.followEditor();
       }),
     ];
-    this.onFailure = onFailure;
     return () => {
       for (const stop of [...stops, stopEditor]) stop();
       this.onFailure = this.size = null;
@@ -159,10 +169,15 @@ class Viewport {
 
   private followEditor(): () => void {
     const stop = useOpenProject.getState().editor?.subscribe((change) => this.noteChange(change));
-    this.needsOpeningView = true;
-    this.requestDraw();
+    const preparing = new AbortController();
+    this.phase = 'preparing';
+    this.prepared = prepare(getProject(), preparing.signal).then((isDone) => {
+      if (isDone) this.phase = 'framing';
+      this.requestDraw();
+    }, this.onFailure);
     return () => {
       stop?.();
+      preparing.abort();
       this.scenery.clear();
     };
   }
@@ -182,24 +197,24 @@ class Viewport {
     if (this.stage) decodeNextImage(this.stage, this.scenery.textures, () => this.noteImages());
   }
 
-  /** What changes while a frame is being prepared is in that frame, and needs no other. */
+  /** What changes while a frame is being made is in that frame, and needs no other. */
   private redraw(): void {
-    if (!this.isPreparing) this.requestDraw();
+    if (!this.isDrawing) this.requestDraw();
   }
 
   private drawFrame(): void {
     this.isDrawRequested = false;
-    if (!this.stage || !this.size || !useOpenProject.getState().editor) return;
-    this.isPreparing = true;
+    if (!this.stage || !this.size || this.phase === 'preparing' || !useOpenProject.getState().editor) return;
+    this.isDrawing = true;
     try {
-      if (this.needsOpeningView) this.openView();
+      if (this.phase === 'framing') this.openView();
       this.beforeDraw.forEach((callback) => callback());
       this.draw(this.stage, this.size);
       this.decodeImages();
     } catch (error) {
       this.onFailure?.(error);
     } finally {
-      this.isPreparing = false;
+      this.isDrawing = false;
     }
   }
 
@@ -231,7 +246,7 @@ class Viewport {
 
   /** A ball or a head that is to be sculpted faces the viewer, so that its symmetry shows. */
   private openView(): void {
-    this.needsOpeningView = false;
+    this.phase = 'showing';
     const { min, max } = this.bounds();
     const sides = subtract(max, min);
     const isRound = Math.min(...sides) > Math.max(...sides) * 0.75;

@@ -1,4 +1,4 @@
-import { finish, inChunks, stage, type Job } from '../jobs/job';
+import { inChunks, stage, type Job } from '../jobs/job';
 import { faceCount, vertexCount, type Mesh } from '../mesh/mesh';
 import { triangulating } from '../mesh/triangulate';
 import { gatherFans, type Fans } from './fans';
@@ -32,11 +32,6 @@ export interface DrawLayout {
 const known = new WeakMap<Uint32Array, { inputs: unknown[]; layout: DrawLayout }>();
 
 /** The same object while only the positions change. UVs are left out, and split nothing, unless `withUvs`. */
-export function layoutOf(mesh: Mesh, withUvs: boolean): DrawLayout {
-  return finish(layingOut(mesh, withUvs));
-}
-
-/** `layoutOf` in slices. */
 export function* layingOut(source: Mesh, withUvs: boolean): Job<DrawLayout> {
   const mesh = withUvs ? source : { ...source, uvs: null };
   const { corners, uvs, tints, slots, hardEdges } = mesh;

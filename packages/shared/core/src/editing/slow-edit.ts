@@ -1,6 +1,7 @@
 import { stage, type Job } from '../jobs/job';
 import { findEdges } from '../mesh/edges';
 import { getMeshObject } from '../project/access';
+import { layOutSurface } from '../project/drawing';
 import { evaluate } from '../project/evaluate';
 import { checkProjectLimits } from '../project/limits';
 import type { Project } from '../project/project';
@@ -19,8 +20,9 @@ export function* readyToShow(edited: Project | Job<Project>, objectId: string): 
   if (object.modifiers.some(({ type, enabled }) => enabled && type === 'subsurf'))
     yield* stage(begun, begun, findEdges(object.surface.mesh));
   checkProjectLimits(project);
-  const { mesh } = yield* stage(begun, 0.5, evaluate(object));
-  yield* stage(0.5, 0.9, prepareMesh(mesh));
+  const surface = yield* stage(begun, 0.5, evaluate(object));
+  yield* stage(0.5, 0.75, prepareMesh(surface.mesh));
+  yield* stage(0.75, 0.9, layOutSurface(project, surface));
   yield* stage(0.9, 1, prepareMesh(object.surface.mesh));
   return project;
 }

@@ -5,11 +5,19 @@ interface Identified {
   readonly id: string;
 }
 
+/** A list this long is indexed, or looking up each object's material in a large scene would take quadratic time. */
+const LONG_LIST = 64;
+const knownPlaces = new WeakMap<readonly Identified[], Map<string, number>>();
+
 export function findById<Item extends Identified>(
   items: readonly Item[],
   id: string | null,
 ): Item | undefined {
-  return items.find((item) => item.id === id);
+  if (items.length < LONG_LIST || id === null) return items.find((item) => item.id === id);
+  const places = knownPlaces.get(items) ?? new Map(items.map((item, place) => [item.id, place]));
+  knownPlaces.set(items, places);
+  const known = items[places.get(id) ?? -1];
+  return known?.id === id ? known : items.find((item) => item.id === id);
 }
 
 export function getById<Item extends Identified>(items: readonly Item[], id: string): Item {
