@@ -16,7 +16,7 @@ export function ClearOfSheets({ children }: { children: ReactNode }): ReactEleme
   const { wide, landscape, height } = useLayout();
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const size = useSheets(
-    (sheets) => sheets.findLast(({ content, leaving }) => content.live && !leaving)?.size,
+    (sheets) => sheets.filter(({ content, leaving }) => content.live && !leaving).at(-1)?.size,
   );
   const isDocked = wide || landscape;
   const x = size && isDocked && height < ROOMY_HEIGHT ? Math.round(size.width / (leftHanded ? -2 : 2)) : 0;
