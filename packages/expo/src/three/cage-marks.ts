@@ -1,4 +1,4 @@
-import { gatherPositions } from '@sculpt/core/modeling/tools/builder';
+import { gatherPositions } from '@sculpt/core/mesh/mesh';
 import {
   BufferAttribute,
   BufferGeometry,

@@ -11,12 +11,11 @@ import {
   type Matrix,
 } from '../math/transform';
 import { add, lerp, scale, type Vec3 } from '../math/vector';
-import { vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh';
+import { gatherPositions, vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh';
 import { revisionOf } from '../mesh/revision';
 import { RUN_SHIFT, VertexSet } from '../mesh/vertex-set';
 import { seamOf } from '../modeling/seam';
 import { convert, type Selection } from '../modeling/selection/selection';
-import { gatherPositions } from '../modeling/tools/builder';
 import { getMeshObject } from '../project/access';
 import { refreshMesh } from '../spatial/prepare';
 import type { Draft, ProjectEditor } from './editor';

@@ -48,3 +48,15 @@ export function uniformFaceStarts(faces: number, sides: number): Uint32Array {
   for (let face = 0; face <= faces; face++) starts[face] = face * sides;
   return starts;
 }
+
+export function gatherPositions(positions: Float32Array, vertices: Uint32Array): Float32Array {
+  const count = vertices.length;
+  const gathered = new Float32Array(count * 3);
+  for (let i = 0; i < count; i++) {
+    const at = vertices[i] * 3;
+    gathered[i * 3] = positions[at];
+    gathered[i * 3 + 1] = positions[at + 1];
+    gathered[i * 3 + 2] = positions[at + 2];
+  }
+  return gathered;
+}

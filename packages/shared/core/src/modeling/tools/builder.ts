@@ -1,7 +1,8 @@
-import type { Job } from '../../jobs/job';
+import { stage, type Job } from '../../jobs/job';
 import type { Vec3 } from '../../math/vector';
-import { faceCount, vertexCount, type Mesh } from '../../mesh/mesh';
-import { countingUp, NEW_HARD_EDGE, type Rebuild, type Weights } from '../../mesh/rebuild';
+import { faceCount, gatherPositions, vertexCount, type Mesh } from '../../mesh/mesh';
+import { countingUp, type Rebuild, type Weights } from '../../mesh/rebuild';
+import { copyKept, dropUnused } from './kept';
 
 /** Old corners and their shares, in turn. The shares sum to 1, and none is negative. */
 export type Mix = readonly number[];
@@ -120,22 +121,23 @@ export class MeshBuilder {
   }
 
   *build(): Job<ToolResult> {
-    const kept = this.keptFaces();
-    yield 0.25;
-    const { corners, edgeSources } = this.allCorners(kept.corners);
-    yield 0.5;
-    const vertices = dropUnused(corners, vertexCount(this.mesh), this.vertices);
+    const kept = yield* stage(0, 0.4, copyKept(this.mesh, this.isRemoved, this.isHardened));
+    const corners = joined(kept.vertices, this.corners);
+    const vertices = yield* stage(0.4, 0.7, dropUnused(corners, vertexCount(this.mesh), this.vertices));
     const keptPositions = gatherPositions(this.mesh.positions, vertices);
-    yield 0.75;
+    const vertexWeights = this.vertexMixes.weightsAfter(vertices);
+    yield 0.8;
+    const cornerWeights = this.cornerMixes?.weightsAfter(kept.corners) ?? null;
+    yield 0.9;
     const pastKeptCorners = (corner: number): number => kept.corners.length + corner;
     const rebuild: Rebuild = {
       positions: joined(keptPositions, this.positions),
       faceStarts: joined(kept.starts, this.faceEnds.map(pastKeptCorners)),
       corners,
-      edgeSources,
+      edgeSources: joined(kept.edgeSources, this.edgeSources),
       faceSources: joined(kept.faces, this.faceSources),
-      vertexWeights: this.vertexMixes.weightsAfter(vertices),
-      cornerWeights: this.cornerMixes?.weightsAfter(kept.corners) ?? null,
+      vertexWeights,
+      cornerWeights,
     };
     return {
       rebuild,
@@ -144,81 +146,14 @@ export class MeshBuilder {
       selectedEdges: this.selectedEdges.map(pastKeptCorners),
     };
   }
-
-  private keptFaces(): { faces: Uint32Array; starts: Uint32Array; corners: Uint32Array } {
-    const { isRemoved } = this;
-    const { faceStarts } = this.mesh;
-    const count = isRemoved.length;
-    const faces = new Uint32Array(count);
-    const starts = new Uint32Array(count + 1);
-    const corners = new Uint32Array(this.mesh.corners.length);
-    let faceTotal = 0;
-    let cornerTotal = 0;
-    for (let face = 0; face < count; face++) {
-      if (isRemoved[face] === 1) continue;
-      for (let corner = faceStarts[face], end = faceStarts[face + 1]; corner < end; corner++)
-        corners[cornerTotal++] = corner;
-      faces[faceTotal++] = face;
-      starts[faceTotal] = cornerTotal;
-    }
-    return {
-      faces: faces.subarray(0, faceTotal),
-      starts: starts.subarray(0, faceTotal + 1),
-      corners: corners.subarray(0, cornerTotal),
-    };
-  }
-
-  private allCorners(kept: Uint32Array): Pick<Rebuild, 'corners' | 'edgeSources'> {
-    const { isHardened } = this;
-    const old = this.mesh.corners;
-    const count = kept.length;
-    const corners = new Uint32Array(count + this.corners.length);
-    const edgeSources = new Int32Array(corners.length);
-    for (let i = 0; i < count; i++) {
-      const corner = kept[i];
-      corners[i] = old[corner];
-      edgeSources[i] = isHardened[corner] === 1 ? NEW_HARD_EDGE : corner;
-    }
-    corners.set(this.corners, count);
-    edgeSources.set(this.edgeSources, count);
-    return { corners, edgeSources };
-  }
 }
 
-/** Renumbers `corners` in place, and returns the old vertices that they still use. */
-function dropUnused(corners: Uint32Array, oldCount: number, total: number): Uint32Array {
-  const size = corners.length;
-  const numbers = new Uint32Array(total);
-  for (let i = 0; i < size; i++) numbers[corners[i]] = 1;
-  const kept = new Uint32Array(oldCount);
-  let count = 0;
-  for (let vertex = 0; vertex < oldCount; vertex++) {
-    if (numbers[vertex] === 0) continue;
-    numbers[vertex] = count;
-    kept[count++] = vertex;
-  }
-  if (count === oldCount) return kept;
-  for (let vertex = oldCount; vertex < total; vertex++) numbers[vertex] = vertex - oldCount + count;
-  for (let i = 0; i < size; i++) corners[i] = numbers[corners[i]];
-  return kept.subarray(0, count);
-}
-
-export function gatherPositions(positions: Float32Array, vertices: Uint32Array): Float32Array {
-  const count = vertices.length;
-  const gathered = new Float32Array(count * 3);
-  for (let i = 0; i < count; i++) {
-    const at = vertices[i] * 3;
-    gathered[i * 3] = positions[at];
-    gathered[i * 3 + 1] = positions[at + 1];
-    gathered[i * 3 + 2] = positions[at + 2];
-  }
-  return gathered;
-}
-
-function joined<Values extends Uint32Array | Float32Array>(head: Values, tail: readonly number[]): Values {
-  const size = head.length + tail.length;
-  const values = head instanceof Float32Array ? new Float32Array(size) : new Uint32Array(size);
+function joined<Values extends Uint32Array | Int32Array | Float32Array>(
+  head: Values,
+  tail: readonly number[],
+): Values {
+  const values = new (head.constructor as new (size: number) => Values)(head.length + tail.length);
   values.set(head);
   values.set(tail, head.length);
-  return values as Values;
+  return values;
 }

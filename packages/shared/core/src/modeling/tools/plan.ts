@@ -26,7 +26,8 @@ export interface ToolPlan {
   build(settings: ToolSettings): Job<ToolResult>;
 }
 
-const CHUNK = 128;
+/** Small, since one item may be a rounded corner of hundreds of faces. */
+const CHUNK = 8;
 
 /** Visits each item, as the stretch of a job's progress between `from` and `to`. */
 export function visit<Item>(
