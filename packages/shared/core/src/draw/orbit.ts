@@ -2,7 +2,7 @@ import { quat } from 'gl-matrix';
 import { boundsOf } from '../math/bounds';
 import { asQuat, combine, reverse, rotate } from '../math/rotation';
 import type { Quat, Transform } from '../math/transform';
-import { add, clamp, distance, dot, lerp, scale, subtract, type Vec2, type Vec3 } from '../math/vector';
+import { add, clamp, length, lerp, subtract, type Vec2, type Vec3 } from '../math/vector';
 
 /** A free camera that turns as if the model stood on a turntable. Angles are in radians. */
 export interface Orbit {
@@ -84,20 +84,44 @@ export function framePoints(from: Orbit, points: readonly Vec3[], slopes: Vec2):
   const level = uprightOrbit(yaw, pitch);
   const { min, max } = boundsOf(points.flat());
   const center = lerp(min, max, 0.5);
-  const right = worldDirection(level, [1, 0, 0]);
-  const up = worldDirection(level, [0, 1, 0]);
-  const back = worldDirection(level, [0, 0, 1]);
-  let radius = 0;
-  let reach = 0;
+  const intoView = asQuat(quat.conjugate([], transformOf(level).rotation));
+  const arms = points.map((point) => rotate(intoView, subtract(point, center)));
+  const radius = arms.reduce((longest, arm) => Math.max(longest, length(arm)), 0) || 1;
+  const reach = Math.max(reachFor(arms, 0, slopes[0]), reachFor(arms, 1, slopes[1]), radius * 1.5);
+  const eye: Vec3 = [middleOf(arms, 0, reach), middleOf(arms, 1, reach), reach];
+  return { orbit: { ...level, position: add(center, worldDirection(level, eye)) }, center, radius };
+}
+
+/** The places along `axis`, lowest and highest, from which an eye at `reach` just sees the points within `slope`. */
+function limitsOf(points: readonly Vec3[], axis: number, reach: number, slope: number): Vec2 {
+  let [low, high] = [-Infinity, Infinity];
   for (const point of points) {
-    const arm = subtract(point, center);
-    const room = Math.max(Math.abs(dot(arm, right)) / slopes[0], Math.abs(dot(arm, up)) / slopes[1]);
-    reach = Math.max(reach, dot(arm, back) + room);
-    radius = Math.max(radius, distance(point, center));
+    const room = (reach - point[2]) * slope;
+    if (point[axis] - room > low) low = point[axis] - room;
+    if (point[axis] + room < high) high = point[axis] + room;
   }
-  radius ||= 1;
-  const position = add(center, scale(back, Math.max(reach, radius * 1.5)));
-  return { orbit: { ...level, position }, center, radius };
+  return [low, high];
+}
+
+function reachFor(points: readonly Vec3[], axis: number, slope: number): number {
+  const [low, high] = limitsOf(points, axis, 0, slope);
+  return (low - high) / (2 * slope);
+}
+
+/** Where along `axis` an eye at `reach` has as much room on either side of the points, near ones looking larger. */
+function middleOf(points: readonly Vec3[], axis: number, reach: number): number {
+  let middle = 0;
+  for (let refinement = 0; refinement < 4; refinement++) {
+    let [least, most] = [Infinity, -Infinity];
+    for (const point of points) {
+      const slope = (point[axis] - middle) / (reach - point[2]);
+      if (slope < least) least = slope;
+      if (slope > most) most = slope;
+    }
+    const [low, high] = limitsOf(points, axis, reach, (most - least) / 2);
+    middle = (low + high) / 2;
+  }
+  return middle;
 }
 
 /** Carries the camera around `pivot` by the turn from one orientation to the other. */
