@@ -46,3 +46,11 @@ export function copyWeights(sources: Uint32Array): Weights {
     shares: new Float32Array(sources.length).fill(1),
   };
 }
+
+export function emptyWeights(rows: number, entries: number): Weights {
+  return {
+    starts: new Uint32Array(rows + 1),
+    sources: new Uint32Array(entries),
+    shares: new Float32Array(entries),
+  };
+}

@@ -116,6 +116,26 @@ function linkRings(draft: Draft, start: number, end: number): void {
   for (let vertex = start, first = fanStarts[start]; vertex < end; vertex++) {
     const last = fanStarts[vertex + 1];
     const ringEnd = filled + last - first;
+    if (last - first === 4) {
+      // The walk below, unrolled for the four faces that nearly every vertex of a sculpture has.
+      const a = after[first];
+      const b = before[first];
+      const second = after[first + 1];
+      const third = after[first + 2];
+      const fourth = after[first + 3];
+      const c = before[first + (b === second ? 1 : b === third ? 2 : b === fourth ? 3 : 0)];
+      const d = before[first + (c === second ? 1 : c === third ? 2 : c === fourth ? 3 : 0)];
+      const back = before[first + (d === second ? 1 : d === third ? 2 : d === fourth ? 3 : 0)];
+      if (back === a && b !== a && c !== a && d !== a) {
+        neighbours[filled] = a;
+        neighbours[filled + 1] = b;
+        neighbours[filled + 2] = c;
+        neighbours[filled + 3] = d;
+        neighbourStarts[vertex + 1] = filled = ringEnd;
+        first = last;
+        continue;
+      }
+    }
     let at = filled;
     let slot = last;
     if (last - first <= largest && last - first > 2) {

@@ -1,6 +1,7 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
 import { findEdges, type Edges } from '../edges';
 import { faceCount, vertexCount, type MeshGeometry } from '../mesh';
+import { emptyWeights, type Weights } from '../rebuild';
 
 export const CHUNK = 16_384;
 
@@ -16,16 +17,23 @@ export interface Plan {
   readonly vertexPoints: Uint32Array;
   readonly edgePoints: Uint32Array;
   readonly facePoints: Uint32Array;
+  /** Old vertices keep their values, so paint is not blurred. New ones take the mean of their edge or face. */
+  readonly weights: Weights;
 }
 
 export function* planSubdivision(mesh: MeshGeometry): Job<Plan> {
-  const edges = yield* stage(0, 0.8, findEdges(mesh));
+  const edges = yield* stage(0, 0.5, findEdges(mesh));
   const [vertices, faces] = [vertexCount(mesh), faceCount(mesh)];
+  const pointCount = vertices + edges.count + faces;
+  const weights = emptyWeights(pointCount, vertices + edges.count * 2 + mesh.corners.length);
+  // Edges' shares are left at this.
+  weights.shares.fill(0.5);
   const plan = {
     faceStarts: mesh.faceStarts,
     corners: mesh.corners,
     edges,
-    pointCount: vertices + edges.count + faces,
+    pointCount,
+    weights,
     vertexPoints: new Uint32Array(vertices),
     edgePoints: new Uint32Array(edges.count),
     facePoints: new Uint32Array(faces),
@@ -33,9 +41,9 @@ export function* planSubdivision(mesh: MeshGeometry): Job<Plan> {
   const heads = new Uint32Array(vertices);
   const next = { point: 0, edge: 0 };
   const chain = inChunks(faces, 4 * CHUNK, (start, end) => chainFaces(plan, heads, start, end));
-  const number = inChunks(vertices, 4 * CHUNK, (start, end) => numberPoints(plan, heads, next, start, end));
-  yield* stage(0.8, 0.9, chain);
-  yield* stage(0.9, 1, number);
+  const number = inChunks(vertices, CHUNK, (start, end) => numberPoints(plan, heads, next, start, end));
+  yield* stage(0.5, 0.6, chain);
+  yield* stage(0.6, 1, number);
   return plan;
 }
 
@@ -60,15 +68,32 @@ function numberPoints(
   start: number,
   end: number,
 ): void {
-  const { vertexPoints, edgePoints, facePoints } = plan;
+  const { faceStarts, corners, vertexPoints, edgePoints, facePoints } = plan;
   const { ends, count } = plan.edges;
+  const { starts, sources, shares } = plan.weights;
   let { point, edge } = next;
-  for (let vertex = start; vertex < end; vertex++) {
-    vertexPoints[vertex] = point++;
-    while (edge < count && ends[edge * 2] === vertex) edgePoints[edge++] = point++;
+  for (let vertex = start, entry = starts[point]; vertex < end; vertex++) {
+    vertexPoints[vertex] = point;
+    shares[entry] = 1;
+    sources[entry] = vertex;
+    starts[++point] = ++entry;
+    for (; edge < count && ends[edge * 2] === vertex; edge++) {
+      edgePoints[edge] = point;
+      sources[entry] = vertex;
+      sources[entry + 1] = ends[edge * 2 + 1];
+      starts[++point] = entry += 2;
+    }
     for (let face = heads[vertex] - 1; face >= 0;) {
       const following = facePoints[face] - 1;
-      facePoints[face] = point++;
+      const first = faceStarts[face];
+      const last = faceStarts[face + 1];
+      const share = 1 / (last - first);
+      for (let corner = first; corner < last; corner++, entry++) {
+        shares[entry] = share;
+        sources[entry] = corners[corner];
+      }
+      facePoints[face] = point;
+      starts[++point] = entry;
       face = following;
     }
   }
