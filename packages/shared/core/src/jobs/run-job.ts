@@ -28,6 +28,7 @@ export async function runJob<Result>(job: Job<Result>, options: JobOptions = {})
   const { clock, sliceMs = 24, signal, onProgress } = options;
   let sliceStart = clock?.now() ?? 0;
   let cancelled = false;
+  let furthest = 0;
   let step = job.next();
   while (!step.done) {
     const pending = step.value;
@@ -38,7 +39,9 @@ export async function runJob<Result>(job: Job<Result>, options: JobOptions = {})
         (error: unknown) => () => job.throw(error),
       );
     } else if (clock && clock.now() - sliceStart >= sliceMs) {
-      onProgress?.(pending);
+      // A job made of several loops may count from the start again, and a bar should not.
+      furthest = Math.max(furthest, pending);
+      onProgress?.(furthest);
       await clock.pause();
       sliceStart = clock.now();
     }

@@ -1,10 +1,10 @@
 import { inChunks, stage, type Job } from '../jobs/job';
-import { boundsOf } from '../math/bounds';
+import { boundsOf, unite, type Bounds } from '../math/bounds';
 import { vertexCount, type MeshGeometry } from './mesh';
-import { countingUp } from './rebuild';
 
 const AXIS_BITS = 10;
 const CELLS = 1 << AXIS_BITS;
+const CODE_BITS = 3 * AXIS_BITS;
 const CHUNK = 65_536;
 
 /** Each ten-bit number with two zero bits put after every bit. */
@@ -22,21 +22,28 @@ export interface Ordered<Geometry> {
 
 /**
  * Renumbers vertices along a Morton curve, so that near vertices have near numbers and a brush touches a few
- * short ranges. Faces and corners keep their order.
+ * short ranges. Faces and corners keep their order. A caller that has the `bounds` saves measuring them.
  */
-export function* orderSpatially<Geometry extends MeshGeometry>(mesh: Geometry): Job<Ordered<Geometry>> {
+export function* orderSpatially<Geometry extends MeshGeometry>(
+  mesh: Geometry,
+  bounds?: Bounds,
+): Job<Ordered<Geometry>> {
   const count = vertexCount(mesh);
-  const codes = yield* stage(0, 0.25, mortonCodes(mesh.positions));
+  const box = bounds ?? (yield* stage(0, 0.15, measureBounds(mesh.positions)));
+  const codes = yield* stage(0.15, 0.25, mortonCodes(mesh.positions, box));
   const order = yield* stage(0.25, 0.7, sortByCode(codes));
   const positions = yield* stage(0.7, 0.85, reorderPositions(mesh.positions, order));
   const rank = new Uint32Array(count);
-  for (let vertex = 0; vertex < count; vertex++) rank[order[vertex]] = vertex;
+  const rankVertices = inChunks(count, 4 * CHUNK, (start, end) => {
+    for (let vertex = start; vertex < end; vertex++) rank[order[vertex]] = vertex;
+  });
   const corners = new Uint32Array(mesh.corners.length);
   const renumberCorners = inChunks(corners.length, 4 * CHUNK, (start, end) => {
     const source = mesh.corners;
     for (let corner = start; corner < end; corner++) corners[corner] = rank[source[corner]];
   });
-  yield* stage(0.85, 1, renumberCorners);
+  yield* stage(0.85, 0.9, rankVertices);
+  yield* stage(0.9, 1, renumberCorners);
   return { mesh: { ...mesh, positions, corners }, order };
 }
 
@@ -53,8 +60,16 @@ export function* reorderPositions(source: Float32Array, order: Uint32Array): Job
   return positions;
 }
 
-function* mortonCodes(positions: Float32Array): Job<Uint32Array> {
-  const { min, max } = boundsOf(positions);
+/** `boundsOf` in slices. */
+export function* measureBounds(positions: Float32Array | Float64Array): Job<Bounds> {
+  const boxes: Bounds[] = [];
+  yield* inChunks(positions.length, 3 * CHUNK, (start, end) =>
+    boxes.push(boundsOf(positions.subarray(start, end))),
+  );
+  return boxes.length === 1 ? boxes[0] : unite(boxes);
+}
+
+function* mortonCodes(positions: Float32Array, { min, max }: Bounds): Job<Uint32Array> {
   const [minX, minY, minZ] = min;
   const perUnit = (CELLS - 1) / (Math.max(max[0] - minX, max[1] - minY, max[2] - minZ) || 1);
   const codes = new Uint32Array(positions.length / 3);
@@ -69,26 +84,61 @@ function* mortonCodes(positions: Float32Array): Job<Uint32Array> {
   return codes;
 }
 
-/** A radix sort: a comparator sort is many times slower on Hermes. */
+/** A radix sort: a comparator sort is many times slower on Hermes. Wider digits pay once they are well filled. */
 function* sortByCode(codes: Uint32Array): Job<Uint32Array> {
-  let order = countingUp(codes.length);
-  for (let pass = 0; pass < 3; pass++) {
-    order = sortByDigit(order, codes, pass * AXIS_BITS);
-    yield (pass + 1) / 3;
+  const count = codes.length;
+  const bits = count > 40_000 ? 15 : count > 300 ? 10 : 6;
+  let order: Uint32Array | null = null;
+  for (let shift = 0; shift < CODE_BITS; shift += bits) {
+    const from = order;
+    const sorted = new Uint32Array(count);
+    const next = new Uint32Array(1 << bits);
+    for (let start = 0; start < count; start += 2 * CHUNK) {
+      countDigits(codes, shift, next, start, Math.min(count, start + 2 * CHUNK));
+      yield shift / CODE_BITS;
+    }
+    turnIntoStarts(next);
+    for (let start = 0; start < count; start += 2 * CHUNK) {
+      placeByDigit(codes, shift, next, from, sorted, start, Math.min(count, start + 2 * CHUNK));
+      yield (shift + (bits * start) / count) / CODE_BITS;
+    }
+    order = sorted;
   }
-  return order;
+  return order as Uint32Array;
 }
 
-function sortByDigit(order: Uint32Array, codes: Uint32Array, shift: number): Uint32Array {
-  const count = order.length;
-  const digitMask = CELLS - 1;
-  const next = new Uint32Array(CELLS + 1);
-  for (let i = 0; i < count; i++) next[((codes[i] >> shift) & digitMask) + 1]++;
-  for (let digit = 0; digit < CELLS; digit++) next[digit + 1] += next[digit];
-  const sorted = new Uint32Array(count);
-  for (let i = 0; i < count; i++) {
-    const vertex = order[i];
-    sorted[next[(codes[vertex] >> shift) & digitMask]++] = vertex;
+function countDigits(
+  codes: Uint32Array,
+  shift: number,
+  counts: Uint32Array,
+  start: number,
+  end: number,
+): void {
+  const mask = counts.length - 1;
+  for (let i = start; i < end; i++) counts[(codes[i] >> shift) & mask]++;
+}
+
+function turnIntoStarts(counts: Uint32Array): void {
+  for (let digit = 0, digits = counts.length, start = 0; digit < digits; digit++) {
+    const count = counts[digit];
+    if (count === 0) continue;
+    counts[digit] = start;
+    start += count;
   }
-  return sorted;
+}
+
+function placeByDigit(
+  codes: Uint32Array,
+  shift: number,
+  next: Uint32Array,
+  order: Uint32Array | null,
+  sorted: Uint32Array,
+  start: number,
+  end: number,
+): void {
+  const mask = next.length - 1;
+  for (let i = start; i < end; i++) {
+    const vertex = order === null ? i : order[i];
+    sorted[next[(codes[vertex] >> shift) & mask]++] = vertex;
+  }
 }

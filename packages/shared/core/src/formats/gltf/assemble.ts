@@ -1,7 +1,6 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
 import { byteOfLinear } from '../../math/color';
 import type { Vec3 } from '../../math/vector';
-import { uniformFaceStarts } from '../../mesh/mesh';
 import { CHUNK, type LooseMesh } from '../../mesh/weld/loose-mesh';
 import type { Look } from './materials';
 
@@ -43,7 +42,7 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
     );
   return {
     points,
-    faceStarts: uniformFaceStarts(corners.length / 3, 3),
+    faceStarts: yield* stage(1, 1, triangleStarts(corners.length / 3)),
     corners,
     uvs: uvs && { values: uvs, rows: corners },
     normals: normals && { values: normals, rows: corners },
@@ -56,6 +55,14 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
 
 const pointCount = (pieces: readonly Piece[]): number =>
   pieces.reduce((total, { points }) => total + points.length / 3, 0);
+
+function* triangleStarts(faces: number): Job<Uint32Array> {
+  const starts = new Uint32Array(faces + 1);
+  yield* inChunks(faces + 1, 4 * CHUNK, (start, end) => {
+    for (let face = start; face < end; face++) starts[face] = face * 3;
+  });
+  return starts;
+}
 
 function* joinCorners(pieces: readonly Piece[]): Job<Uint32Array> {
   const joined = new Uint32Array(pieces.reduce((total, { corners }) => total + corners.length, 0));

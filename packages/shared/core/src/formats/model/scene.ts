@@ -1,5 +1,5 @@
 import { Refusal } from '../../errors/refusal';
-import type { Job } from '../../jobs/job';
+import { finish, type Job } from '../../jobs/job';
 import { createSurface } from '../../layers/surface';
 import { matrixOf, transformPoint, type Transform } from '../../math/transform';
 import { triangleCount, vertexCount } from '../../mesh/mesh';
@@ -15,6 +15,7 @@ import type { LeftOut } from './left-out';
 import { quoted, unreadable } from './refusals';
 
 const MOST_SLOTS = 65_536;
+const SMALL_MESH_CORNERS = 4096;
 
 export interface MeshPlacement {
   readonly name: string;
@@ -72,7 +73,8 @@ export class ImportedScene {
 
 export function* weldObject(name: string, loose: LooseMesh): Job<Welded | null> {
   try {
-    return yield* weld(loose);
+    // Pausing costs a small mesh more than welding it does, and scenes have thousands.
+    return loose.corners.length < SMALL_MESH_CORNERS ? finish(weld(loose)) : yield* weld(loose);
   } catch (error) {
     throw error instanceof NotFinite ? notFinite(name) : error;
   }

@@ -2,11 +2,11 @@ import { strFromU8 } from 'fflate';
 import type { Refusal } from '../../errors/refusal';
 import { unreadable } from '../model/refusals';
 
-export const LINE_FEED = 10;
-export const CARRIAGE_RETURN = 13;
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
 export const SPACE = 32;
 export const HASH = 35;
-export const BACKSLASH = 92;
+const BACKSLASH = 92;
 
 /** The place of the line break at or after `at`, or the file's end. */
 export function lineEnd(bytes: Uint8Array, at: number): number {
@@ -15,9 +15,9 @@ export function lineEnd(bytes: Uint8Array, at: number): number {
   return at;
 }
 
-/** The place of the first blank or comment at or after `at`, or the file's end. */
+/** The place of the first blank at or after `at`, or the file's end. */
 export function wordEnd(bytes: Uint8Array, at: number): number {
-  while (bytes[at] > SPACE && bytes[at] !== HASH && bytes[at] !== BACKSLASH && gapAt(bytes, at) === 0) at++;
+  while (bytes[at] > SPACE && gapAt(bytes, at) === 0) at++;
   return at;
 }
 

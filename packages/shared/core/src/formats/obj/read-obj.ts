@@ -30,7 +30,7 @@ export function* readObj(bytes: Uint8Array, scene: ImportedScene): Job<void> {
     const share = (0.38 * faceCountOf(part.runs)) / faces;
     const loose = yield* stage(done, done + share / 3, gather(obj, part.runs, materials, scratch));
     const welded = yield* stage(done + share / 3, done + share, weldObject(name, loose));
-    done += share;
+    yield (done += share);
     if (!welded) continue;
     const levels = part.subdivisionLevels;
     const modifiers: Modifier[] =

@@ -1,6 +1,7 @@
 // Nearly all of an OBJ is `v`, `vt`, `vn` and `f` lines. These loops read them straight from the bytes, and compare
 // with literal character codes because Hermes looks a named constant up on every use:
-// 10 LF, 13 CR, 32 space, 35 #, 43 +, 44 comma, 45 -, 46 point, 47 /, 48 to 57 digits, 69 and 101 E.
+// 10 LF, 13 CR, 32 space, 35 #, 43 +, 44 comma, 45 -, 46 point, 47 /, 69 and 101 E.
+// `byte ^ 48` is a digit's value, and is 10 or more for anything else, the end of the file included.
 import { quoted } from '../model/refusals';
 import { faultAt, gapAt, textOf, wordEnd } from './lines';
 
@@ -42,13 +43,16 @@ export function readNumbers(
     if (isNegative || byte === 43) byte = bytes[++at];
     let digits = -at;
     let value = 0;
-    for (; byte >= 48 && byte <= 57; byte = bytes[++at]) value = value * 10 + (byte - 48);
+    let digit;
+    for (; (digit = bytes[at] ^ 48) < 10; at++) value = value * 10 + digit;
+    byte = bytes[at];
     let power = 0;
     if (byte === 46 || (byte === 44 && bytes[at + 1] >= 48)) {
       if (byte === 46) notes.pointAt = at;
       else notes.commaAt = at;
       power = at + 1;
-      for (byte = bytes[++at]; byte >= 48 && byte <= 57; byte = bytes[++at]) value = value * 10 + (byte - 48);
+      while ((digit = bytes[++at] ^ 48) < 10) value = value * 10 + digit;
+      byte = bytes[at];
       power -= at;
       digits--;
     }
@@ -62,13 +66,15 @@ export function readNumbers(
       if (byte === 101 || byte === 69) {
         const sign = bytes[++at] === 45 ? -1 : 1;
         if (sign < 0 || bytes[at] === 43) at++;
-        let exponent = bytes[at] >= 48 && bytes[at] <= 57 ? 0 : NaN;
-        for (byte = bytes[at]; byte >= 48 && byte <= 57; byte = bytes[++at])
-          exponent = exponent * 10 + (byte - 48);
+        let exponent = (bytes[at] ^ 48) < 10 ? 0 : NaN;
+        for (; (digit = bytes[at] ^ 48) < 10; at++) exponent = exponent * 10 + digit;
+        byte = bytes[at];
         power += sign * exponent;
       }
       if (byte === 44 && !(bytes[at + 1] > 32)) byte = bytes[++at];
-      if (digits === 0 || (byte > 32 && byte !== 35 && gapAt(bytes, at) === 0)) {
+      // Old Windows programs write infinity as 1.#INF, which must not pass for 1 and a comment.
+      const isComment = byte === 35 && bytes[at - 1] !== 46;
+      if (digits === 0 || (byte > 32 && !isComment && gapAt(bytes, at) === 0)) {
         value = NaN;
         at = wordEnd(bytes, start + 1);
         byte = bytes[at];
@@ -106,14 +112,16 @@ export interface Corners {
 
 /** Appends the corners of one `f` line. Returns where the line or its comment stops them. */
 export function readCorners(bytes: Uint8Array, at: number, corners: Corners): number {
-  const { points, pointCount } = corners;
+  const { points, uvs, normals, pointCount, uvCount, normalCount } = corners;
   let size = corners.size;
   let byte = bytes[at];
   for (;;) {
     while (byte === 32) byte = bytes[++at];
     const start = at;
+    let digit;
     let isRelative = false;
-    if (!(byte >= 48 && byte <= 57)) {
+    let index = byte ^ 48;
+    if (index > 9) {
       if (byte === 10 || byte === 13 || byte === 35 || byte === undefined) break;
       if (byte !== 45 && byte !== 43) {
         const gap = byte < 32 ? 1 : gapAt(bytes, at);
@@ -122,24 +130,27 @@ export function readCorners(bytes: Uint8Array, at: number, corners: Corners): nu
         continue;
       }
       isRelative = byte === 45;
-      byte = bytes[++at];
+      index = 0;
     }
-    let index = 0;
-    for (; byte >= 48 && byte <= 57; byte = bytes[++at]) index = index * 10 + (byte - 48);
+    while ((digit = bytes[++at] ^ 48) < 10) index = index * 10 + digit;
+    byte = bytes[at];
     if (index > pointCount || index === 0) noteEarlyPoint(bytes, start, isRelative ? -index : index, corners);
     points[size] = isRelative ? pointCount - index : index - 1;
     for (let part = 0; byte === 47; part++) {
-      byte = bytes[++at];
+      byte = bytes[at + 1];
+      if (byte === 45 || byte === 43) at++;
       isRelative = byte === 45;
-      if (isRelative || byte === 43) byte = bytes[++at];
-      for (index = 0; byte >= 48 && byte <= 57; byte = bytes[++at]) index = index * 10 + (byte - 48);
-      if (index === 0 || part > 1) continue;
-      const count = part === 0 ? corners.uvCount : corners.normalCount;
+      index = 0;
+      while ((digit = bytes[++at] ^ 48) < 10) index = index * 10 + digit;
+      byte = bytes[at];
+      if (index === 0) continue;
+      const count = part === 0 ? uvCount : normalCount;
       if (index > count) {
         corners.hasEarlyRows = true;
         if (isRelative || index > 0xffffffff) index = 0xffffffff;
       } else if (isRelative) index = count + 1 - index;
-      (part === 0 ? corners.uvs : corners.normals)[size] = index;
+      if (part === 0) uvs[size] = index;
+      else if (part === 1) normals[size] = index;
     }
     if (byte > 32 && byte !== 35 && gapAt(bytes, at) === 0) throw badCorner(bytes, start);
     size++;

@@ -50,6 +50,15 @@ function copyRows(
     for (let i = start; i < end; i++) picked[i] = table[rows[i]];
     return;
   }
+  if (width === 3) {
+    for (let i = start, to = start * 3; i < end; i++) {
+      const from = rows[i] * 3;
+      picked[to++] = table[from];
+      picked[to++] = table[from + 1];
+      picked[to++] = table[from + 2];
+    }
+    return;
+  }
   for (let i = start, to = start * width; i < end; i++) {
     for (let from = rows[i] * width, last = from + width; from < last; from++) picked[to++] = table[from];
   }

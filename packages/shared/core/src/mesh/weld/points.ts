@@ -1,6 +1,7 @@
 import { inChunks, type Job } from '../../jobs/job';
-import { boundsOf, unite, type Bounds } from '../../math/bounds';
-import type { Vec3 } from '../../math/vector';
+import type { Bounds } from '../../math/bounds';
+import { subtract, vectorAt, type Vec3 } from '../../math/vector';
+import { measureBounds } from '../spatial-order';
 import { CHUNK } from './loose-mesh';
 
 /** A model this many times its own size from the origin has lost two of a float32's seven digits. */
@@ -10,19 +11,23 @@ const EXPONENT = 0x7f800000;
 
 export class NotFinite extends Error {}
 
+export interface Recentred {
+  readonly points: Float32Array;
+  readonly origin: Vec3;
+  readonly bounds: Bounds;
+}
+
 /** The points as float32, measured from `origin`, which is 0 but on the axes where they lie far out. */
-export function* recentre(points: Float32Array | Float64Array): Job<{ points: Float32Array; origin: Vec3 }> {
-  const boxes: Bounds[] = [];
-  yield* inChunks(points.length, 3 * CHUNK, (start, end) =>
-    boxes.push(boundsOf(points.subarray(start, end))),
-  );
-  const { min, max } = unite(boxes);
+export function* recentre(points: Float32Array | Float64Array): Job<Recentred> {
+  const { min, max } = yield* measureBounds(points);
   const size = Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
   const [x, y, z] = min.map((low, axis) => {
     const middle = (low + max[axis]) / 2;
     return Math.abs(middle) > FAR * size ? middle : 0;
   });
-  if (points instanceof Float32Array && x === 0 && y === 0 && z === 0) return { points, origin: [0, 0, 0] };
+  const origin: Vec3 = [x, y, z];
+  if (points instanceof Float32Array && x === 0 && y === 0 && z === 0)
+    return { points, origin, bounds: { min, max } };
   const moved = new Float32Array(points.length);
   yield* inChunks(points.length, 3 * CHUNK, (start, end) => {
     for (let i = start; i < end; i += 3) {
@@ -31,7 +36,8 @@ export function* recentre(points: Float32Array | Float64Array): Job<{ points: Fl
       moved[i + 2] = points[i + 2] - z;
     }
   });
-  return { points: moved, origin: [x, y, z] };
+  const box = Float32Array.from([...subtract(min, origin), ...subtract(max, origin)]);
+  return { points: moved, origin, bounds: { min: vectorAt(box, 0), max: vectorAt(box, 1) } };
 }
 
 export interface MergedPoints {

@@ -1,6 +1,6 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
 import { faceAreaVector } from '../face-measures';
-import { faceCount, vertexCount, type MeshGeometry } from '../mesh';
+import { faceCount, faceVertices, packFaces, vertexCount, type MeshGeometry } from '../mesh';
 import { CHUNK, type Indexed, type LooseMesh } from './loose-mesh';
 import { markEdges, type EdgeTest } from './mark-edges';
 
@@ -10,9 +10,11 @@ const squaredCosine = (degrees: number): number => Math.cos((degrees * Math.PI) 
 const SAME_NORMAL = squaredCosine(1);
 /** Without normals, faces that meet at more than this angle keep their edge. */
 const SAME_SURFACE = squaredCosine(40);
-const SAMPLED_VERTICES = 400;
-/** A dense mesh with a smaller share of its vertices on sharp edges is organic, and those edges are noise. */
-const CREASED_SHARE = 0.06;
+/** A mesh with more vertices than this, and a smaller share of sharp edges, is organic: those edges are noise. */
+const DENSE_VERTICES = 1000;
+const CREASED_SHARE = 0.02;
+const PATCHES = 24;
+const PATCH_VERTICES = 16;
 
 /**
  * The edges across which the file's shading breaks: by its normals, else its smoothing groups, else by angle.
@@ -128,25 +130,38 @@ function* byGroups(geometry: MeshGeometry, groups: Uint32Array): Job<Uint8Array 
 
 function* byAngle(geometry: MeshGeometry): Job<Uint8Array | null> {
   const count = vertexCount(geometry);
+  if (count > DENSE_VERTICES && !(yield* stage(0, 0.2, isCreased(geometry)))) return null;
   const meetSharply = angleTest(geometry);
-  const isSharp: EdgeTest = (a, _lowA, _highA, b) => meetSharply(a, b);
-  if (count > 2 * SAMPLED_VERTICES && !(yield* stage(0, 0.2, isCreased(geometry, meetSharply)))) return null;
-  return yield* stage(0.2, 1, markEdges(geometry, allOf(count), isSharp));
+  return yield* stage(
+    0.2,
+    1,
+    markEdges(geometry, allOf(count), (a, _low, _high, b) => meetSharply(a, b)),
+  );
 }
 
-/** Judges from a sample of the vertices, which spares a scan the cost of measuring every edge. */
-function* isCreased(geometry: MeshGeometry, meetSharply: (a: number, b: number) => boolean): Job<boolean> {
-  const { corners } = geometry;
+/** Judges from a few patches, which spares a scan the cost of measuring every edge. */
+function* isCreased(geometry: MeshGeometry): Job<boolean> {
+  const { faceStarts, corners } = geometry;
   const isSampled = new Uint8Array(vertexCount(geometry));
-  // Golden-ratio steps fall in with no grid.
-  for (let i = 0; i < SAMPLED_VERTICES; i++)
-    isSampled[Math.floor(((i * 0.6180339887) % 1) * isSampled.length)] = 1;
-  const creased = new Set<number>();
-  yield* markEdges(geometry, isSampled, (a, low, high, b) => {
-    if (meetSharply(a, b)) creased.add(isSampled[corners[low]] ? corners[low] : corners[high]);
+  // Vertices with near numbers lie near each other. Golden-ratio steps fall in with no grid.
+  for (let patch = 0; patch < PATCHES; patch++) {
+    const first = Math.floor(((patch * 0.6180339887) % 1) * isSampled.length);
+    isSampled.fill(1, first, first + PATCH_VERTICES);
+  }
+  const faces: number[][] = [];
+  yield* inChunks(faceCount(geometry), 2 * CHUNK, (start, end) => {
+    for (let face = start; face < end; face++)
+      if (isSampled[corners[faceStarts[face]]]) faces.push(faceVertices(geometry, face));
+  });
+  const sample = { positions: geometry.positions, ...packFaces(faces) };
+  const meetSharply = angleTest(sample);
+  let [edges, sharp] = [0, 0];
+  yield* markEdges(sample, isSampled, (a, _low, _high, b) => {
+    edges++;
+    if (meetSharply(a, b)) sharp++;
     return false;
   });
-  return creased.size >= CREASED_SHARE * SAMPLED_VERTICES;
+  return sharp >= CREASED_SHARE * edges;
 }
 
 /** Whether two faces meet at a sharp angle. A face with no area meets none sharply. */
