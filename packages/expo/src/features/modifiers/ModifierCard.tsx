@@ -44,7 +44,7 @@ export function ModifierCard({ open, onOpenChange, ...props }: ModifierCardProps
         />
       </View>
       {open ? (
-        <View className="gap-row px-3 pb-3">
+        <View className="gap-row px-3 pb-3 pt-1">
           {kind ? <kind.Settings {...props} /> : null}
           <StackActions {...props} />
         </View>

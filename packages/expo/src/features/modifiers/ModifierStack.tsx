@@ -24,7 +24,7 @@ export function ModifierStack({ object }: { object: MeshObject }): ReactElement 
   if (modifiers.length === 0) {
     return (
       <>
-        <Text tone="muted">Add a modifier. It stays editable until you apply it.</Text>
+        <Text tone="muted">Each stays editable until you apply it.</Text>
         <KindList object={object} onChoose={stopAdding} />
       </>
     );

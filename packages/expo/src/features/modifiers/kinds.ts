@@ -3,13 +3,14 @@ import { createArray, createSmooth, createSubsurf } from '@sculpt/core/modeling/
 import { evaluatedSurface } from '@sculpt/core/project/evaluate';
 import type { MeshObject } from '@sculpt/core/project/project';
 import Copy from 'lucide-react-native/icons/copy';
-import Flip from 'lucide-react-native/icons/flip-horizontal-2';
+import Flip from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Squircle from 'lucide-react-native/icons/squircle';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ComponentType } from 'react';
 
 import type { IconShape } from '../../components/Icon';
 import { newId } from '../../lib/ids';
+import { viewport } from '../viewport/viewport';
 import { appendModifier, AXES } from './actions';
 import { addMirror, MirrorChoices } from './MirrorChoices';
 import {
@@ -59,7 +60,10 @@ export const MODIFIER_KINDS: Kinds = {
   array: {
     icon: Copy,
     purpose: 'Repeat it in a row',
-    add: (object) => appendModifier(object, createArray(newId(), evaluatedSurface(object))),
+    add: async (object) => {
+      await appendModifier(object, createArray(newId(), evaluatedSurface(object)));
+      viewport.frame();
+    },
     summary: ({ count }) => `${count} in a row`,
     Settings: ArraySettings,
   },

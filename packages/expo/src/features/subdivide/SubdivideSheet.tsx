@@ -24,8 +24,8 @@ const STYLES = [
 ] as const;
 
 const EFFECTS: Record<SubdivisionStyle, string> = {
-  smooth: 'Rounds the surface. Paint and masks carry over.',
-  flat: 'Keeps the shape. Paint and masks carry over.',
+  smooth: 'Rounds the shape, and keeps the paint.',
+  flat: 'Keeps the shape and the paint.',
 };
 
 function obstacleTo(object: MeshObject, size: MeshSize): string | null {
