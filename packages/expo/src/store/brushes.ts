@@ -53,12 +53,18 @@ export function sizeOf({ sizes }: Brushes, brush: Brush): BrushSize {
 }
 
 export function resizeBrush(brush: Brush, change: Partial<BrushSize>): void {
-  useBrushes.setState((state) => ({ sizes: { ...state.sizes, [brush]: { ...sizeOf(state, brush), ...change } } }));
+  useBrushes.setState((state) => ({
+    sizes: { ...state.sizes, [brush]: { ...sizeOf(state, brush), ...change } },
+  }));
 }
 
 /** Picking a colour means painting with it, so a tool that has none gives way to the brush. */
 export function chooseColor(color: Rgb): void {
-  useBrushes.setState(({ paintTool }) => ({ color, eyedropper: false, paintTool: paintTool === 'fill' ? 'fill' : 'brush' }));
+  useBrushes.setState(({ paintTool }) => ({
+    color,
+    eyedropper: false,
+    paintTool: paintTool === 'fill' ? 'fill' : 'brush',
+  }));
 }
 
 export function noteColorUsed(): void {

@@ -43,7 +43,8 @@ export function chooseForMesh(objectId: string, change: MeshChoices): void {
 
 /** X starts on for a mesh that is symmetric, as every new shape is. */
 export function startSymmetry({ id, surface }: MeshObject): void {
-  if (!useAllChoices.getState()[id]?.symmetry) chooseForMesh(id, { symmetry: [looksSymmetric(surface.mesh), false, false] });
+  if (!useAllChoices.getState()[id]?.symmetry)
+    chooseForMesh(id, { symmetry: [looksSymmetric(surface.mesh), false, false] });
 }
 
 /** The top layer stands in for one that was never chosen, or is gone. */

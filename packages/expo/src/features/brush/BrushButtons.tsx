@@ -28,13 +28,24 @@ export function BrushButtons({ object, children }: BrushButtonsProps): ReactElem
   useShortcut('symmetry', () => toggleAxis(0));
   return (
     <>
-      <IconButton label="Symmetry" icon={FlipHorizontal} selected={symmetry[0]} onPress={() => toggleAxis(0)} />
+      <IconButton
+        label="Symmetry"
+        icon={FlipHorizontal}
+        selected={symmetry[0]}
+        onPress={() => toggleAxis(0)}
+      />
       <IconButton label="Brush settings" icon={SlidersHorizontal} onPress={() => setOpen(true)} />
       <Sheet title="Brush settings" open={open} onClose={() => setOpen(false)}>
         <View className="flex-row items-center gap-2">
           <RowText label="Symmetry" detail="Across the object's own axes" />
           {AXES.map(({ value, label }) => (
-            <Chip key={label} label={`Symmetry ${label}`} text={label} selected={symmetry[value]} onPress={() => toggleAxis(value)} />
+            <Chip
+              key={label}
+              label={`Symmetry ${label}`}
+              text={label}
+              selected={symmetry[value]}
+              onPress={() => toggleAxis(value)}
+            />
           ))}
         </View>
         {children}

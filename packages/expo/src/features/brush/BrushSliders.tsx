@@ -26,7 +26,10 @@ export function BrushSliders({ objectId, settings, withoutRadius }: BrushSliders
 
   const showSize = (next: number): void => {
     const { width, height } = viewport.view();
-    showRingsAt(objectId, { ...settings, radius: next, symmetry: [false, false, false] }, [width / 2, height / 2]);
+    showRingsAt(objectId, { ...settings, radius: next, symmetry: [false, false, false] }, [
+      width / 2,
+      height / 2,
+    ]);
   };
   return (
     <>

@@ -16,13 +16,15 @@ export function MeshOffer({ object }: { object: MeshObject }): ReactElement | nu
   const { id, surface, modifiers } = object;
   const { keepsCoarse, editsSource } = useMeshChoices(id);
   const levels = useMemo(() => subdivisionsNeeded(surface.mesh), [surface.mesh]);
-  const paused = modifiers.filter(({ enabled, type }) => enabled && type !== 'mirror' && type !== 'array').at(-1);
+  const paused = modifiers
+    .filter(({ enabled, type }) => enabled && type !== 'mirror' && type !== 'array')
+    .at(-1);
 
   if (paused && !editsSource) {
     return (
       <Offer
         message={`Brushes work on the mesh under ${MODIFIER_NAMES[paused.type]}. Apply it to work on the result.`}
-        accept={['Apply', () => void applyDownTo(object, paused)]}
+        accept={['Apply', () => applyDownTo(object, paused)]}
         decline={['Edit the source', () => chooseForMesh(id, { editsSource: true })]}
       />
     );
@@ -38,7 +40,15 @@ export function MeshOffer({ object }: { object: MeshObject }): ReactElement | nu
 
 type Choice = [label: string, onPress: () => void];
 
-function Offer({ message, accept, decline }: { message: string; accept: Choice; decline: Choice }): ReactElement {
+function Offer({
+  message,
+  accept,
+  decline,
+}: {
+  message: string;
+  accept: Choice;
+  decline: Choice;
+}): ReactElement {
   return (
     <Surface fill="custard" className="mb-1 w-full max-w-md gap-2 self-center p-3">
       <Text role="status">{message}</Text>

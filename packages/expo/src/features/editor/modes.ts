@@ -8,6 +8,8 @@ import type { ComponentType } from 'react';
 import type { IconShape } from '../../components/Icon';
 import type { Mode } from '../../store/workspace';
 import { EditControls } from '../edit/EditControls';
+import { PaintControls } from '../paint/PaintControls';
+import { SculptControls } from '../sculpt/SculptControls';
 
 export interface ModeEntry {
   id: Mode;
@@ -22,9 +24,9 @@ export const MODES: readonly ModeEntry[] = [
 
   { id: 'edit', label: 'Edit', icon: VectorSquare, Controls: EditControls },
 
-  { id: 'sculpt', label: 'Sculpt', icon: Hand },
+  { id: 'sculpt', label: 'Sculpt', icon: Hand, Controls: SculptControls },
 
-  { id: 'paint', label: 'Paint', icon: Paintbrush },
+  { id: 'paint', label: 'Paint', icon: Paintbrush, Controls: PaintControls },
 
   { id: 'animate', label: 'Animate', icon: Clapperboard },
 ];

@@ -24,7 +24,14 @@ interface DraggableRowProps {
   children: (handle: ReactNode) => ReactNode;
 }
 
-export function DraggableRow({ name, place, lastPlace, drag, onDrop, children }: DraggableRowProps): ReactElement {
+export function DraggableRow({
+  name,
+  place,
+  lastPlace,
+  drag,
+  onDrop,
+  children,
+}: DraggableRowProps): ReactElement {
   const motion = useAnimatedStyle(() => {
     const dragged = drag.get();
     if (dragged?.from === place) return { zIndex: 1, top: dragged.at * ROW_PITCH };
@@ -54,7 +61,12 @@ export function DraggableRow({ name, place, lastPlace, drag, onDrop, children }:
       <View className="w-9" />
     ) : (
       <GestureDetector gesture={pan.hitSlop({ left: 8 })}>
-        <View collapsable={false} role="img" aria-label={`Drag ${name}`} className="h-target w-9 items-center justify-center">
+        <View
+          collapsable={false}
+          role="img"
+          aria-label={`Drag ${name}`}
+          className="h-target w-9 items-center justify-center"
+        >
           <Icon icon={GripVertical} tone="muted" />
         </View>
       </GestureDetector>

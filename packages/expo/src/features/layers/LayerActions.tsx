@@ -48,7 +48,11 @@ export function LayerActions({ object, layer, onPaintMask }: LayerActionsProps):
         disabled={isBase}
         onPress={() => void merge('Merge Down', at, (all, backdrop) => mergeDown(all, layer.id, backdrop))}
       />
-      <Chip label="Merge Visible" disabled={layers.length < 2} onPress={() => void merge('Merge Visible', at, mergeVisible)} />
+      <Chip
+        label="Merge Visible"
+        disabled={layers.length < 2}
+        onPress={() => void merge('Merge Visible', at, mergeVisible)}
+      />
       <Chip label="Rename layer" text="Rename" onPress={() => void rename(at, layer.name)} />
       <Chip label="Duplicate layer" text="Duplicate" onPress={() => duplicate(at)} />
       <Chip label="Delete layer" text="Delete" disabled={isBase} onPress={() => remove(at)} />
@@ -67,7 +71,11 @@ export function LayerActions({ object, layer, onPaintMask }: LayerActionsProps):
         disabled={isBase || index === layers.length - 1}
         onPress={() => applyEdit('Move layer', moveLayer(at, index + 1))}
       />
-      <Chip label="Move down" disabled={index < 2} onPress={() => applyEdit('Move layer', moveLayer(at, index - 1))} />
+      <Chip
+        label="Move down"
+        disabled={index < 2}
+        onPress={() => applyEdit('Move layer', moveLayer(at, index - 1))}
+      />
     </>
   );
   return wide && height >= ROOMY_HEIGHT ? (

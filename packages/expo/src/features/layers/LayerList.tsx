@@ -20,7 +20,11 @@ export function LayerList({ object, target }: { object: MeshObject; target: Pain
   const drag = useSharedValue<RowDrag>(null);
   const top = layers.length - 1;
   const seen = useMemo(
-    () => previewVertices(mesh, multiply(viewport.view().worldToCamera, matrixOf(poseAt(object, useWorkspace.getState().frame)))),
+    () =>
+      previewVertices(
+        mesh,
+        multiply(viewport.view().worldToCamera, matrixOf(poseAt(object, useWorkspace.getState().frame))),
+      ),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- thumbnails keep the view that the list opened with
     [mesh],
   );
@@ -33,9 +37,13 @@ export function LayerList({ object, target }: { object: MeshObject; target: Pain
           place={place}
           lastPlace={top - 1}
           drag={drag}
-          onDrop={(landing) => applyEdit('Move layer', moveLayer({ objectId: object.id, layerId: layer.id }, top - landing))}
+          onDrop={(landing) =>
+            applyEdit('Move layer', moveLayer({ objectId: object.id, layerId: layer.id }, top - landing))
+          }
         >
-          {(handle) => <LayerRow objectId={object.id} layer={layer} target={target} seen={seen} handle={handle} />}
+          {(handle) => (
+            <LayerRow objectId={object.id} layer={layer} target={target} seen={seen} handle={handle} />
+          )}
         </DraggableRow>
       ))}
     </View>

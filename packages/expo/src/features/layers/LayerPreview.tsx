@@ -1,4 +1,5 @@
 import { PREVIEW_SIDE, previewPixels } from '@sculpt/core/draw/layer-preview';
+import { pngAddress } from '@sculpt/core/formats/data-address';
 import { encodePng } from '@sculpt/core/formats/png';
 import { finish } from '@sculpt/core/jobs/job';
 import { revisionOf } from '@sculpt/core/mesh/revision';
@@ -6,7 +7,6 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { pngUri } from '../../lib/png-uri';
 import { useOpenProject } from '../../store/open-project';
 
 interface LayerPreviewProps {
@@ -39,5 +39,12 @@ const Picture = memo(function Picture({
   kind,
 }: Omit<LayerPreviewProps, 'active'> & { revision: number }): ReactElement {
   const pixels = { width: PREVIEW_SIDE, height: PREVIEW_SIDE, rgba: previewPixels(seen, values, kind) };
-  return <Image accessibilityLabel="" source={pngUri(finish(encodePng(pixels)))} cachePolicy="none" style={{ flex: 1 }} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={{ uri: pngAddress(finish(encodePng(pixels))) }}
+      cachePolicy="none"
+      style={{ flex: 1 }}
+    />
+  );
 });

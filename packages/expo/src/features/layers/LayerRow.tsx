@@ -35,7 +35,12 @@ export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProp
       className={`flex-1 flex-row items-center rounded-card border-2 ${isChosen ? 'border-outline bg-custard' : 'border-well bg-well'}`}
     >
       {handle}
-      <Touchable label={name} selected={isChosen} onPress={() => chooseLayer(objectId, id)} className="flex-1">
+      <Touchable
+        label={name}
+        selected={isChosen}
+        onPress={() => chooseLayer(objectId, id)}
+        className="flex-1"
+      >
         {(pressed) => (
           <View className={`h-target flex-row items-center gap-2 ${pressed ? 'opacity-50' : 'opacity-100'}`}>
             <LayerPreview seen={seen} values={layer.colors} kind="colors" active={isChosen && !paintsMask} />
@@ -43,7 +48,12 @@ export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProp
               <Text variant="action" numberOfLines={1} maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
                 {name}
               </Text>
-              <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
+              <Text
+                variant="caption"
+                tone="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
+              >
                 {`${BLEND_NAMES[layer.blend]} ${layer.opacity}%`}
               </Text>
             </View>
@@ -53,7 +63,9 @@ export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProp
       {mask ? (
         <Touchable label="Mask" selected={paintsMask} onPress={() => chooseLayer(objectId, id, 'hide')}>
           {(pressed) => (
-            <View className={`size-target items-center justify-center ${pressed || !mask.enabled ? 'opacity-30' : 'opacity-100'}`}>
+            <View
+              className={`size-target items-center justify-center ${pressed || !mask.enabled ? 'opacity-30' : 'opacity-100'}`}
+            >
               <LayerPreview seen={seen} values={mask.values} kind="mask" active={paintsMask} />
             </View>
           )}

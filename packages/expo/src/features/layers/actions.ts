@@ -1,4 +1,11 @@
-import { addLayer, deleteLayer, duplicateLayer, editLayers, type LayerAddress, setLayer } from '@sculpt/core/editing/layer-edits';
+import {
+  addLayer,
+  deleteLayer,
+  duplicateLayer,
+  editLayers,
+  type LayerAddress,
+  setLayer,
+} from '@sculpt/core/editing/layer-edits';
 import type { Job } from '@sculpt/core/jobs/job';
 import type { Backdrop } from '@sculpt/core/layers/composite';
 import type { PaintLayer } from '@sculpt/core/layers/layer';
@@ -45,15 +52,25 @@ export async function merge(
   editor.settle();
   const { project } = editor;
   const { surface } = getMeshObject(project, address.objectId);
-  const merged = await runWithProgress(label, work(surface.layers, backdropOf(project, surface, editor.readImage)));
+  const merged = await runWithProgress(
+    label,
+    work(surface.layers, backdropOf(project, surface, editor.readImage)),
+  );
   if (!merged || (merged.flattensDetail && !(await agreesToFlatten())) || editor.project !== project) return;
-  if (applyEdit(label, editLayers(address.objectId, () => merged.layers))) chooseSurvivor(address, surface.layers);
+  if (
+    applyEdit(
+      label,
+      editLayers(address.objectId, () => merged.layers),
+    )
+  )
+    chooseSurvivor(address, surface.layers);
 }
 
 function agreesToFlatten(): Promise<boolean> {
   return confirm({
     title: 'Merge and lose texture detail?',
-    message: 'A texture or a color border shows through these blend modes. Under the merged paint it will be only as sharp as the mesh.',
+    message:
+      'A texture or a color border shows through these blend modes. Under the merged paint it will be only as sharp as the mesh.',
     action: 'Merge',
   });
 }
@@ -62,6 +79,11 @@ function agreesToFlatten(): Promise<boolean> {
 function chooseSurvivor({ objectId, layerId }: LayerAddress, before: Layers): void {
   const now = layersOf(objectId);
   if (findById(now, layerId)) return;
-  const below = before.slice(0, before.findIndex(({ id }) => id === layerId)).filter(({ id }) => findById(now, id));
+  const below = before
+    .slice(
+      0,
+      before.findIndex(({ id }) => id === layerId),
+    )
+    .filter(({ id }) => findById(now, id));
   chooseLayer(objectId, (below.filter(({ visible }) => visible).at(-1) ?? now[0]).id);
 }

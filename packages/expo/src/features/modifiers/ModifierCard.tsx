@@ -1,4 +1,4 @@
-import { applyModifier, bakedWith, moveModifier, removeModifier } from '@sculpt/core/editing/modifier-edits';
+import { moveModifier, removeModifier } from '@sculpt/core/editing/modifier-edits';
 import { MODIFIER_NAMES } from '@sculpt/core/modeling/modifiers/settings';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -12,8 +12,8 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Surface } from '../../components/Surface';
 import { Toggle } from '../../components/Toggle';
-import { applySlowEdit } from '../../store/slow-edit';
 import { changeStack } from './actions';
+import { applyDownTo } from './apply';
 import { kindOf } from './kinds';
 import { changeSettings, type SettingsProps } from './ModifierSettings';
 
@@ -59,11 +59,6 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
   const index = object.modifiers.indexOf(modifier);
   const move = (by: number): void =>
     void changeStack(`Move ${name}`, object.id, moveModifier(address, index + by));
-  const apply = (): void => {
-    const baked = bakedWith(object, modifier.id);
-    if (baked.every((other) => kindOf(other)?.mayApply?.({ object, modifier: other }) ?? true))
-      void applySlowEdit(`Apply ${name}`, object.id, applyModifier(address));
-  };
   return (
     <View className="flex-row items-center gap-2">
       <IconButton label="Move up" icon={ArrowUp} disabled={index === 0} onPress={() => move(-1)} />
@@ -73,7 +68,12 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
         disabled={index === object.modifiers.length - 1}
         onPress={() => move(1)}
       />
-      <Button label="Apply" disabled={!modifier.enabled} onPress={apply} className="flex-1" />
+      <Button
+        label="Apply"
+        disabled={!modifier.enabled}
+        onPress={() => applyDownTo(object, modifier)}
+        className="flex-1"
+      />
       <IconButton
         label="Remove"
         icon={Trash}

@@ -15,7 +15,9 @@ export function ColorButton(): ReactElement {
   return (
     <>
       <Touchable label="Color" accessibilityValue={{ text: hex }} onPress={() => setOpen(!open)}>
-        {(pressed) => <Surface radius="pill" pressed={pressed} className="size-target" style={{ backgroundColor: hex }} />}
+        {(pressed) => (
+          <Surface radius="pill" pressed={pressed} className="size-target" style={{ backgroundColor: hex }} />
+        )}
       </Touchable>
       <Sheet live title="Color" open={open} onClose={() => setOpen(false)}>
         <ColorPicker value={color} recent={recent} onEnd={chooseColor} />

@@ -51,7 +51,15 @@ function Controls({ object }: { object: MeshObject }): ReactElement {
   const { layer, maskPaint } = usePaintTarget(object);
   const brush = paintTool === 'fill' ? 'brush' : paintTool;
   const shared = useBrush(object, brush);
-  const settings: PaintSettings = { kind: 'paint', brush, color, visibleOnly, layerId: layer.id, mask: maskPaint, ...shared };
+  const settings: PaintSettings = {
+    kind: 'paint',
+    brush,
+    color,
+    visibleOnly,
+    layerId: layer.id,
+    mask: maskPaint,
+    ...shared,
+  };
 
   const isSampling = useEyedropper(object.id);
   const tool = isSampling ? null : paintTool;

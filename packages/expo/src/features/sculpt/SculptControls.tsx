@@ -1,4 +1,10 @@
-import { BRUSH_NAMES, INVERTED_NAMES, SCULPT_BRUSHES, type SculptBrush, type SculptSettings } from '@sculpt/core/brush/settings';
+import {
+  BRUSH_NAMES,
+  INVERTED_NAMES,
+  SCULPT_BRUSHES,
+  type SculptBrush,
+  type SculptSettings,
+} from '@sculpt/core/brush/settings';
 import { clearSculptMask, invertSculptMask } from '@sculpt/core/editing/strokes/whole-surface';
 import type { MeshObject } from '@sculpt/core/project/project';
 import type { ReactElement } from 'react';
@@ -78,8 +84,16 @@ function BrushOptions({ objectId, brush, invert }: BrushOptionsProps): ReactElem
       />
       {brush === 'mask' ? (
         <>
-          <Chip label="Clear mask" text="Clear" onPress={() => applyEdit('Clear mask', clearSculptMask(objectId))} />
-          <Chip label="Invert mask" text="Invert" onPress={() => applyEdit('Invert mask', invertSculptMask(objectId))} />
+          <Chip
+            label="Clear mask"
+            text="Clear"
+            onPress={() => applyEdit('Clear mask', clearSculptMask(objectId))}
+          />
+          <Chip
+            label="Invert mask"
+            text="Invert"
+            onPress={() => applyEdit('Invert mask', invertSculptMask(objectId))}
+          />
         </>
       ) : null}
     </OptionRow>
