@@ -10,6 +10,8 @@ interface ChipProps {
   label: string;
   /** What it shows, where that is shorter than its name: "X" for "Symmetry X". */
   text?: string;
+  /** Needed where `text` is no part of the name. */
+  hint?: string;
   onPress: () => void;
   icon?: IconShape;
   selected?: boolean;

@@ -18,6 +18,7 @@ export function LayersButton({ object }: { object: MeshObject }): ReactElement {
       <Chip
         label="Layers"
         text={layer.name}
+        hint={layer.name}
         icon={layer.visible ? Layers : EyeOff}
         selected={open}
         onPress={() => setOpen(!open)}
