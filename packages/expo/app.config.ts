@@ -9,6 +9,18 @@ const NAME = '3D Modeling Sculpting';
 const APP_ID = 'app.modelingsculpting';
 const PROJECT_TYPE = `${APP_ID}.project`;
 
+/** The models that other apps may hand over. iOS itself knows only OBJ's type. */
+const MODEL_TYPES = [
+  { identifier: 'public.geometry-definition-format', extension: 'obj', mimeType: 'model/obj' },
+  { identifier: 'org.khronos.glb', extension: 'glb', mimeType: 'model/gltf-binary' },
+  { identifier: 'org.khronos.gltf', extension: 'gltf', mimeType: 'model/gltf+json' },
+];
+const OPENED_MIME_TYPES = [
+  PROJECT_MIME_TYPE,
+  ...MODEL_TYPES.map(({ mimeType }) => mimeType),
+  'application/octet-stream',
+];
+
 const config: ExpoConfig = {
   name: NAME,
   slug: 'modeling-sculpting',
@@ -33,12 +45,23 @@ const config: ExpoConfig = {
           },
         },
       ],
+      UTImportedTypeDeclarations: MODEL_TYPES.map(({ identifier, extension, mimeType }) => ({
+        UTTypeIdentifier: identifier,
+        UTTypeConformsTo: ['public.data', 'public.3d-content'],
+        UTTypeTagSpecification: { 'public.filename-extension': [extension], 'public.mime-type': [mimeType] },
+      })),
       CFBundleDocumentTypes: [
         {
           CFBundleTypeName: 'Sculpting project',
           CFBundleTypeRole: 'Editor',
           LSHandlerRank: 'Owner',
           LSItemContentTypes: [PROJECT_TYPE],
+        },
+        {
+          CFBundleTypeName: '3D model',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: MODEL_TYPES.map(({ identifier }) => identifier),
         },
       ],
     },
@@ -56,7 +79,7 @@ const config: ExpoConfig = {
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        data: [PROJECT_MIME_TYPE, 'application/octet-stream'].map((mimeType) => ({
+        data: OPENED_MIME_TYPES.map((mimeType) => ({
           scheme: 'content',
           mimeType,
         })),

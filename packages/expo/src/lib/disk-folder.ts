@@ -1,3 +1,4 @@
+import type { Job } from '@sculpt/core/jobs/job';
 import type { FileInfo, FileWriter, Folder, OpenFile } from '@sculpt/core/storage/folder';
 import { type Directory, File, FileMode, Paths } from 'expo-file-system';
 
@@ -12,7 +13,7 @@ function filesIn(directory: Directory): File[] {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
 }
 
-export function openFile(file: File): OpenFile {
+function openFile(file: File): OpenFile {
   const handle = file.open(FileMode.ReadOnly);
   return {
     size: file.size,
@@ -22,6 +23,18 @@ export function openFile(file: File): OpenFile {
     },
     close: () => handle.close(),
   };
+}
+
+/** Runs `read` on a temporary file, and deletes the file however that ends. */
+export function* readingOnce<Result>(file: File, read: (source: OpenFile) => Job<Result>): Job<Result> {
+  let source: OpenFile | undefined;
+  try {
+    source = openFile(file);
+    return yield* read(source);
+  } finally {
+    source?.close();
+    if (file.exists) file.delete();
+  }
 }
 
 function writerOf(file: File): FileWriter {

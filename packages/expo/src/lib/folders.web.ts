@@ -2,6 +2,7 @@ import type { FileInfo, Folder } from '@sculpt/core/storage/folder';
 import { type IDBPDatabase, openDB } from 'idb';
 
 import { BlobWriter } from './blob-writer';
+import { blobSource } from './outside-file';
 
 const STORES = ['projects', 'undo'] as const;
 type StoreName = (typeof STORES)[number];
@@ -51,10 +52,7 @@ function storeFolder(store: StoreName): Folder {
       return file ? infoOf(file) : null;
     },
     async open(name) {
-      const { content } = await get(name);
-      const read = async (position: number, length: number): Promise<Uint8Array> =>
-        new Uint8Array(await content.slice(position, position + length).arrayBuffer());
-      return { size: content.size, read, close: () => undefined };
+      return { ...blobSource((await get(name)).content), close: () => undefined };
     },
     async create(name) {
       const writer = new BlobWriter();

@@ -10,12 +10,12 @@ import { onAppState } from '../../lib/app-state';
 import { onIncomingFile } from '../../lib/incoming-files';
 import { useTabShown } from '../../lib/navigation';
 import { colors } from '../../lib/theme';
+import { openIncoming } from '../import/import-flow';
 import { useListings } from '../saving/library';
 import { EmptyPicture } from './EmptyPicture';
 import { FolderCopyRow } from './FolderCopyRow';
 import { refreshGallery } from './project-actions';
 import { ProjectGrid } from './ProjectGrid';
-import { openIncoming } from './start-project';
 import { StartButtons } from './StartButtons';
 
 const SHORT_SCREEN = 480;

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { importFromPicker } from '../import/import-flow';
 import { ExamplesSheet } from './ExamplesSheet';
 import { NewSheet } from './NewSheet';
 
@@ -23,7 +24,7 @@ export function StartButtons({ compact = false, className }: StartButtonsProps):
       <Button
         label="Import"
         icon={compact ? undefined : Download}
-        onPress={() => undefined}
+        onPress={() => void importFromPicker()}
         className={className}
       />
       <Button

@@ -1,4 +1,4 @@
-import { type ByteSource, sourceOf } from '@sculpt/core/formats/project/bytes';
+import { sourceOf } from '@sculpt/core/formats/project/bytes';
 import { type Job, stage, wait } from '@sculpt/core/jobs/job';
 import { createShape, type Shape } from '@sculpt/core/mesh/shapes';
 import { meshObjects, unusedName } from '@sculpt/core/project/access';
@@ -10,7 +10,6 @@ import type { StoredProject } from '@sculpt/core/storage/library';
 
 import { readBundled } from '../../lib/bundled-files';
 import { newId } from '../../lib/ids';
-import type { IncomingFile } from '../../lib/incoming-files';
 import { goToTab } from '../../lib/navigation';
 import { askToKeepStorage } from '../../lib/storage-claim';
 import { runWithProgress } from '../../store/jobs';
@@ -20,14 +19,18 @@ import type { Example } from './examples';
 import { SHAPE_NAMES } from './shape-names';
 
 /** Does in slices what the Editor's first frame would otherwise do all at once. */
-function* readied(load: Job<StoredProject>): Job<StoredProject> {
-  const stored = yield* stage(0, 0.6, load);
-  const meshes = meshObjects(stored.file.project).filter(({ visible }) => visible);
+export function* prepareMeshes(project: Project): Job<void> {
+  const meshes = meshObjects(project).filter(({ visible }) => visible);
   for (const [index, object] of meshes.entries()) {
-    const at = (part: number): number => 0.6 + (0.4 * (index + part)) / meshes.length;
+    const at = (part: number): number => (index + part) / meshes.length;
     const { mesh } = yield* stage(at(0), at(0.5), evaluate(object));
     yield* stage(at(0.5), at(1), prepareMesh(mesh));
   }
+}
+
+function* readied(load: Job<StoredProject>): Job<StoredProject> {
+  const stored = yield* stage(0, 0.6, load);
+  yield* stage(0.6, 1, prepareMeshes(stored.file.project));
   return stored;
 }
 
@@ -51,13 +54,8 @@ async function open(title: string, load: Job<StoredProject>): Promise<boolean> {
 }
 
 /** Stores a new project, with " copy" if its name is taken, and opens it in the Editor. */
-export function addAndOpen(project: Project): Promise<boolean> {
-  return open('Saving the project', library.add(project));
-}
-
-/** Opens a separate copy of a `.sculpt` file. */
-export function importProjectFile(source: ByteSource): Promise<boolean> {
-  return open('Importing the project', library.import(source));
+export function addAndOpen(project: Project, thumbnail: Uint8Array | null = null): Promise<boolean> {
+  return open('Saving the project', library.add(project, thumbnail));
 }
 
 export async function openStored(fileName: string): Promise<boolean> {
@@ -65,14 +63,6 @@ export async function openStored(fileName: string): Promise<boolean> {
     return open('Opening the project', library.open(fileName));
   goToTab('Editor');
   return true;
-}
-
-export function openIncoming({ ownFileName, reading }: IncomingFile): Promise<boolean> {
-  if (ownFileName !== null) return openStored(ownFileName);
-  return open(
-    'Importing the project',
-    reading((source) => library.import(source)),
-  );
 }
 
 export function startShape(shape: Shape): Promise<boolean> {

@@ -10,11 +10,9 @@ import { jobClock } from '../../store/jobs';
 
 export const now = (): string => new Date().toISOString();
 
-export const library = new Library(projectsFolder, {
-  newId,
-  now,
-  newestFormat: Constants.expoConfig?.extra?.projectFormatVersion ?? FORMAT_VERSION,
-});
+export const newestFormat: number = Constants.expoConfig?.extra?.projectFormatVersion ?? FORMAT_VERSION;
+
+export const library = new Library(projectsFolder, { newId, now, newestFormat });
 
 interface Listings {
   /** Null until the first listing is in. */

@@ -3,7 +3,7 @@ import { createProject } from '../project/create';
 import { checkLimit, checkProjectLimits } from '../project/limits';
 import type { NewId, Project } from '../project/project';
 import { readGltf } from './gltf/read-gltf';
-import { modelTypeOf } from './model/file-type';
+import { modelNameOf, modelTypeOf } from './model/file-type';
 import { describeLeftOut } from './model/left-out';
 import { noFaces, unreadable } from './model/refusals';
 import { ImportedScene } from './model/scene';
@@ -30,7 +30,7 @@ export function* readModel(
   checkLimit('modelFileBytes', bytes.length);
   // An OBJ may hold nothing. Anything else that is empty did not download.
   if (bytes.length === 0 && !/\.obj$/i.test(fileName)) throw unreadable('The file is empty.');
-  const name = fileName.replace(/(\.sds)?\.(obj|glb|gltf)(\.txt)?$/i, '').trim() || 'Model';
+  const name = modelNameOf(fileName);
   const scene = new ImportedScene(name, newId);
   const type = modelTypeOf(bytes);
   yield* type === 'obj' ? readObj(bytes, scene) : readGltf(bytes, type, scene);

@@ -21,6 +21,17 @@ const OTHER_FILES: readonly (readonly [RegExp, string])[] = [
 
 export const NOT_A_MODEL = 'It is not an OBJ, GLB or glTF file.';
 
+const KNOWN_ENDING = /(\.sds)?\.(obj|glb|gltf|sculpt)(\.txt)?$/i;
+
+/** Only a hint for choosing among several files. The content decides what a file is. */
+export function isImportableName(fileName: string): boolean {
+  return KNOWN_ENDING.test(fileName);
+}
+
+export function modelNameOf(fileName: string): string {
+  return fileName.replace(KNOWN_ENDING, '').trim() || 'Model';
+}
+
 export function withoutByteOrderMark(bytes: Uint8Array): Uint8Array {
   return bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf ? bytes.subarray(3) : bytes;
 }
