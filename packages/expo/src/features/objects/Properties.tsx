@@ -41,7 +41,7 @@ export function Properties(): ReactElement {
   );
 }
 
-export function Pose({ object }: { object: SceneObject }): ReactElement {
+function Pose({ object }: { object: SceneObject }): ReactElement {
   const frame = useWorkspace((state) => state.frame);
   return (
     <TransformFields

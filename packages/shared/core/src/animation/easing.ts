@@ -27,7 +27,7 @@ export function retune(before: readonly Keyframe[], after: readonly Keyframe[]):
 }
 
 /** Motion starts, ends and turns back gently, passes through other keys without a jolt, and never overshoots. */
-export function easedPair(keys: readonly Keyframe[], place: number, curve: number): HandlePair {
+function easedPair(keys: readonly Keyframe[], place: number, curve: number): HandlePair {
   const [arriving, leaving] = place === 0 || place === keys.length - 1 ? [0, 0] : rises(keys, place, curve);
   // Subtracting from zero, and adding to it, avoid a negative zero, which JSON would not keep.
   return [

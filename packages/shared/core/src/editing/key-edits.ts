@@ -1,4 +1,4 @@
-import { easedPair, retune } from '../animation/easing';
+import { retune } from '../animation/easing';
 import { CHANNELS, keyAt, keysOf } from '../animation/keyframe';
 import type { Channel, Handle, HandleSide, Keyframe } from '../animation/keyframe';
 import { notAllowed } from '../errors/refusal';
@@ -47,22 +47,36 @@ export function isKeyed({ keyframes }: SceneObject, channel: Channel): boolean {
   return keyframes.some((key) => key.channel === channel);
 }
 
-/** A key may pass others, and stops short of one rather than replace it. */
-export function moveKey(objectId: string, keyId: string, wanted: number): Edit {
-  return changeKey(objectId, keyId, (object, key) => {
-    const back = wanted < key.frame ? 1 : -1;
-    let frame = wholeFrame(wanted);
-    while (frame !== key.frame && keyAt(object.keyframes, key.channel, frame)) frame += back;
-    return changeChannel(object, key.channel, (keys) => replaceById(keys, keyId, () => ({ ...key, frame })));
-  });
+/** Where keys that share a frame come to rest: they may pass others, and stop short of one rather than replace it. */
+export function landingFrame({ keyframes }: SceneObject, keys: readonly Keyframe[], wanted: number): number {
+  const from = keys[0].frame;
+  let frame = wholeFrame(wanted);
+  const back = frame < from ? 1 : -1;
+  while (frame !== from && keys.some(({ channel }) => keyAt(keyframes, channel, frame))) frame += back;
+  return frame;
 }
 
-/** Without its last key, the object stays as that key had it. */
-export function deleteKey(objectId: string, keyId: string): Edit {
-  return changeKey(objectId, keyId, (object, { channel, value }) => {
+/** Moves keys that share a frame. */
+export function moveKeys(objectId: string, keyIds: readonly string[], wanted: number): Edit {
+  return (project) =>
+    updateObject(project, objectId, (object) => {
+      const moving = keyIds.map((id) => getById(object.keyframes, id));
+      const frame = landingFrame(object, moving, wanted);
+      return moving.reduce(
+        (moved, key) => changeChannel(moved, key.channel, (keys) => replaceById(keys, key.id, () => ({ ...key, frame }))),
+        object,
+      );
+    });
+}
+
+/** Without a channel's last key, the object stays as that key had it. */
+export function deleteKeys(objectId: string, keyIds: readonly string[]): Edit {
+  const without = (object: SceneObject, keyId: string): SceneObject => {
+    const { channel, value } = getById(object.keyframes, keyId);
     const left = changeChannel(object, channel, (keys) => removeById(keys, keyId));
     return isKeyed(left, channel) ? left : { ...left, transform: { ...left.transform, [channel]: value } };
-  });
+  };
+  return (project) => updateObject(project, objectId, (object) => keyIds.reduce(without, object));
 }
 
 export function setHandle(
@@ -72,27 +86,20 @@ export function setHandle(
   curve: number,
   [reach, rise]: Handle,
 ): Edit {
-  return changeKey(objectId, keyId, (object, key) => {
-    const handles = key[side].map((old, i): Handle => (i === curve ? [clamp(reach, 0, 1), rise] : old));
-    return {
-      ...object,
-      keyframes: replaceById(object.keyframes, keyId, () => ({ ...key, [side]: handles })),
-    };
+  const shaped = (key: Keyframe): Keyframe => ({
+    ...key,
+    [side]: key[side].map((old, i): Handle => (i === curve ? [clamp(reach, 0, 1), rise] : old)),
   });
+  return (project) =>
+    updateObject(project, objectId, (object) => ({ ...object, keyframes: replaceById(object.keyframes, keyId, shaped) }));
 }
 
-/** Gives a key its automatic handles again. */
-export function resetHandles(objectId: string, keyId: string): Edit {
-  return changeKey(objectId, keyId, (object, key) => {
-    const keys = keysOf(object.keyframes, key.channel);
-    const pairs = key.inHandles.map((_, curve) => easedPair(keys, keys.indexOf(key), curve));
-    const eased = {
-      ...key,
-      inHandles: pairs.map(([first]) => first),
-      outHandles: pairs.map(([, last]) => last),
-    };
-    return { ...object, keyframes: replaceById(object.keyframes, keyId, () => eased) };
-  });
+/** Gives a channel's keys their automatic handles again. */
+export function resetHandles(objectId: string, channel: Channel): Edit {
+  return (project) =>
+    updateObject(project, objectId, (object) =>
+      withChannel(object, channel, retune([], keysOf(object.keyframes, channel))),
+    );
 }
 
 /** Keys keep their frames, so the motion plays faster or slower. */
@@ -111,15 +118,6 @@ export function setFrameRange(start: number, end: number): Edit {
 
 function wholeFrame(frame: number): number {
   return clamp(Math.round(frame), 0, LAST_FRAME);
-}
-
-function changeKey(
-  objectId: string,
-  keyId: string,
-  change: (object: SceneObject, key: Keyframe) => SceneObject,
-): Edit {
-  return (project) =>
-    updateObject(project, objectId, (object) => change(object, getById(object.keyframes, keyId)));
 }
 
 function withKey(
@@ -144,8 +142,11 @@ function changeChannel(
   change: (keys: readonly Keyframe[]) => Keyframe[],
 ): SceneObject {
   const before = keysOf(object.keyframes, channel);
+  return withChannel(object, channel, retune(before, change(before).sort(inOrder)));
+}
+
+function withChannel(object: SceneObject, channel: Channel, keys: readonly Keyframe[]): SceneObject {
   const others = object.keyframes.filter((key) => key.channel !== channel);
-  const keys = retune(before, change(before).sort(inOrder));
   return { ...object, keyframes: [...others, ...keys].sort(inOrder) };
 }
 
