@@ -29,7 +29,8 @@ export async function encodePicture({ uri, isPhoto }: PickedPicture): Promise<Ui
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   const size = textureSize(image, LONGEST_SIDE);
-  if (size.width !== image.width || size.height !== image.height) image = await context.resize(size).renderAsync();
+  if (size.width !== image.width || size.height !== image.height)
+    image = await context.resize(size).renderAsync();
   const saved = await image.saveAsync(
     isPhoto ? { format: SaveFormat.JPEG, compress: JPEG_QUALITY } : { format: SaveFormat.PNG },
   );

@@ -31,7 +31,8 @@ export function AnimateControls(): ReactElement {
   const [curve, setCurve] = useState<Curve | null>(null);
   const { isPlaying } = usePlayback();
   const isShown = useTabShown();
-  const toggleCurves = (): void => setCurve(curve ? null : liveliestCurve(getSelectedObject()?.keyframes ?? []));
+  const toggleCurves = (): void =>
+    setCurve(curve ? null : liveliestCurve(getSelectedObject()?.keyframes ?? []));
   const step = (frames: number): void => scrubTo(useWorkspace.getState().frame + frames);
 
   useEffect(() => (isShown ? pause : undefined), [isShown]);

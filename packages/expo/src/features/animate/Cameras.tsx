@@ -18,14 +18,25 @@ export function Cameras(): ReactElement {
   const options = cameras.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
-      {camera && cameras.length > 1 ? <Menu compact label="Camera" options={options} value={camera.id} onChange={selectObject} /> : null}
+      {camera && cameras.length > 1 ? (
+        <Menu compact label="Camera" options={options} value={camera.id} onChange={selectObject} />
+      ) : null}
       {camera ? (
         <CameraSettings key={camera.id} camera={camera} />
       ) : (
-        <Text tone="muted">A camera keeps a view for pictures and videos, and can be keyed like any object.</Text>
+        <Text tone="muted">
+          A camera keeps a view for pictures and videos, and can be keyed like any object.
+        </Text>
       )}
-      {camera && camera.id !== selectedId ? <Button label="Select to key" onPress={() => selectObject(camera.id)} /> : null}
-      <Button kind={camera ? 'plain' : 'main'} label="Add camera at this view" icon={Plus} onPress={addCameraAtView} />
+      {camera && camera.id !== selectedId ? (
+        <Button label="Select to key" onPress={() => selectObject(camera.id)} />
+      ) : null}
+      <Button
+        kind={camera ? 'plain' : 'main'}
+        label="Add camera at this view"
+        icon={Plus}
+        onPress={addCameraAtView}
+      />
     </>
   );
 }

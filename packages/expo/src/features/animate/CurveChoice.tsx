@@ -13,14 +13,27 @@ const OPTIONS = CURVES.map((curve) => ({
   label: CHANNEL_NAMES[curve.channel] + (curve.channel === 'rotation' ? '' : ` ${'XYZ'[curve.component]}`),
 }));
 
-export function CurveChoice({ curve, onChange }: { curve: Curve; onChange: (curve: Curve) => void }): ReactElement {
+export function CurveChoice({
+  curve,
+  onChange,
+}: {
+  curve: Curve;
+  onChange: (curve: Curve) => void;
+}): ReactElement {
   const object = useSelectedObject();
   const reset = (): void => {
     if (object) applyEdit('Reset handles', resetHandles(object.id, curve.channel));
   };
   return (
     <>
-      <Menu compact label="Curve" options={OPTIONS} value={curve} onChange={onChange} className="max-w-48 flex-1" />
+      <Menu
+        compact
+        label="Curve"
+        options={OPTIONS}
+        value={curve}
+        onChange={onChange}
+        className="max-w-48 flex-1"
+      />
       <Chip label="Reset handles" disabled={!object || !isKeyed(object, curve.channel)} onPress={reset} />
     </>
   );

@@ -31,7 +31,12 @@ interface Plot {
   toGraph(point: Vec2): Vec2;
 }
 
-export function CurveTrack({ object, curve, axis, onHold }: TimelineTrackProps & { curve: Curve }): ReactElement {
+export function CurveTrack({
+  object,
+  curve,
+  axis,
+  onHold,
+}: TimelineTrackProps & { curve: Curve }): ReactElement {
   const height = Math.round(clamp(useLayout().height * HEIGHT.shareOfWindow, HEIGHT.least, HEIGHT.most));
   const graph = graphOf(object?.keyframes ?? [], curve);
   const [heldHeights, setHeldHeights] = useState<Vec2 | null>(null);
@@ -49,7 +54,9 @@ export function CurveTrack({ object, curve, axis, onHold }: TimelineTrackProps &
 
   const handles = object ? handleMarkers(object, curve, graph, plot) : [];
   const keys = object
-    ? inView(graph, ({ key }) => key.frame, axis).map(({ key, point }) => keyMarker(object, [key], axis, plot.toTrack(point)[1]))
+    ? inView(graph, ({ key }) => key.frame, axis).map(({ key, point }) =>
+        keyMarker(object, [key], axis, plot.toTrack(point)[1]),
+      )
     : [];
   const isTurn = curve.channel === 'rotation';
   const levels = [PADDING, height - PADDING].map((y) => `M0,${y}H${axis.width}`).join('');
@@ -62,8 +69,17 @@ export function CurveTrack({ object, curve, axis, onHold }: TimelineTrackProps &
         <>
           <Svg width={axis.width} height={height}>
             <Path d={levels} stroke={colors.hairline} />
-            <Path d={pathOf(graph, plot)} fill="none" stroke={isTurn ? colors.outline : AXIS_COLORS[curve.component]} strokeWidth={3} />
-            <Path d={handles.map(({ from, point }) => `M${from}L${point}`).join('')} stroke={colors.muted} strokeWidth={1.5} />
+            <Path
+              d={pathOf(graph, plot)}
+              fill="none"
+              stroke={isTurn ? colors.outline : AXIS_COLORS[curve.component]}
+              strokeWidth={3}
+            />
+            <Path
+              d={handles.map(({ from, point }) => `M${from}L${point}`).join('')}
+              stroke={colors.muted}
+              strokeWidth={1.5}
+            />
           </Svg>
           <Level value={high} isTurn={isTurn} className="top-0.5" />
           <Level value={low} isTurn={isTurn} className="bottom-0.5" />
@@ -73,9 +89,22 @@ export function CurveTrack({ object, curve, axis, onHold }: TimelineTrackProps &
   );
 }
 
-function Level({ value, isTurn, className }: { value: number; isTurn: boolean; className: string }): ReactElement {
+function Level({
+  value,
+  isTurn,
+  className,
+}: {
+  value: number;
+  isTurn: boolean;
+  className: string;
+}): ReactElement {
   return (
-    <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} className={`absolute right-2 ${className}`}>
+    <Text
+      variant="caption"
+      tone="muted"
+      maxFontSizeMultiplier={1}
+      className={`absolute right-2 ${className}`}
+    >
       {isTurn ? `${Math.round(value)}°` : formatNumber(value)}
     </Text>
   );
@@ -105,10 +134,18 @@ function handleMarkers(
       if (!handle) return [];
       const run = graph[place + step].key.frame - frame;
       const point = toTrack(handle.point);
-      if ((axis.canZoomIn && Math.abs(run) * axis.perFrame < HANDLE_ROOM) || point[0] < 0 || point[0] > axis.width) return [];
+      if (
+        (axis.canZoomIn && Math.abs(run) * axis.perFrame < HANDLE_ROOM) ||
+        point[0] < 0 ||
+        point[0] > axis.width
+      )
+        return [];
       const dragTo: Marker['dragTo'] = (to) => {
         const shaped = handle.handleAt(toGraph(to));
-        return { edit: setHandle(object.id, id, side, component, shaped), point: [axis.xOf(frame + run * shaped[0]), to[1]] };
+        return {
+          edit: setHandle(object.id, id, side, component, shaped),
+          point: [axis.xOf(frame + run * shaped[0]), to[1]],
+        };
       };
       const label = `${name} handle at frame ${frame}`;
       return { id: id + side, kind: 'handle', label, frame, point, from: toTrack(node.point), dragTo };

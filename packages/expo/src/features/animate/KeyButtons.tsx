@@ -14,14 +14,19 @@ import { useSelectedObject, useWorkspace } from '../../store/workspace';
 import { useShortcut } from '../shortcuts/use-shortcut';
 import { useRestingFrame } from './playback';
 
-export const CHANNEL_NAMES: Record<Channel, string> = { position: 'Position', rotation: 'Rotation', scale: 'Scale' };
+export const CHANNEL_NAMES: Record<Channel, string> = {
+  position: 'Position',
+  rotation: 'Rotation',
+  scale: 'Scale',
+};
 
 /** Each is lit while the playhead is on a key of its channel. */
 export function KeyButtons(): ReactElement {
   const object = useSelectedObject();
   const frame = useRestingFrame();
   const key = (channel: Channel): void => {
-    if (object && applyEdit(`Key ${channel}`, setKey(object.id, channel, useWorkspace.getState().frame))) haptics.keySet();
+    if (object && applyEdit(`Key ${channel}`, setKey(object.id, channel, useWorkspace.getState().frame)))
+      haptics.keySet();
   };
   return (
     <ChipRow className="shrink">

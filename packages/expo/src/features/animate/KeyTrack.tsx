@@ -34,7 +34,11 @@ export function KeyTrack({ object, axis, onHold }: TimelineTrackProps): ReactEle
   return (
     <Track height={HEIGHT} axis={axis} markers={markers} onHold={onHold}>
       {object?.keyframes.length ? null : (
-        <TrackHint>{object ? 'Set a key below, pick a later frame, then move the object.' : 'Tap an object to animate it.'}</TrackHint>
+        <TrackHint>
+          {object
+            ? 'Set a key below, pick a later frame, then move the object.'
+            : 'Tap an object to animate it.'}
+        </TrackHint>
       )}
     </Track>
   );
@@ -42,7 +46,12 @@ export function KeyTrack({ object, axis, onHold }: TimelineTrackProps): ReactEle
 
 export function TrackHint({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="caption" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_GROWTH} className="px-8 text-center">
+    <Text
+      variant="caption"
+      tone="muted"
+      maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
+      className="px-8 text-center"
+    >
       {children}
     </Text>
   );

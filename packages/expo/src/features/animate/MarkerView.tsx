@@ -28,7 +28,11 @@ export function MarkerView({ marker, heldAt }: MarkerViewProps): ReactElement {
   const motion = useAnimatedStyle(() => {
     const at = heldAt ? heldAt.get() : [x, y];
     return {
-      transform: [{ translateX: at[0] - x }, { translateY: at[1] - y }, { scale: withTiming(heldAt ? 1.3 : 1, LIFT) }],
+      transform: [
+        { translateX: at[0] - x },
+        { translateY: at[1] - y },
+        { scale: withTiming(heldAt ? 1.3 : 1, LIFT) },
+      ],
     };
   });
   const fill = isCurrent || heldAt ? 'bg-accent' : 'bg-surface';
@@ -41,7 +45,9 @@ export function MarkerView({ marker, heldAt }: MarkerViewProps): ReactElement {
       onAccessibilityAction={() => goToFrame(frame)}
       style={[styles.target, { left: x - SIZE / 2, top: y - SIZE / 2 }, motion]}
     >
-      <View className={`border-2 border-outline ${fill} ${kind === 'key' ? 'size-4 rotate-45 rounded-sm' : 'size-3.5 rounded-pill'}`} />
+      <View
+        className={`border-2 border-outline ${fill} ${kind === 'key' ? 'size-4 rotate-45 rounded-sm' : 'size-3.5 rounded-pill'}`}
+      />
       {caption ? (
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} className="absolute top-8">
           {caption}

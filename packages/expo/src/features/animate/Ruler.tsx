@@ -29,7 +29,11 @@ export function Ruler({ axis, keyframes }: { axis: TimeAxis; keyframes: readonly
       className="h-target bg-well"
     >
       {ticksOf(axis, axis.width / TICK_WIDTH).map((tick) => (
-        <View key={tick} className="pointer-events-none items-center justify-end gap-1.5" style={[styles.column, { left: axis.xOf(tick) }]}>
+        <View
+          key={tick}
+          className="pointer-events-none items-center justify-end gap-1.5"
+          style={[styles.column, { left: axis.xOf(tick) }]}
+        >
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
             {tick}
           </Text>

@@ -32,7 +32,12 @@ export function Timeline({ curve }: { curve: Curve | null }): ReactElement {
   return (
     <Surface role="group" aria-label={curve ? 'Curve editor' : 'Timeline'} className="flex-row">
       <View className="border-r border-hairline">
-        <IconButton flat label={isPlaying ? 'Pause' : 'Play'} icon={isPlaying ? Pause : Play} onPress={togglePlayback} />
+        <IconButton
+          flat
+          label={isPlaying ? 'Pause' : 'Play'}
+          icon={isPlaying ? Pause : Play}
+          onPress={togglePlayback}
+        />
         <IconButton
           flat
           label={axis.canZoomIn ? 'Zoom in' : 'Show all frames'}
@@ -41,9 +46,14 @@ export function Timeline({ curve }: { curve: Curve | null }): ReactElement {
           onPress={axis.zoom}
         />
       </View>
-      <View className="flex-1 overflow-hidden rounded-r-[14px]" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        className="flex-1 overflow-hidden rounded-r-[14px]"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <Ruler axis={axis} keyframes={keyframes} />
-        {span.frameStart < range.frameStart ? <Unplayed left={0} right={width - axis.xOf(range.frameStart)} /> : null}
+        {span.frameStart < range.frameStart ? (
+          <Unplayed left={0} right={width - axis.xOf(range.frameStart)} />
+        ) : null}
         {span.frameEnd > range.frameEnd ? <Unplayed left={axis.xOf(range.frameEnd)} right={0} /> : null}
         <Playhead axis={axis} />
         {curve ? <CurveTrack {...track} curve={curve} /> : <KeyTrack {...track} />}

@@ -59,10 +59,14 @@ export function Track({ height, axis, markers, onHold, children }: TrackProps): 
     const [right, down] = [x - now.start[0], y - now.start[1]];
     now.hasMoved ||= Math.hypot(right, down) > SLOP;
     if (!now.hasMoved) return;
-    if (!now.marker) return now.axis.isZoomed ? now.axis.slide(right) : scrubTo(Math.round(now.axis.frameAt(x)));
+    if (!now.marker)
+      return now.axis.isZoomed ? now.axis.slide(right) : scrubTo(Math.round(now.axis.frameAt(x)));
 
     const [fromX, fromY] = now.marker.point;
-    const { edit, point, frame } = now.marker.dragTo([fromX + right, clamp(fromY + down, EDGE, height - EDGE)]);
+    const { edit, point, frame } = now.marker.dragTo([
+      fromX + right,
+      clamp(fromY + down, EDGE, height - EDGE),
+    ]);
     heldAt.set(point);
     (now.live ??= lift(now.marker)).show(edit);
     if (frame !== undefined) goToFrame(frame);
@@ -78,8 +82,15 @@ export function Track({ height, axis, markers, onHold, children }: TrackProps): 
     else if (last && !last.hasMoved) scrubTo(Math.round(last.axis.frameAt(last.start[0])));
   };
 
-  /* eslint-disable-next-line react-hooks/refs -- a gesture keeps its callbacks for later and never calls them in a render */
-  const pan = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(begin).onStart(move).onUpdate(move).onFinalize(end);
+  /* eslint-disable react-hooks/refs -- a gesture keeps its callbacks for later and never calls them in a render */
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(begin)
+    .onStart(move)
+    .onUpdate(move)
+    .onFinalize(end);
+  /* eslint-enable react-hooks/refs */
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} style={{ height }}>

@@ -40,7 +40,11 @@ export function keyMarker(object: SceneObject, keys: readonly Keyframe[], axis: 
 }
 
 /** Of items in order of time, those that can be seen and told apart. */
-export function inView<Item>(items: readonly Item[], frameOf: (item: Item) => number, axis: TimeAxis): Item[] {
+export function inView<Item>(
+  items: readonly Item[],
+  frameOf: (item: Item) => number,
+  axis: TimeAxis,
+): Item[] {
   let last = -Infinity;
   return items.filter((item) => {
     const x = axis.xOf(frameOf(item));

@@ -7,7 +7,9 @@ import type { ComponentType } from 'react';
 
 import type { IconShape } from '../../components/Icon';
 import type { Mode } from '../../store/workspace';
+import { AnimateControls } from '../animate/AnimateControls';
 import { EditControls } from '../edit/EditControls';
+import { ObjectControls } from '../objects/ObjectControls';
 import { PaintControls } from '../paint/PaintControls';
 import { SculptControls } from '../sculpt/SculptControls';
 
@@ -20,7 +22,7 @@ export interface ModeEntry {
 }
 
 export const MODES: readonly ModeEntry[] = [
-  { id: 'object', label: 'Object', icon: Shapes },
+  { id: 'object', label: 'Object', icon: Shapes, Controls: ObjectControls },
 
   { id: 'edit', label: 'Edit', icon: VectorSquare, Controls: EditControls },
 
@@ -28,5 +30,5 @@ export const MODES: readonly ModeEntry[] = [
 
   { id: 'paint', label: 'Paint', icon: Paintbrush, Controls: PaintControls },
 
-  { id: 'animate', label: 'Animate', icon: Clapperboard },
+  { id: 'animate', label: 'Animate', icon: Clapperboard, Controls: AnimateControls },
 ];

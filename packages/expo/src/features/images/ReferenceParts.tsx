@@ -27,7 +27,9 @@ export function ReferenceRow({ reference }: { reference: Reference }): ReactElem
 }
 
 export function OpacitySlider({ reference }: { reference: Reference }): ReactElement {
-  const { onChange, onEnd } = useLiveEdit('Opacity', (opacity: number) => changeReference(reference.id, { opacity }));
+  const { onChange, onEnd } = useLiveEdit('Opacity', (opacity: number) =>
+    changeReference(reference.id, { opacity }),
+  );
   return (
     <Slider
       label="Opacity"

@@ -30,7 +30,9 @@ export function TextureSettings({ material }: { material: Material }): ReactElem
           trailing={<IconButton flat label="Remove texture" icon={Trash} tone="danger" onPress={remove} />}
         />
       ) : null}
-      {isPng ? <Toggle label="Cut out transparent parts" value={alphaCutoff !== null} onChange={cutOut} /> : null}
+      {isPng ? (
+        <Toggle label="Cut out transparent parts" value={alphaCutoff !== null} onChange={cutOut} />
+      ) : null}
       <PickButton label={image ? 'Replace texture' : 'Add texture'} pick={() => chooseTexture(id)} />
     </>
   );

@@ -19,7 +19,8 @@ export async function chooseReference(): Promise<void> {
   if (!picture) return;
   const { rotation } = viewport.camera().transform;
   const pose = poseForReference(viewport.view(), rotation, viewport.bounds(), picture.width / picture.height);
-  if (applyEdit('Add reference', addReference(picture, pose))) selectReference(getProject().references.at(-1)?.id ?? null);
+  if (applyEdit('Add reference', addReference(picture, pose)))
+    selectReference(getProject().references.at(-1)?.id ?? null);
 }
 
 export function removeReference({ id }: Reference): void {

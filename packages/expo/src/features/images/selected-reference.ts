@@ -23,5 +23,6 @@ export function getSelectedReference(): Reference | null {
 }
 
 useWorkspace.subscribe(({ mode, selectedId }) => {
-  if (useSelection.getState().id !== null && (selectedId !== null || mode !== 'object')) selectReference(null);
+  if (useSelection.getState().id !== null && (selectedId !== null || mode !== 'object'))
+    selectReference(null);
 });

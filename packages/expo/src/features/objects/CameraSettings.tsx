@@ -16,7 +16,8 @@ import { applyPose } from './posing';
 export function CameraSettings({ camera }: { camera: CameraObject }): ReactElement {
   const isActive = useProject((project) => project.activeCameraId === camera.id);
   const isLookedThrough = useView((view) => view.throughCamera) && isActive;
-  const activate = (on: boolean): boolean => applyEdit('Active camera', setActiveCamera(on ? camera.id : null));
+  const activate = (on: boolean): boolean =>
+    applyEdit('Active camera', setActiveCamera(on ? camera.id : null));
   const lookThrough = (on: boolean): void => setThroughCamera(on && (isActive || activate(true)));
   const moveToView = (): void => {
     const { position, rotation } = viewport.camera().transform;
@@ -27,13 +28,20 @@ export function CameraSettings({ camera }: { camera: CameraObject }): ReactEleme
       <Toggle label="Look through camera" value={isLookedThrough} onChange={lookThrough} />
       <Button label="Move camera to this view" icon={Focus} disabled={isLookedThrough} onPress={moveToView} />
       <LensSetting camera={camera} />
-      <Toggle label="Active camera" detail="Pictures and videos can be exported through it." value={isActive} onChange={activate} />
+      <Toggle
+        label="Active camera"
+        detail="Pictures and videos can be exported through it."
+        value={isActive}
+        onChange={activate}
+      />
     </>
   );
 }
 
 function LensSetting({ camera: { id, lens } }: { camera: CameraObject }): ReactElement {
-  const { onChange, onEnd } = useLiveEdit('Lens', (fieldOfView: number) => setLens(id, { kind: 'perspective', fieldOfView }));
+  const { onChange, onEnd } = useLiveEdit('Lens', (fieldOfView: number) =>
+    setLens(id, { kind: 'perspective', fieldOfView }),
+  );
   if (lens.kind === 'orthographic') {
     const resize = (height: number): void => void applyEdit('Lens', setLens(id, { ...lens, height }));
     return <NumberField label="Height in view" value={lens.height} min={0.001} onCommit={resize} />;

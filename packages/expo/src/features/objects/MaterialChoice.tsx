@@ -18,10 +18,15 @@ export function MaterialChoice({ object, children }: MaterialChoiceProps): React
   const materials = useProject((project) => project.materials.filter(({ id }) => ids.has(id)));
   const material = findById(materials, chosenId) ?? materials.at(0);
   if (!material) return null;
-  const options = materials.map(({ id, name }, slot) => ({ value: id, label: name || `Material ${slot + 1}` }));
+  const options = materials.map(({ id, name }, slot) => ({
+    value: id,
+    label: name || `Material ${slot + 1}`,
+  }));
   return (
     <>
-      {options.length > 1 ? <Menu compact label="Material" options={options} value={material.id} onChange={setChosenId} /> : null}
+      {options.length > 1 ? (
+        <Menu compact label="Material" options={options} value={material.id} onChange={setChosenId} />
+      ) : null}
       <Fragment key={material.id}>{children(material)}</Fragment>
     </>
   );

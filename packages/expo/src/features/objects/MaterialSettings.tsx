@@ -27,6 +27,8 @@ interface FinishProps {
 }
 
 function Finish({ label, material, property }: FinishProps): ReactElement {
-  const { onChange, onEnd } = useLiveEdit(label, (value: number) => changeMaterial(material.id, { [property]: value }));
+  const { onChange, onEnd } = useLiveEdit(label, (value: number) =>
+    changeMaterial(material.id, { [property]: value }),
+  );
   return <Slider label={label} value={material[property]} onChange={onChange} onEnd={onEnd} />;
 }

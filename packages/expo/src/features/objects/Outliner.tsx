@@ -28,7 +28,12 @@ export function Outliner(): ReactElement {
   const wanted = query.trim().toLowerCase();
   const found = wanted ? objects.filter(({ name }) => name.toLowerCase().includes(wanted)) : objects;
   const pages = Math.ceil(found.length / PAGE);
-  const selectedPage = Math.floor(Math.max(0, found.findIndex(({ id }) => id === selectedId)) / PAGE);
+  const selectedPage = Math.floor(
+    Math.max(
+      0,
+      found.findIndex(({ id }) => id === selectedId),
+    ) / PAGE,
+  );
   const page = turned?.from === selectedId ? Math.min(turned.page, Math.max(0, pages - 1)) : selectedPage;
   const shown = found.slice(page * PAGE, (page + 1) * PAGE);
   const turnTo = (next: number): void => setTurned({ page: next, from: selectedId });
@@ -39,18 +44,34 @@ export function Outliner(): ReactElement {
 
   return (
     <>
-      {objects.length >= SEARCH_FROM || query ? <TextField label="Find by name" value={query} onChange={search} /> : null}
+      {objects.length >= SEARCH_FROM || query ? (
+        <TextField label="Find by name" value={query} onChange={search} />
+      ) : null}
       {pages > 1 ? (
         <View className="flex-row items-center">
-          <IconButton flat label="Previous page" icon={ChevronLeft} disabled={page === 0} onPress={() => turnTo(page - 1)} />
+          <IconButton
+            flat
+            label="Previous page"
+            icon={ChevronLeft}
+            disabled={page === 0}
+            onPress={() => turnTo(page - 1)}
+          />
           <Text tone="muted" className="flex-1 text-center">
             {`${page * PAGE + 1}–${page * PAGE + shown.length} of ${found.length}`}
           </Text>
-          <IconButton flat label="Next page" icon={ChevronRight} disabled={page === pages - 1} onPress={() => turnTo(page + 1)} />
+          <IconButton
+            flat
+            label="Next page"
+            icon={ChevronRight}
+            disabled={page === pages - 1}
+            onPress={() => turnTo(page + 1)}
+          />
         </View>
       ) : null}
       {shown.length === 0 ? (
-        <Text tone="muted">{wanted ? 'Nothing has that name.' : 'The scene is empty. Add a shape to begin.'}</Text>
+        <Text tone="muted">
+          {wanted ? 'Nothing has that name.' : 'The scene is empty. Add a shape to begin.'}
+        </Text>
       ) : null}
       {shown.map((object) => (
         <ObjectRow key={object.id} object={object} selected={object.id === selectedId} />
@@ -59,10 +80,17 @@ export function Outliner(): ReactElement {
   );
 }
 
-const ObjectRow = memo(function ObjectRow({ object, selected }: { object: SceneObject; selected: boolean }): ReactElement {
+const ObjectRow = memo(function ObjectRow({
+  object,
+  selected,
+}: {
+  object: SceneObject;
+  selected: boolean;
+}): ReactElement {
   const { id, name, kind, visible } = object;
   const isActive = useProject((project) => project.activeCameraId === id);
-  const show = (shown: boolean): void => void applyEdit(shown ? 'Show' : 'Hide', changeObject(id, { visible: shown }));
+  const show = (shown: boolean): void =>
+    void applyEdit(shown ? 'Show' : 'Hide', changeObject(id, { visible: shown }));
   return (
     <Row
       label={name || 'Unnamed'}

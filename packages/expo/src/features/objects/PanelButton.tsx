@@ -23,7 +23,12 @@ export function PanelButton({ label, icon, children }: PanelButtonProps): ReactE
   useEffect(() => () => closePanel(label), [label]);
   return (
     <>
-      <IconButton label={label} icon={icon} selected={open} onPress={() => useOpenPanel.setState({ label: open ? null : label })} />
+      <IconButton
+        label={label}
+        icon={icon}
+        selected={open}
+        onPress={() => useOpenPanel.setState({ label: open ? null : label })}
+      />
       <Sheet live title={label} open={open} onClose={() => closePanel(label)}>
         {children}
       </Sheet>

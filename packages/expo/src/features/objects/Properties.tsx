@@ -36,7 +36,11 @@ export function Properties(): ReactElement {
     <>
       <NameRow subject={object} editFor={(change) => changeObject(object.id, change)} />
       <Segmented label="Properties" options={parts} value={showsTransform} onChange={setShowsTransform} />
-      {showsTransform ? <Pose key={object.id} object={object} /> : <Appearance key={object.id} object={object} />}
+      {showsTransform ? (
+        <Pose key={object.id} object={object} />
+      ) : (
+        <Appearance key={object.id} object={object} />
+      )}
     </>
   );
 }
@@ -54,7 +58,9 @@ function Pose({ object }: { object: SceneObject }): ReactElement {
 
 function Appearance({ object }: { object: SceneObject }): ReactElement {
   if (object.kind === 'camera') return <CameraSettings camera={object} />;
-  return <MaterialChoice object={object}>{(material) => <MaterialSettings material={material} />}</MaterialChoice>;
+  return (
+    <MaterialChoice object={object}>{(material) => <MaterialSettings material={material} />}</MaterialChoice>
+  );
 }
 
 function ReferenceProperties({ reference }: { reference: Reference }): ReactElement {
@@ -63,7 +69,10 @@ function ReferenceProperties({ reference }: { reference: Reference }): ReactElem
     <>
       <NameRow subject={reference} editFor={(change) => changeReference(id, change)} />
       <OpacitySlider reference={reference} />
-      <TransformFields transform={transform} onChange={(label, change) => applyEdit(label, poseReference(id, change))} />
+      <TransformFields
+        transform={transform}
+        onChange={(label, change) => applyEdit(label, poseReference(id, change))}
+      />
     </>
   );
 }

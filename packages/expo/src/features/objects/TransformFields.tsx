@@ -12,7 +12,11 @@ interface TransformFieldsProps {
   onChange: (label: string, change: Partial<Transform>) => void;
 }
 
-export function TransformFields({ transform, hasScale = true, onChange }: TransformFieldsProps): ReactElement {
+export function TransformFields({
+  transform,
+  hasScale = true,
+  onChange,
+}: TransformFieldsProps): ReactElement {
   const [typedAngles, setTypedAngles] = useState<Vec3>();
   const turn = (angles: Vec3): void => {
     setTypedAngles(angles);
@@ -20,10 +24,23 @@ export function TransformFields({ transform, hasScale = true, onChange }: Transf
   };
   return (
     <>
-      <VectorField label="Position" value={transform.position} onCommit={(position) => onChange('Move', { position })} />
-      <VectorField label="Rotation" unit="°" value={degreesOf(transform.rotation, typedAngles)} onCommit={turn} />
+      <VectorField
+        label="Position"
+        value={transform.position}
+        onCommit={(position) => onChange('Move', { position })}
+      />
+      <VectorField
+        label="Rotation"
+        unit="°"
+        value={degreesOf(transform.rotation, typedAngles)}
+        onCommit={turn}
+      />
       {hasScale ? (
-        <VectorField label="Scale" value={transform.scale} onCommit={(scale) => onChange('Scale', { scale })} />
+        <VectorField
+          label="Scale"
+          value={transform.scale}
+          onCommit={(scale) => onChange('Scale', { scale })}
+        />
       ) : null}
     </>
   );

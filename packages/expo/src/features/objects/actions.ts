@@ -35,7 +35,8 @@ export function addCameraAtView(): void {
 }
 
 export function duplicate({ id }: SceneObject): void {
-  if (addAndSelect('Duplicate', duplicateObject(id))) showToast('Duplicated. Drag a handle to move the copy.');
+  if (addAndSelect('Duplicate', duplicateObject(id)))
+    showToast('Duplicated. Drag a handle to move the copy.');
 }
 
 export function remove({ id }: SceneObject): void {
@@ -43,7 +44,13 @@ export function remove({ id }: SceneObject): void {
 }
 
 export async function rename(name: string, editFor: (name: string) => Edit): Promise<void> {
-  const answer = await prompt({ title: 'Rename', label: 'Name', value: name, action: 'Rename', maxLength: LONGEST_NAME });
+  const answer = await prompt({
+    title: 'Rename',
+    label: 'Name',
+    value: name,
+    action: 'Rename',
+    maxLength: LONGEST_NAME,
+  });
   if (answer !== undefined) applyEdit('Rename', editFor(answer));
 }
 

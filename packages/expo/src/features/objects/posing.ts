@@ -18,7 +18,8 @@ import { useHandles } from '../handles/use-handles';
 
 /** Poses an object at the current frame, as one undo step. */
 export function applyPose(label: string, object: SceneObject, change: Partial<Transform>): void {
-  if (applyEdit(label, poseObject(object.id, useWorkspace.getState().frame, change))) announceKeys(object, change);
+  if (applyEdit(label, poseObject(object.id, useWorkspace.getState().frame, change)))
+    announceKeys(object, change);
 }
 
 /** Handles on the selected object. */
@@ -46,7 +47,11 @@ export function useObjectHandles(enabled = true): void {
 function rigOf(object: SceneObject | null, kind: HandleKind): HandleRig | null {
   if (!object?.visible || (object.kind === 'camera' && kind === 'scale')) return null;
   const pose = poseAt(object, useWorkspace.getState().frame);
-  return { kind, pivot: pivotFor(object, pose, kind), orientation: kind === 'scale' ? pose.rotation : undefined };
+  return {
+    kind,
+    pivot: pivotFor(object, pose, kind),
+    orientation: kind === 'scale' ? pose.rotation : undefined,
+  };
 }
 
 /** Keys turn and scale an object about its origin, so the handles that make them must too. */

@@ -79,10 +79,13 @@ export const CURVES: readonly Curve[] = [
 export function liveliestCurve(keyframes: readonly Keyframe[]): Curve {
   const travels = CURVES.map((curve) => {
     const graph = graphOf(keyframes, curve);
-    const travel = graph.slice(1).reduce((sum, { point }, i) => sum + Math.abs(point[1] - graph[i].point[1]), 0);
+    const travel = graph
+      .slice(1)
+      .reduce((sum, { point }, i) => sum + Math.abs(point[1] - graph[i].point[1]), 0);
     return { curve, travel };
   });
-  const channel = travels.find(({ travel }) => travel > 1e-9)?.curve.channel ?? keyframes.at(0)?.channel ?? 'position';
+  const channel =
+    travels.find(({ travel }) => travel > 1e-9)?.curve.channel ?? keyframes.at(0)?.channel ?? 'position';
   return travels
     .filter(({ curve }) => curve.channel === channel)
     .reduce((best, next) => (next.travel > best.travel ? next : best)).curve;

@@ -8,7 +8,11 @@ export interface FrameSpan {
 }
 
 /** The frame on show `seconds` after playback began at `from`. It loops, and skips frames rather than fall behind. */
-export function playedFrame(timing: FrameSpan & { readonly fps: number }, from: number, seconds: number): number {
+export function playedFrame(
+  timing: FrameSpan & { readonly fps: number },
+  from: number,
+  seconds: number,
+): number {
   const { frameStart, frameEnd, fps } = timing;
   const passed = clamp(from, frameStart, frameEnd) - frameStart + Math.floor(Math.max(0, seconds) * fps);
   return frameStart + (passed % (frameEnd - frameStart + 1));

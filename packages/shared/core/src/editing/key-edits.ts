@@ -63,7 +63,8 @@ export function moveKeys(objectId: string, keyIds: readonly string[], wanted: nu
       const moving = keyIds.map((id) => getById(object.keyframes, id));
       const frame = landingFrame(object, moving, wanted);
       return moving.reduce(
-        (moved, key) => changeChannel(moved, key.channel, (keys) => replaceById(keys, key.id, () => ({ ...key, frame }))),
+        (moved, key) =>
+          changeChannel(moved, key.channel, (keys) => replaceById(keys, key.id, () => ({ ...key, frame }))),
         object,
       );
     });
@@ -91,7 +92,10 @@ export function setHandle(
     [side]: key[side].map((old, i): Handle => (i === curve ? [clamp(reach, 0, 1), rise] : old)),
   });
   return (project) =>
-    updateObject(project, objectId, (object) => ({ ...object, keyframes: replaceById(object.keyframes, keyId, shaped) }));
+    updateObject(project, objectId, (object) => ({
+      ...object,
+      keyframes: replaceById(object.keyframes, keyId, shaped),
+    }));
 }
 
 /** Gives a channel's keys their automatic handles again. */
