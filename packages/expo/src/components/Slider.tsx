@@ -16,6 +16,8 @@ interface SliderProps extends DragCallbacks<number> {
   /** Above 1, more of the track goes to the low values: the value grows as the position to this power. */
   curve?: number;
   format?: (value: number) => string;
+  /** For a slider beside a field that shows the value. */
+  hidesValue?: boolean;
   disabled?: boolean;
   className?: string;
 }
@@ -28,6 +30,7 @@ export function Slider({
   step = 10 ** Math.round(Math.log10((max - min) / 100)),
   curve = 1,
   format = formatNumber,
+  hidesValue = false,
   onChange,
   onEnd,
   ...area
@@ -70,7 +73,7 @@ export function Slider({
             {label}
           </Text>
           <Text variant="action" maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
-            {format(shown)}
+            {hidesValue ? null : format(shown)}
           </Text>
         </View>
       </Surface>

@@ -37,9 +37,11 @@ export class Marks {
     return this.add(new Mesh(this.indexed(triangles), material));
   }
 
-  addEdges(pairs: Uint32Array, ink: Ink, showsHidden: boolean): void {
+  /** Wide edges may lie on an `underlay`. It is a pass of its own, so that close edges do not stripe one another. */
+  addEdges(pairs: Uint32Array, ink: Ink, showsHidden: boolean, underlay?: Ink): void {
     const isWide = pairs.length / 2 <= MOST_RIBBONS;
     const geometry = isWide ? this.ribbons(pairs) : this.indexed(pairs);
+    if (isWide && underlay) this.add(new Mesh(geometry, underlay.material('ribbon', false)));
     for (const isHidden of showsHidden ? [true, false] : [false]) {
       const material = ink.material(isWide ? 'ribbon' : 'fill', isHidden);
       this.add(isWide ? new Mesh(geometry, material) : new LineSegments(geometry, material));

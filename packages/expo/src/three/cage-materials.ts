@@ -10,14 +10,14 @@ import {
 import { colors } from '../lib/theme';
 import { GLAZE, shaderMaterial } from './shading';
 
-/** Sizes are in screen points. A mark comes towards the eye by its own size, so that its faces do not cut into it. */
+/** Sizes are in screen points. A mark comes towards the eye by a little more than its size, so that its faces do not cut into it. */
 const PLACING = /* glsl */ `
 uniform vec3 anchor;
 uniform vec2 screen;
 uniform float size;
 vec4 toClip(vec3 point) {
   vec4 seen = modelViewMatrix * vec4(point - anchor, 1.0);
-  float pull = 2.0 * size / (projectionMatrix[1][1] * screen.y);
+  float pull = 2.0 * (size + 4.0 * sign(size)) / (projectionMatrix[1][1] * screen.y);
   seen.xyz += projectionMatrix[2][3] == 0.0 ? vec3(0.0, 0.0, pull) : -seen.xyz * pull;
   return projectionMatrix * seen;
 }
@@ -35,7 +35,6 @@ void main() {
 const RIBBON_VERTEX = /* glsl */ `
 in vec3 start;
 in vec3 end;
-out float across;
 void main() {
   vec4 a = toClip(start);
   vec4 b = toClip(end);
@@ -46,7 +45,6 @@ void main() {
   vec2 along = normalize((b.xy / b.w - a.xy / a.w) * screen + 1e-6);
   gl_Position = position.x == 0.0 ? a : b;
   gl_Position.xy += vec2(-along.y, along.x) * position.y * size / screen * gl_Position.w;
-  across = position.y;
 }
 `;
 
@@ -54,21 +52,21 @@ const INK = /* glsl */ `
 uniform vec3 color;
 uniform vec3 rimColor;
 uniform float opacity;
-vec4 rimmed(float reach) {
-  return vec4(mix(color, rimColor, smoothstep(0.55, 0.75, reach)), opacity);
+`;
+
+const FLAT_FRAGMENT = 'void main() { pixel = vec4(color, opacity); }';
+
+const DOT_FRAGMENT = /* glsl */ `
+void main() {
+  float reach = length(gl_PointCoord * 2.0 - 1.0);
+  pixel = vec4(mix(color, rimColor, smoothstep(0.55, 0.75, reach)), opacity * (1.0 - smoothstep(0.85, 1.0, reach)));
 }
 `;
 
 const SHADERS = {
-  fill: [PLAIN_VERTEX, 'void main() { pixel = rimmed(0.0); }'],
-  ribbon: [RIBBON_VERTEX, 'in float across;\nvoid main() { pixel = rimmed(abs(across)); }'],
-  dot: [
-    PLAIN_VERTEX,
-    `void main() {
-      float reach = length(gl_PointCoord * 2.0 - 1.0);
-      pixel = rimmed(reach) * vec4(vec3(1.0), 1.0 - smoothstep(0.85, 1.0, reach));
-    }`,
-  ],
+  fill: [PLAIN_VERTEX, FLAT_FRAGMENT],
+  ribbon: [RIBBON_VERTEX, FLAT_FRAGMENT],
+  dot: [PLAIN_VERTEX, DOT_FRAGMENT],
 } as const;
 
 export type MarkShape = keyof typeof SHADERS;
@@ -81,12 +79,12 @@ export interface CageUniforms {
 }
 
 /** How much of a mark shows where the cage's own faces hide it. */
-const HIDDEN_OPACITY = { plain: 0.16, selected: 0.45 };
+const HIDDEN_OPACITY = { plain: 0.16, selected: 0.3 };
 
 /** One kind of mark, in the materials for where it is in sight and where it is hidden. */
 export class Ink {
   readonly size = { value: 1 };
-  readonly opacity = { value: 1 };
+  private readonly opacity = { value: 1 };
   private readonly materials = new Map<string, RawShaderMaterial>();
   private readonly shared: CageUniforms;
   private readonly isSelected: boolean;
@@ -120,6 +118,12 @@ export class Ink {
       this.materials.set(key, material);
     }
     return material;
+  }
+
+  /** A mark that has faded out is not drawn at all. */
+  fade(opacity: number): void {
+    this.opacity.value = opacity;
+    this.materials.forEach((material) => (material.visible = opacity > 0));
   }
 
   dispose(): void {

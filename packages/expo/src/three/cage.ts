@@ -52,6 +52,7 @@ export class Cage {
     dot: new Ink(this.shared, false),
     selectedFace: new Ink(this.shared, true),
     selectedEdge: new Ink(this.shared, true),
+    underlay: new Ink(this.shared, false),
     selectedDot: new Ink(this.shared, true),
   };
   private shown: Shown | null = null;
@@ -59,7 +60,7 @@ export class Cage {
 
   constructor() {
     this.group.matrixAutoUpdate = false;
-    this.inks.selectedFace.opacity.value = TINT_OPACITY;
+    this.inks.selectedFace.fade(TINT_OPACITY);
   }
 
   /** These vertices were written in place. */
@@ -67,7 +68,8 @@ export class Cage {
     this.moved = this.moved.concat(ranges);
   }
 
-  show(sight: Sight, selection: Selection): void {
+  /** Without a selection it shows the edges alone. */
+  show(sight: Sight, selection: Selection | null): void {
     const { mesh } = sight;
     if (this.shown?.mesh.corners !== mesh.corners) this.hide();
     const shown = (this.shown ??= this.build(mesh));
@@ -76,7 +78,7 @@ export class Cage {
     if (this.moved.length > 0) this.follow(shown);
     if (shown.selected?.selection !== selection) {
       shown.selected?.marks.dispose({ keepsPositions: true });
-      shown.selected = { selection, marks: this.mark(shown, selection) };
+      shown.selected = selection && { selection, marks: this.mark(shown, selection) };
     }
     this.place(sight);
   }
@@ -111,7 +113,7 @@ export class Cage {
     const marks = new Marks(position, -1);
     if (selection.members.length > 0) {
       marks.addFaces(highlightedTriangles(mesh, selection), inks.selectedFace.material('fill', false));
-      marks.addEdges(highlightedEdges(mesh, selection), inks.selectedEdge, true);
+      marks.addEdges(highlightedEdges(mesh, selection), inks.selectedEdge, true, inks.underlay);
     }
     if (selection.kind === 'vertex') {
       marks.addDots(null, inks.dot, isSeeThrough(mesh));
@@ -145,12 +147,13 @@ export class Cage {
     const scale = length(transformDirection(toWorld, [1, 1, 1])) / Math.sqrt(3);
     const point = Math.abs(worldPerPoint(view, transformPoint(toWorld, lerp(min, max, 0.5))));
     const spacing = (typicalEdgeLength(mesh) * scale) / point || 0;
-    const { edge, dot, selectedEdge, selectedDot } = this.inks;
+    const { edge, dot, selectedEdge, underlay, selectedDot } = this.inks;
     edge.size.value = clamp(spacing / 20, 1, 1.75);
-    edge.opacity.value = clamp(spacing / 24, 0.2, 0.85);
+    edge.fade(clamp(spacing / 24, 0.2, 0.85));
     dot.size.value = clamp(spacing / 3, 1, 11);
-    dot.opacity.value = clamp(spacing / 6 - 1, 0, 1);
-    selectedEdge.size.value = clamp(spacing / 5, 2, 5);
+    dot.fade(clamp(spacing / 6 - 1, 0, 1));
+    selectedEdge.size.value = clamp(spacing / 10, 1.5, 3.25);
+    underlay.size.value = selectedEdge.size.value * 1.7;
     selectedDot.size.value = clamp(spacing / 1.5, 6, 15);
   }
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { CONTROL_TEXT_GROWTH, Text } from '../../components/Text';
+import { useSettings } from '../../store/settings';
 import { floating } from '../editor/floating';
 import { HandleKinds } from '../handles/HandleKinds';
 import { selectLoops } from './actions';
@@ -21,6 +22,7 @@ function describe({ kind, members }: Selection, isBoxing: boolean): string {
 /** Says what is selected or what to select, beside the controls that need a selection. */
 export function StatusLine({ selection }: { selection: Selection }): ReactElement {
   const { hint, isBoxing } = useEdit();
+  const leftHanded = useSettings((settings) => settings.leftHanded);
   const hasHandles = !hint && !isBoxing && selection.members.length > 0;
   useEffect(() => {
     if (!hint) return;
@@ -28,10 +30,13 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
     return () => clearTimeout(timer);
   }, [hint]);
   return (
-    <View style={floating.area} className="h-target flex-row items-end justify-between gap-2">
+    <View
+      style={floating.area}
+      className={`min-h-target items-end justify-between gap-1.5 ${leftHanded ? 'flex-row-reverse' : 'flex-row'}`}
+    >
       <View
         style={floating.note}
-        className={`shrink rounded-pill px-3 py-1 ${hint ? 'bg-outline' : 'bg-surface'}`}
+        className={`shrink rounded-pill px-2.5 py-1 ${hint ? 'bg-outline' : 'bg-surface'}`}
       >
         <Text
           aria-live="polite"
@@ -43,7 +48,7 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
         </Text>
       </View>
       {hasHandles ? (
-        <View style={floating.area} className="flex-row gap-2 pr-0.5">
+        <View style={floating.area} className="flex-row gap-1.5 pr-0.5">
           {selection.kind === 'edge' ? <Chip label="Select loop" text="Loop" onPress={selectLoops} /> : null}
           <HandleKinds iconsOnly />
         </View>

@@ -70,6 +70,7 @@ function Setting({ field, label, value, range, rules }: SettingProps): ReactElem
     <View className="flex-row items-start gap-2">
       <Slider
         {...range}
+        hidesValue
         label={label}
         value={value}
         onChange={(next) => adjustTool({ [field]: next }, 'sketch')}

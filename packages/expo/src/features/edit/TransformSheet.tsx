@@ -33,6 +33,7 @@ export function TransformSheet({ move, pivot, onClose }: TypedMove & { onClose: 
   }, [close, move]);
 
   const change = (part: Partial<Placement>): void => {
+    if (!move.isOpen) return onClose();
     const next = { ...placement, ...part };
     try {
       move.show(placementMatrix(next, pivot));

@@ -2,6 +2,7 @@ import { deleteSelection } from '@sculpt/core/editing/mesh-tools';
 import { beginSelectionMove, pivotOf } from '@sculpt/core/editing/selection-move';
 import { edgeLoops } from '@sculpt/core/modeling/selection/loops';
 import { selectAll, selectNone } from '@sculpt/core/modeling/selection/selection';
+import { getMeshObject } from '@sculpt/core/project/access';
 
 import { showFailure } from '../../store/dialogs';
 import { getEditor } from '../../store/open-project';
@@ -39,5 +40,10 @@ export function beginTypedMove(): TypedMove | null {
 export function deleteSelected(): void {
   const subject = getSubject();
   if (!subject || subject.selection.members.length === 0) return;
-  void applySlowEdit('Delete', subject.objectId, deleteSelection(subject.objectId, subject.selection));
+  const { objectId, mesh, selection } = subject;
+  // Slow edits take turns, and a selection means nothing on the mesh that an earlier one has left.
+  void applySlowEdit('Delete', objectId, function* (project) {
+    const isSameMesh = getMeshObject(project, objectId).surface.mesh.corners === mesh.corners;
+    return isSameMesh ? yield* deleteSelection(objectId, selection)(project) : project;
+  });
 }

@@ -68,7 +68,7 @@ export async function startTool(id: ToolId): Promise<void> {
 /** While a slider is still moving, a `sketch` is enough. */
 export function adjustTool(change: Partial<ToolSettings>, how: 'show' | 'sketch' = 'show'): void {
   const { session, settings: before } = useTool.getState();
-  if (!session) return;
+  if (!session?.isOpen) return cancelTool();
   const settings = session.tool.clamp({ ...before, ...change });
   const update = (state: Partial<ToolState>): void => {
     if (useTool.getState().session === session) useTool.setState(state);

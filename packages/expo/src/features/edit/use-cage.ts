@@ -3,13 +3,14 @@ import { findEdges } from '@sculpt/core/mesh/edges';
 import { type Mesh, vertexCount } from '@sculpt/core/mesh/mesh';
 import { useEffect, useState } from 'react';
 
-import { Cage } from '../../three/cage';
 import { showFailure } from '../../store/dialogs';
 import { jobClock } from '../../store/jobs';
 import { useOpenProject } from '../../store/open-project';
+import { Cage } from '../../three/cage';
 import { useBeforeDraw, useViewportOverlay } from '../viewport/hooks';
 import { viewport } from '../viewport/viewport';
 import { getSubject, useEdit } from './edit-store';
+import { useTool } from './tool-store';
 
 /** The edges of a larger mesh are listed in slices, and its cage appears a moment later. */
 const MOST_LISTED_AT_ONCE = 40_000;
@@ -36,6 +37,7 @@ export function useCage(): void {
   useViewportOverlay(cage.group, { onTop: true });
   useEffect(() => () => cage.dispose(), [cage]);
   useEffect(() => useEdit.subscribe(() => viewport.requestDraw()), []);
+  useEffect(() => useTool.subscribe(() => viewport.requestDraw()), []);
   useEffect(
     () =>
       editor?.subscribe((change) => {
@@ -46,8 +48,11 @@ export function useCage(): void {
   );
   useBeforeDraw(() => {
     const subject = getSubject();
-    if (subject && hasEdges(subject.mesh))
-      cage.show({ ...subject, view: viewport.view() }, subject.selection);
-    else cage.hide();
+    if (!subject || !hasEdges(subject.mesh)) return cage.hide();
+    // A bevel's faces are narrow, and marking them would hide the profile that is being adjusted.
+    cage.show(
+      { ...subject, view: viewport.view() },
+      useTool.getState().id === 'bevel' ? null : subject.selection,
+    );
   });
 }

@@ -87,7 +87,7 @@ export function* prepareTool(
     id,
     limit: plan.limit,
     range: { min: canBeNegative ? -onStep(reach) : 0, max: onStep(reach), step },
-    defaults: { amount: Math.max(step, onStep(Math.min(reach, longestSide(selected)) / 4)), count: 1 },
+    defaults: { amount: Number(Math.min(reach / 3, longestSide(selected) / 4).toPrecision(1)), count: 1 },
     clamp: clampSettings,
     run,
   };
