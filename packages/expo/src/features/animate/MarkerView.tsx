@@ -49,7 +49,7 @@ export function MarkerView({ marker, heldAt }: MarkerViewProps): ReactElement {
         className={`border-2 border-outline ${fill} ${kind === 'key' ? 'size-4 rotate-45 rounded-sm' : 'size-3.5 rounded-pill'}`}
       />
       {caption ? (
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} className="absolute top-8">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} className="absolute top-8 bg-surface">
           {caption}
         </Text>
       ) : null}

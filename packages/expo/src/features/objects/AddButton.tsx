@@ -1,9 +1,11 @@
 import { SHAPES } from '@sculpt/core/mesh/shapes';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
@@ -11,6 +13,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { SHAPE_NAMES } from '../gallery/shape-names';
 import { ShapePicture } from '../gallery/ShapePicture';
+import { importIntoScene } from '../import/import-flow';
 import { addCameraAtView, addShape } from './actions';
 
 const PICTURE_SIZE = 48;
@@ -37,14 +40,7 @@ export function AddButton(): ReactElement {
         {ROWS.map((choices, row) => (
           <View key={row} className="flex-row gap-row">
             {choices.map(({ label, picture, add }, column) => (
-              <Card
-                key={label}
-                flush
-                label={label}
-                pastel={row * 3 + column}
-                onPress={() => choose(add)}
-                className="flex-1"
-              >
+              <Card key={label} flush label={label} pastel={row * 3 + column} onPress={() => choose(add)} className="flex-1">
                 <View className="items-center gap-1 py-row">
                   <View className="items-center justify-center" style={{ height: PICTURE_SIZE }}>
                     {picture}
@@ -55,6 +51,7 @@ export function AddButton(): ReactElement {
             ))}
           </View>
         ))}
+        <Button label="Import a model" icon={Download} onPress={() => choose(importIntoScene)} />
       </Sheet>
     </>
   );

@@ -30,7 +30,7 @@ export function CameraSettings({ camera }: { camera: CameraObject }): ReactEleme
       <LensSetting camera={camera} />
       <Toggle
         label="Active camera"
-        detail="Pictures and videos can be exported through it."
+        detail="Exports can look through it."
         value={isActive}
         onChange={activate}
       />

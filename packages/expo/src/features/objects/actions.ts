@@ -2,7 +2,6 @@ import { addCamera } from '@sculpt/core/editing/camera-edits';
 import type { Edit } from '@sculpt/core/editing/editor';
 import { addMesh, deleteObject, duplicateObject } from '@sculpt/core/editing/object-edits';
 import { spotForShape } from '@sculpt/core/handles/placement';
-import { isEmpty } from '@sculpt/core/math/bounds';
 import { IDENTITY_TRANSFORM } from '@sculpt/core/math/transform';
 import { createShape, type Shape } from '@sculpt/core/mesh/shapes';
 import type { SceneObject } from '@sculpt/core/project/project';
@@ -10,6 +9,7 @@ import type { SceneObject } from '@sculpt/core/project/project';
 import { prompt } from '../../store/dialogs';
 import { applyEdit, getProject } from '../../store/open-project';
 import { showToast } from '../../store/toasts';
+import { setThroughCamera } from '../../store/view';
 import { selectObject } from '../../store/workspace';
 import { SHAPE_NAMES } from '../gallery/shape-names';
 import { setHandleKind } from '../handles/handle-kind';
@@ -21,17 +21,20 @@ export function addShape(shape: Shape): void {
   const view = viewport.view();
   const scene = viewport.bounds();
   const inMiddle = viewport.pick([view.width / 2, view.height / 2]);
-  const { position, radius } = spotForShape(view, scene, inMiddle?.point ?? null);
+  const { position, radius, needsFraming } = spotForShape(view, scene, inMiddle?.point ?? null);
   const mesh = createShape(shape);
   const sized = { ...mesh, positions: mesh.positions.map((value) => value * radius) };
   const name = SHAPE_NAMES[shape];
   const wasAdded = addAndSelect(`Add ${name}`, addMesh(name, sized, { ...IDENTITY_TRANSFORM, position }));
-  if (wasAdded && isEmpty(scene)) viewport.frame();
+  if (wasAdded && needsFraming) viewport.frame();
 }
 
 export function addCameraAtView(): void {
   const { transform, lens } = viewport.camera();
-  if (addAndSelect('Add camera', addCamera(transform, lens))) showToast('Camera added at this view');
+  const isFirst = getProject().activeCameraId === null;
+  if (!addAndSelect('Add camera', addCamera(transform, lens))) return;
+  setThroughCamera(isFirst);
+  showToast('Camera added at this view');
 }
 
 export function duplicate({ id }: SceneObject): void {

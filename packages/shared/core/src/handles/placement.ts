@@ -8,10 +8,15 @@ import { sightOf, type Sight } from './sight';
 export interface Spot {
   readonly position: Vec3;
   readonly radius: number;
+  /** It is so near the screen's edge that controls may cover it. */
+  readonly needsFraming: boolean;
 }
 
-/** The part of the screen, from each edge, where controls may cover a new shape. */
-const MARGIN = { across: 0.1, down: 0.18 };
+/** As parts of the way from the screen's middle to its edge. */
+const IN_VIEW = 0.9;
+const CLEAR_OF_CONTROLS = 0.45;
+/** A side that faces away more than this is hidden by the scene. */
+const BEHIND = -0.3;
 const SIDES: readonly Vec3[] = [
   [0, 1, 0],
   [1, 0, 0],
@@ -25,7 +30,7 @@ const SIDES: readonly Vec3[] = [
  * `surfacePoint`, which is what the middle of the screen shows.
  */
 export function spotForShape(view: View, scene: Bounds, surfacePoint: Vec3 | null): Spot {
-  if (isEmpty(scene)) return { position: [0, 0, 0], radius: 1 };
+  if (isEmpty(scene)) return { position: [0, 0, 0], radius: 1, needsFraming: true };
   const center = lerp(scene.min, scene.max, 0.5);
   const half = subtract(scene.max, center);
   const size = Math.max(...half) || 1;
@@ -37,9 +42,11 @@ export function spotForShape(view: View, scene: Bounds, surfacePoint: Vec3 | nul
   for (const side of SIDES) {
     const position = add(center, scale(side, Math.abs(dot(half, side)) + radius));
     const sight = sightOf(view, position);
-    if (sight && isClearOfEdges(view, sight) && dot(side, sight.toViewer) > -0.3) return { position, radius };
+    if (!sight || dot(side, sight.toViewer) < BEHIND) continue;
+    const offCenter = offCenterOf(view, sight);
+    if (offCenter < IN_VIEW) return { position, radius, needsFraming: offCenter > CLEAR_OF_CONTROLS };
   }
-  return { position: middle, radius };
+  return { position: middle, radius, needsFraming: false };
 }
 
 /** Faces a camera that has `rotation`, in the middle of its view at the scene's depth, and nearly fills the view. */
@@ -59,6 +66,6 @@ function middleOfView(view: View, center: Vec3, size: number): Vec3 {
   return add(origin, scale(direction, depth > 0 ? depth : size));
 }
 
-function isClearOfEdges({ width, height }: View, { center: [x, y] }: Sight): boolean {
-  return Math.abs(x / width - 0.5) < 0.5 - MARGIN.across && Math.abs(y / height - 0.5) < 0.5 - MARGIN.down;
+function offCenterOf({ width, height }: View, { center: [x, y] }: Sight): number {
+  return Math.max(Math.abs((2 * x) / width - 1), Math.abs((2 * y) / height - 1));
 }
