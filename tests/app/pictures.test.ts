@@ -11,7 +11,8 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-const nextDialog = () => new Promise((resolve) => useDialogs.subscribe(resolve)).then(() => useDialogs.getState()[0]);
+const nextDialog = () =>
+  new Promise((resolve) => useDialogs.subscribe(resolve)).then(() => useDialogs.getState()[0]);
 
 function answerAccess(granted: boolean) {
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as never);

@@ -1,5 +1,13 @@
 import type { Edit } from '@sculpt/core/editing/editor';
-import { deleteKeys, moveKeys, poseObject, resetHandles, setFrameRange, setHandle, setKey } from '@sculpt/core/editing/key-edits';
+import {
+  deleteKeys,
+  moveKeys,
+  poseObject,
+  resetHandles,
+  setFrameRange,
+  setHandle,
+  setKey,
+} from '@sculpt/core/editing/key-edits';
 import { projectFromBytes } from '@sculpt/core/formats/project/read-project';
 import { projectToBytes } from '@sculpt/core/formats/project/write-project';
 import { createShape } from '@sculpt/core/mesh/shapes';
@@ -21,7 +29,10 @@ test('posing sets a key on a keyed channel, and the transform on the others', ()
   const { id, object, apply, keys } = keyedAt(0);
   apply(poseObject(id, 20, { position: [1, 2, 3], scale: [2, 2, 2] }));
   apply(poseObject(id, 20, { position: [4, 5, 6] }));
-  expect(keys().map(({ channel, frame }) => [channel, frame])).toEqual([['position', 0], ['position', 20]]);
+  expect(keys().map(({ channel, frame }) => [channel, frame])).toEqual([
+    ['position', 0],
+    ['position', 20],
+  ]);
   expect(poseAt(object(), 20)).toMatchObject({ position: [4, 5, 6], scale: [2, 2, 2] });
   expect(poseAt(object(), 0)).toMatchObject({ position: [0, 0, 0], scale: [2, 2, 2] });
 });
@@ -46,9 +57,17 @@ test('a key passes others, and never replaces one', () => {
   const moved = [keys()[0].id];
   const framesAndValues = () => keys().map(({ frame, value }) => [frame, value[0]]);
   apply(moveKeys(id, moved, 11));
-  expect(framesAndValues()).toEqual([[9, 0], [10, 10], [11, 11]]);
+  expect(framesAndValues()).toEqual([
+    [9, 0],
+    [10, 10],
+    [11, 11],
+  ]);
   apply(moveKeys(id, moved, 40.3));
-  expect(framesAndValues()).toEqual([[10, 10], [11, 11], [40, 0]]);
+  expect(framesAndValues()).toEqual([
+    [10, 10],
+    [11, 11],
+    [40, 0],
+  ]);
 });
 
 test("deleting a channel's last key leaves the object where it was", () => {
@@ -70,7 +89,9 @@ test('a shaped handle outlasts changes around it, until it is reset', () => {
 test('keys are saved exactly, and undone exactly', async () => {
   const { editor, id, apply, keys } = keyedAt(0, 10, 30);
   const before = keys();
-  expect(projectFromBytes(projectToBytes(fileOf(editor.project))).project.objects[0].keyframes).toEqual(before);
+  expect(projectFromBytes(projectToBytes(fileOf(editor.project))).project.objects[0].keyframes).toEqual(
+    before,
+  );
   apply(moveKeys(id, [before[0].id], 20));
   await editor.undo();
   expect(keys()).toEqual(before);

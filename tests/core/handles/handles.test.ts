@@ -18,10 +18,20 @@ const ORIGIN: Vec3 = [0, 0, 0];
 const FRONT = viewFrom();
 const SLANTED = viewFrom([3, 2.5, 4]);
 const near = (values: readonly number[], digits = 5) => values.map((value) => expect.closeTo(value, digits));
-const angles = fc.tuple(...[0, 1, 2].map(() => fc.integer({ min: -24, max: 24 }).map((n) => n * 15))) as unknown as fc.Arbitrary<Vec3>;
+const angles = fc.tuple(
+  ...[0, 1, 2].map(() => fc.integer({ min: -24, max: 24 }).map((n) => n * 15)),
+) as unknown as fc.Arbitrary<Vec3>;
 
-function drag<Kind extends Motion['kind']>(view: View, rig: HandleRig & { kind: Kind }, part: HandlePart, from: Vec2, to: Vec2) {
-  return motionAt({ sight: sightOf(view, rig.pivot)!, rig, part, start: from }, to) as Motion & { kind: Kind };
+function drag<Kind extends Motion['kind']>(
+  view: View,
+  rig: HandleRig & { kind: Kind },
+  part: HandlePart,
+  from: Vec2,
+  to: Vec2,
+) {
+  return motionAt({ sight: sightOf(view, rig.pivot)!, rig, part, start: from }, to) as Motion & {
+    kind: Kind;
+  };
 }
 
 describe('layout', () => {
@@ -36,7 +46,13 @@ describe('layout', () => {
 
   test('a finger takes a handle from 22 points to either side', () => {
     const handles = layoutIn(FRONT, { kind: 'move', pivot: ORIGIN });
-    const points: Vec2[] = [[270, 221], [270, 179], [270, 224], [215, 215], [210, 120]];
+    const points: Vec2[] = [
+      [270, 221],
+      [270, 179],
+      [270, 224],
+      [215, 215],
+      [210, 120],
+    ];
     expect(points.map((point) => handleAt(handles, point)?.part)).toEqual([0, 0, undefined, 'free', 1]);
   });
 
@@ -53,10 +69,16 @@ describe.each([
   const center = toScreen(view, pivot);
 
   test('keeps the pivot under the finger, along each axis and freely', () => {
-    const steps: Vec3[] = [[1.5, 0, 0], [0, -0.7, 0], [0, 0, -3]];
+    const steps: Vec3[] = [
+      [1.5, 0, 0],
+      [0, -0.7, 0],
+      [0, 0, -3],
+    ];
     steps.forEach((step, axis) => {
       const finger = toScreen(view, add(pivot, step));
-      expect(drag(view, { kind: 'move', pivot }, axis as HandlePart, center, finger).offset).toEqual(near(step));
+      expect(drag(view, { kind: 'move', pivot }, axis as HandlePart, center, finger).offset).toEqual(
+        near(step),
+      );
     });
     const { offset } = drag(view, { kind: 'move', pivot }, 'free', center, [50, 90]);
     expect(toScreen(view, add(pivot, offset))).toEqual(near([50, 90]));
@@ -94,11 +116,13 @@ test('a motion changes a transform just as its matrix changes space', () => {
   fc.assert(
     fc.property(angles, angles, fc.nat(2), (own, turn, kind) => {
       const pose = { position: [1, 2, 3], rotation: rotationOfDegrees(own), scale: [1, -2, 3] } as const;
-      const motion = ([
-        { kind: 'move', offset: turn },
-        { kind: 'rotate', rotation: rotationOfDegrees(turn) },
-        { kind: 'scale', factors: [2, 1, 0.5] },
-      ] as const)[kind];
+      const motion = (
+        [
+          { kind: 'move', offset: turn },
+          { kind: 'rotate', rotation: rotationOfDegrees(turn) },
+          { kind: 'scale', factors: [2, 1, 0.5] },
+        ] as const
+      )[kind];
       const rig = { kind: motion.kind, pivot: [4, 0, -1], orientation: pose.rotation } as const;
       const expected = multiply(motionMatrix(motion, rig), matrixOf(pose));
       expect(matrixOf({ ...pose, ...changeOf(pose, motion, rig.pivot) })).toEqual(near(expected));
@@ -130,7 +154,11 @@ describe('placing', () => {
   });
 
   test('close up, it is small and sits on the surface in view', () => {
-    const { position, radius } = spotForShape(viewFrom([0, 0, 101], { target: [0, 0, 100] }), box(100), [0, 0, 100]);
+    const { position, radius } = spotForShape(
+      viewFrom([0, 0, 101], { target: [0, 0, 100] }),
+      box(100),
+      [0, 0, 100],
+    );
     expect([position, radius]).toEqual([[0, 0, 100], 0.125]);
   });
 

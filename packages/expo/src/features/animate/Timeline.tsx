@@ -4,13 +4,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Surface } from '../../components/Surface';
 import { useProject } from '../../store/open-project';
 import { useSelectedObject } from '../../store/workspace';
+import { useCovered } from '../viewport/covered';
 import { CurveTrack } from './CurveTrack';
 import { KeyTrack } from './KeyTrack';
 import { togglePlayback, usePlayback } from './playback';
@@ -29,8 +30,15 @@ export function Timeline({ curve }: { curve: Curve | null }): ReactElement {
   const axis = useTimeAxis(span, width);
   const track = { object, axis, onHold: (isHeld: boolean) => setHeldSpan(isHeld ? span : null) };
 
+  useEffect(() => () => useCovered.setState({ height: 0 }), []);
+
   return (
-    <Surface role="group" aria-label={curve ? 'Curve editor' : 'Timeline'} className="flex-row">
+    <Surface
+      onLayout={({ nativeEvent }) => useCovered.setState({ height: nativeEvent.layout.height })}
+      role="group"
+      aria-label={curve ? 'Curve editor' : 'Timeline'}
+      className="flex-row"
+    >
       <View className="border-r border-hairline">
         <IconButton
           flat

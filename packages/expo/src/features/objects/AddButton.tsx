@@ -40,7 +40,14 @@ export function AddButton(): ReactElement {
         {ROWS.map((choices, row) => (
           <View key={row} className="flex-row gap-row">
             {choices.map(({ label, picture, add }, column) => (
-              <Card key={label} flush label={label} pastel={row * 3 + column} onPress={() => choose(add)} className="flex-1">
+              <Card
+                key={label}
+                flush
+                label={label}
+                pastel={row * 3 + column}
+                onPress={() => choose(add)}
+                className="flex-1"
+              >
                 <View className="items-center gap-1 py-row">
                   <View className="items-center justify-center" style={{ height: PICTURE_SIZE }}>
                     {picture}
