@@ -1,6 +1,7 @@
 export interface GlCounts {
   /** Calls of `endFrameEXP`. */
   frames: number;
+  drawCalls: number;
   /** Bytes sent to vertex and index buffers. */
   uploadedBytes: number;
   /** Calls of `readPixels`. */
@@ -20,7 +21,7 @@ declare global {
 export function imposeExpoGl() {
   type Gl = WebGL2RenderingContext;
   const GL = WebGL2RenderingContext;
-  const counts = (window.glCounts = { frames: 0, uploadedBytes: 0, readbacks: 0 });
+  const counts = (window.glCounts = { frames: 0, drawCalls: 0, uploadedBytes: 0, readbacks: 0 });
 
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each method has its own overloads
   type Arguments = any[];
@@ -127,6 +128,7 @@ export function imposeExpoGl() {
   ] as const) {
     replace(name, (args, call, gl) => {
       call(...args);
+      counts.drawCalls++;
       if (unfinished.has(gl) || !canvasOf.call(gl).isConnected) return;
       unfinished.add(gl);
       setTimeout(() => unfinished.delete(gl) && console.error('A frame was drawn without endFrameEXP'));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Segmented } from '../../components/Segmented';
+import { CONTROL_TEXT_GROWTH, Text } from '../../components/Text';
 import { useLayout } from '../../components/use-layout';
 import { setMode, useWorkspace } from '../../store/workspace';
 import { LeaveButton } from '../saving/LeaveButton';
@@ -40,12 +41,25 @@ export function TopBar(): ReactElement {
       </View>
       {oneRow ? null : (
         <View style={floating.area} className="flex-row items-start gap-2">
-          <View style={floating.area} className="flex-1 items-start">
+          <View style={floating.area} className="flex-1 flex-row flex-wrap items-start gap-1.5">
+            <ModeName />
             {saveState}
           </View>
           <ViewControls />
         </View>
       )}
+    </View>
+  );
+}
+
+/** For a screen too narrow to name the modes in their switcher. */
+function ModeName(): ReactElement {
+  const label = useWorkspace(({ mode }) => MODES.find(({ id }) => id === mode)?.label);
+  return (
+    <View aria-hidden style={floating.note} className="rounded-pill bg-outline px-2.5 py-1">
+      <Text variant="caption" tone="inverse" maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
+        {`${label} mode`}
+      </Text>
     </View>
   );
 }
