@@ -27,7 +27,7 @@ test('the GL context has the faults of expo-gl, and they are reported', async ({
     return gl.canvas;
   });
   expect(canvas).toBeUndefined();
-  expect(await glCounts(page)).toEqual({ frames: 1, uploadedBytes: 16, readbacks: 0 });
+  expect(await glCounts(page)).toEqual({ frames: 1, drawCalls: 0, uploadedBytes: 16, readbacks: 0 });
   expect(faults.splice(0)).toContain('GL error 0x501');
 });
 
