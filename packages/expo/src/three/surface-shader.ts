@@ -72,7 +72,7 @@ vec3 clay(vec3 n, vec3 toEye) {
   vec3 light = mix(vec3(0.115, 0.085, 0.072), vec3(0.135, 0.130, 0.135), n.y * 0.5 + 0.5);
   light += vec3(1.00, 0.98, 0.95) * pow(wrapped(n, KEY, 0.22), 1.75);
   light += vec3(0.130, 0.130, 0.150) * pow(wrapped(n, FILL, 0.1), 2.0);
-  light *= 0.42 + 0.58 * sqrt(facing);
+  light *= 1.0 - 0.42 * (1.0 - facing) * (1.0 - facing);
   float sheen = max(dot(n, normalize(KEY + toEye)), 0.0);
   float rim = pow(1.0 - facing, 3.0) * wrapped(n, RIM, 0.35);
   return vec3(0.760, 0.625, 0.515) * light + 0.1 * pow(sheen, 26.0) + vec3(0.10, 0.10, 0.11) * rim;

@@ -15,6 +15,10 @@ import { redo, undo } from '../../store/open-project';
 import { Gestures, type PointerInput } from './gestures';
 import { viewport } from './viewport';
 
+type ByMouse = <Event extends { pointerType: PointerType }>(
+  handler: (event: Event) => void,
+) => (event: Event) => void;
+
 const ZOOM_PER_WHEEL_POINT = 0.0015;
 const { navigator: camera, tools } = viewport;
 
@@ -29,6 +33,10 @@ export function createPointerGesture(): ComposedGesture {
     undo,
     redo,
   });
+  // The mouse's gestures are handed fingers too, and in a browser a second finger passes for a mouse.
+  const byMouse: ByMouse = (handler) => (event) => {
+    if (event.pointerType === PointerType.MOUSE && gestures.isIdle) handler(event);
+  };
   const hover = Gesture.Hover()
     .runOnJS(true)
     .onUpdate(({ x, y, pointerType }) => {
@@ -39,7 +47,7 @@ export function createPointerGesture(): ComposedGesture {
   return Gesture.Simultaneous(
     contacts(gestures),
     hover,
-    ...(Platform.OS === 'ios' ? trackpad() : mouseButtons()),
+    ...(Platform.OS === 'ios' ? trackpad(byMouse) : mouseButtons(byMouse)),
   );
 }
 
@@ -113,33 +121,27 @@ function contacts(gestures: Gestures): PanGesture {
     });
 }
 
-function mouseButtons(): GestureType[] {
+function mouseButtons(byMouse: ByMouse): GestureType[] {
   const orbit = Gesture.Pan()
     .runOnJS(true)
+    .minDistance(0)
     .mouseButton(MouseButton.RIGHT)
     .onStart(byMouse(() => camera.startOrbit()))
     .onChange(byMouse(({ changeX, changeY }) => camera.orbit([changeX, changeY])));
-  return [orbit, panning(Gesture.Pan().mouseButton(MouseButton.MIDDLE))];
+  return [orbit, panning(Gesture.Pan().minDistance(0).mouseButton(MouseButton.MIDDLE), byMouse)];
 }
 
-function trackpad(): GestureType[] {
+function trackpad(byMouse: ByMouse): GestureType[] {
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(byMouse(({ focalX, focalY }) => camera.startPinch([focalX, focalY])))
     .onChange(byMouse(({ scaleChange }) => camera.pinch({ zoom: scaleChange })));
-  return [pinch, panning(Gesture.Pan().minPointers(2).enableTrackpadTwoFingerGesture(true))];
+  return [pinch, panning(Gesture.Pan().minPointers(2).enableTrackpadTwoFingerGesture(true), byMouse)];
 }
 
-function panning(pan: PanGesture): PanGesture {
+function panning(pan: PanGesture, byMouse: ByMouse): PanGesture {
   return pan
     .runOnJS(true)
     .onStart(byMouse(({ x, y }) => camera.startPinch([x, y])))
     .onChange(byMouse(({ changeX, changeY }) => camera.pinch({ shift: [changeX, changeY] })));
-}
-
-/** Phones hand these gestures fingers too. */
-function byMouse<Event extends { pointerType: PointerType }>(
-  handler: (event: Event) => void,
-): (event: Event) => void {
-  return (event) => (event.pointerType === PointerType.MOUSE ? handler(event) : undefined);
 }
