@@ -17,7 +17,7 @@ import { backToGallery, button, editorIsOpen, openCard, savedProject } from './s
 import { colorDistance, screenColors, viewportAtRest } from './support/screen';
 
 function ballObj() {
-  const mesh = quadSphere(28);
+  const mesh = quadSphere(36);
   const vertices = Array.from(
     { length: vertexCount(mesh) },
     (_, v) => `v ${mesh.positions.subarray(v * 3, v * 3 + 3).join(' ')}`,

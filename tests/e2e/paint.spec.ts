@@ -25,7 +25,7 @@ import { colorAt, colorDistance, expectAccessible, viewportAtRest } from './supp
 const WHITE = { colors: Uint8Array.of(255, 255, 255, 255), varies: false };
 
 async function paintBall(page, layers: Record<string, number[]> = {}) {
-  const project = projectWith(quadSphere(28));
+  const project = projectWith(quadSphere(36));
   const built = updateSurface(project, project.objects[0].id, (surface) => {
     const filled = (color) => new Uint8Array(vertexCount(surface.mesh) * 4).map((_, at) => color[at % 4]);
     const added = Object.entries(layers).map(([name, color]) => createLayer(name, name, filled(color)));
@@ -97,7 +97,7 @@ test('acceptance 06: Merge Visible keeps the hidden layer', async ({ page }) => 
 });
 
 test('acceptance 07: visible-surface painting spares the back of a thin plane', async ({ page, touch }) => {
-  const slab = quadSphere(28);
+  const slab = quadSphere(36);
   slab.positions.forEach((value, at) => (slab.positions[at] = at % 3 === 2 ? value * 0.02 : value));
   await openBuilt(page, projectWith(slab));
   await switchTo(page, 'Paint');

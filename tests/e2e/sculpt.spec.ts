@@ -9,7 +9,7 @@ import { middleOf, surfaceOf, switchTo } from './support/painting';
 import { button, openBuilt, savedProject, startShape } from './support/projects';
 import { expectAccessible, glCounts, SMALL_PHONE, viewportAtRest } from './support/screen';
 
-async function sculptBall(page, cuts = 28) {
+async function sculptBall(page, cuts = 36) {
   await openBuilt(page, projectWith(quadSphere(cuts)));
   await viewportAtRest(page);
   const middle = middleOf(page);

@@ -57,6 +57,6 @@ export async function fillWith(page: Page, touch: Touch, hex: string) {
 
 export async function chooseLook(page: Page, look: string) {
   await button(page, 'View').tap();
-  await page.getByRole('radio', { name: look }).tap();
+  await page.getByRole('radio', { name: look, exact: true }).tap();
   await closeSheet(page, 'View');
 }

@@ -1,5 +1,5 @@
 import type { MeshObject } from '@sculpt/core/project/project';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import Mirrored from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -28,12 +28,7 @@ export function BrushButtons({ object, children }: BrushButtonsProps): ReactElem
   useShortcut('symmetry', () => toggleAxis(0));
   return (
     <>
-      <IconButton
-        label="Symmetry"
-        icon={FlipHorizontal}
-        selected={symmetry[0]}
-        onPress={() => toggleAxis(0)}
-      />
+      <IconButton label="Symmetry" icon={Mirrored} selected={symmetry[0]} onPress={() => toggleAxis(0)} />
       <IconButton label="Brush settings" icon={SlidersHorizontal} onPress={() => setOpen(true)} />
       <Sheet title="Brush settings" open={open} onClose={() => setOpen(false)}>
         <View className="flex-row items-center gap-2">

@@ -26,6 +26,7 @@ interface LayerRowProps {
 export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProps): ReactElement {
   const { id, name, mask, visible, alphaLock } = layer;
   const at = { objectId, layerId: id };
+  const blending = `${BLEND_NAMES[layer.blend]} ${layer.opacity}%`;
   const isChosen = target.layer.id === id;
   const paintsMask = isChosen && target.maskPaint !== null;
   return (
@@ -37,6 +38,7 @@ export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProp
       {handle}
       <Touchable
         label={name}
+        hint={blending}
         selected={isChosen}
         onPress={() => chooseLayer(objectId, id)}
         className="flex-1"
@@ -54,7 +56,7 @@ export function LayerRow({ objectId, layer, target, seen, handle }: LayerRowProp
                 numberOfLines={1}
                 maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
               >
-                {`${BLEND_NAMES[layer.blend]} ${layer.opacity}%`}
+                {blending}
               </Text>
             </View>
           </View>

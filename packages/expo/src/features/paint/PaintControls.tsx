@@ -1,5 +1,6 @@
 import type { PaintSettings } from '@sculpt/core/brush/settings';
 import type { MeshObject } from '@sculpt/core/project/project';
+import Check from 'lucide-react-native/icons/check';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Eraser from 'lucide-react-native/icons/eraser';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
@@ -36,7 +37,6 @@ const TOOLS: readonly { tool: PaintTool; label: string; icon: IconShape }[] = [
 ];
 
 const MASK_CHOICES = [
-  { value: null, label: 'Paint' },
   { value: 'hide', label: 'Hide' },
   { value: 'reveal', label: 'Reveal' },
 ] as const;
@@ -87,33 +87,44 @@ function Controls({ object }: { object: MeshObject }): ReactElement {
           <>
             <MeshOffer object={object} />
             <OptionRow>
-              <ColorButton />
+              {maskPaint ? (
+                <>
+                  <Segmented
+                    label="Paint mask"
+                    options={MASK_CHOICES}
+                    value={maskPaint}
+                    onChange={(choice) => chooseLayer(object.id, layer.id, choice)}
+                  />
+                  <IconButton
+                    label="Finish the mask"
+                    icon={Check}
+                    onPress={() => chooseLayer(object.id, layer.id)}
+                  />
+                </>
+              ) : (
+                <>
+                  <ColorButton />
+                  <IconButton
+                    label="Eyedropper"
+                    icon={Pipette}
+                    selected={isSampling}
+                    onPress={toggleEyedropper}
+                  />
+                </>
+              )}
               <LayersButton object={object} />
-              {layer.mask ? (
-                <Segmented
-                  label="Paint or mask"
-                  options={MASK_CHOICES}
-                  value={maskPaint}
-                  onChange={(choice) => chooseLayer(object.id, layer.id, choice)}
-                />
-              ) : null}
             </OptionRow>
           </>
         }
-        tools={
-          <>
-            {TOOLS.map(({ tool: option, ...button }) => (
-              <IconButton
-                key={option}
-                {...button}
-                selected={option === tool}
-                disabled={option === 'eraser' && layer.alphaLock && !maskPaint}
-                onPress={() => useBrushes.setState({ paintTool: option, eyedropper: false })}
-              />
-            ))}
-            <IconButton label="Eyedropper" icon={Pipette} selected={isSampling} onPress={toggleEyedropper} />
-          </>
-        }
+        tools={TOOLS.map(({ tool: option, ...button }) => (
+          <IconButton
+            key={option}
+            {...button}
+            selected={option === tool}
+            disabled={option === 'eraser' && layer.alphaLock && !maskPaint}
+            onPress={() => useBrushes.setState({ paintTool: option, eyedropper: false })}
+          />
+        ))}
       >
         <BrushSliders objectId={object.id} settings={settings} withoutRadius={tool === 'fill'} />
       </Dock>
