@@ -37,7 +37,7 @@ const changedCells = (a: number[][], b: number[][]) =>
   a.filter((color, cell) => colorDistance(color, b[cell]) > 8).length;
 
 async function openModifiers(page: Page) {
-  await radio(page, 'Edit').tap();
+  await radio(page, 'Object').tap();
   await button(page, 'Modifiers').tap();
 }
 
@@ -140,7 +140,6 @@ test('Subdivide previews a cage, and changes it only when asked to', async ({ pa
 
 test('Subdivide gives a sculpture four times the vertices', async ({ page }) => {
   await startShape(page, 'Sphere');
-  await radio(page, 'Edit').tap();
   const sheet = page.getByRole('dialog', { name: 'Subdivide' });
   await button(page, 'Subdivide').tap();
   await expect(sheet.getByText('From 24,578 to 98,306 vertices')).toBeVisible();

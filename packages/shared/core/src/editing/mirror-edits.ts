@@ -25,6 +25,7 @@ export function* mirrorLoss(
   const surface = yield* stage(0, 0.2, sourceFor(getMeshObject(project, objectId), mirror));
   const { mesh, materialIds } = surface;
   if (!straddles(mesh.positions, mirror.axis)) return null;
+  yield 0.2;
   const asymmetry = yield* stage(0.2, 1, findAsymmetry(surface, mirror.axis));
   const isTextured = materialIds.some((id) => getById(project.materials, id).texture !== null);
   return asymmetry ?? (isTextured || mesh.slots || mesh.tints ? 'materials' : null);
@@ -39,6 +40,7 @@ export function putMirror(objectId: string, mirror: MirrorModifier): SlowEdit {
     const object = getMeshObject(project, objectId);
     const whole = yield* stage(0, 0.1, sourceFor(object, mirror));
     const isCut = straddles(whole.mesh.positions, mirror.axis);
+    yield 0.1;
     const surface = isCut ? yield* stage(0.1, 1, halve(whole, mirror.axis)) : whole;
     const modifiers = findById(object.modifiers, mirror.id)
       ? replaceById(object.modifiers, mirror.id, () => mirror)

@@ -51,7 +51,9 @@ export function* findEdges(mesh: MeshGeometry): Job<Edges> {
     edgeOfCorner: new Uint32Array(corners),
     faceOfCorner: new Uint32Array(corners),
   };
-  const chain = inChunks(faceCount(mesh), CHUNK, (start, end) => chainCorners(mesh, table, chains, start, end));
+  const chain = inChunks(faceCount(mesh), CHUNK, (start, end) =>
+    chainCorners(mesh, table, chains, start, end),
+  );
   const number = inChunks(vertices, CHUNK, (start, end) => {
     table.count = numberEdges(table, chains, start, end);
   });

@@ -17,14 +17,19 @@ export function* arrayMesh(mesh: Mesh, { count, offset }: ArrayModifier): Job<Ou
   const positions = yield* stage(0.5, 0.9, move(mesh.positions));
   const repeated = (size: number): Uint32Array => repeat(countingUp(size), new Uint32Array(size * count));
   const cornerSources = repeated(mesh.tints || mesh.hardEdges ? corners : 0);
+  const vertexSources = repeated(vertices);
+  const faceSources = repeated(faces);
+  yield 0.93;
+  const blendedUvs = mesh.uvs && repeat(mesh.uvs, new Float32Array(mesh.uvs.length * count));
+  yield 0.96;
   const made: Rebuild = {
     positions,
     faceStarts,
     corners: newCorners,
-    vertexWeights: copyWeights(repeated(vertices)),
+    vertexWeights: copyWeights(vertexSources),
     cornerWeights: mesh.tints && copyWeights(cornerSources),
-    blendedUvs: mesh.uvs && repeat(mesh.uvs, new Float32Array(mesh.uvs.length * count)),
-    faceSources: repeated(faces),
+    blendedUvs,
+    faceSources,
     edgeSources: new Int32Array(cornerSources.buffer),
     isOrdered: true,
   };

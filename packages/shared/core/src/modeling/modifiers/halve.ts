@@ -44,8 +44,9 @@ export function* halveMesh(mesh: Mesh, axis: Axis): Job<Rebuild> {
   const cut = inChunks(faceCount(mesh), CHUNK, (start, end) => {
     for (let face = start; face < end; face++) cutter.cutFace(face);
   });
+  yield 0;
   yield* stage(0, 0.9, cut);
-  return cutter.toRebuild();
+  return yield* stage(0.9, 1, cutter.toRebuild());
 }
 
 class Cutter {
@@ -88,13 +89,18 @@ class Cutter {
     }
   }
 
-  toRebuild(): Rebuild {
+  *toRebuild(): Job<Rebuild> {
+    const vertexWeights = this.vertexBlends.toWeights();
+    const positions = new Float32Array(this.positions);
+    yield 0.25;
+    const cornerWeights = this.cornerBlends.toWeights();
+    yield 0.65;
     return {
-      positions: new Float32Array(this.positions),
+      positions,
       faceStarts: new Uint32Array(this.faceStarts),
       corners: new Uint32Array(this.corners),
-      vertexWeights: this.vertexBlends.toWeights(),
-      cornerWeights: this.cornerBlends.toWeights(),
+      vertexWeights,
+      cornerWeights,
       faceSources: new Uint32Array(this.faceSources),
       edgeSources: new Int32Array(this.edgeSources),
     };

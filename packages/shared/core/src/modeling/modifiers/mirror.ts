@@ -28,8 +28,10 @@ interface Numbering {
 /** Adds the mesh's reflection, welded along the open edges that lie in the plane. */
 export function* mirrorMesh(mesh: Mesh, axis: Axis): Job<Outcome> {
   const sides = sidesOf(mesh.positions, axis);
-  const half = yield* stage(0, 0.25, findHalf(mesh, sides));
+  yield 0.05;
+  const half = yield* stage(0.05, 0.2, findHalf(mesh, sides));
   const numbering = numberVertices(half.roles);
+  yield 0.25;
   const place = (positions: Float32Array): Job<Float32Array> =>
     placeVertices(positions, axis, half, numbering);
   // A sheet that lies in the plane is its own reflection.
@@ -137,7 +139,7 @@ function* doubleFaces(
   const corners = new Uint32Array(cornerCount * 2);
   const cornerSources = new Uint32Array(cornerCount * 2);
   const edgeSources = new Int32Array(cornerCount * 2);
-  yield* inChunks(kept, CHUNK / 2, (start, end) => {
+  const list = inChunks(kept, CHUNK / 2, (start, end) => {
     const { faceStarts: oldStarts, corners: old } = mesh;
     for (let face = start, to = faceStarts[start]; face < end; face++) {
       const first = oldStarts[faces[face]];
@@ -153,9 +155,23 @@ function* doubleFaces(
       faceStarts[face + 1 + kept] = to + cornerCount;
     }
   });
+  yield* stage(0, 0.6, list);
+  const blendedUvs = mesh.uvs && (yield* stage(0.6, 1, copyUvs(mesh.uvs, cornerSources)));
   const faceSources = new Uint32Array(kept * 2);
   faceSources.set(faces);
   faceSources.set(faces, kept);
-  const cornerWeights = mesh.uvs || mesh.tints ? copyWeights(cornerSources) : null;
-  return { faceStarts, corners, cornerWeights, faceSources, edgeSources };
+  const cornerWeights = mesh.tints && copyWeights(cornerSources);
+  return { faceStarts, corners, cornerWeights, blendedUvs, faceSources, edgeSources };
+}
+
+function* copyUvs(old: Float32Array, sources: Uint32Array): Job<Float32Array> {
+  const uvs = new Float32Array(sources.length * 2);
+  yield* inChunks(sources.length, 4 * CHUNK, (start, end) => {
+    for (let corner = start; corner < end; corner++) {
+      const from = sources[corner] * 2;
+      uvs[corner * 2] = old[from];
+      uvs[corner * 2 + 1] = old[from + 1];
+    }
+  });
+  return uvs;
 }

@@ -36,7 +36,7 @@ export function* smoothMesh(mesh: Mesh, { iterations, factor }: SmoothModifier):
 function* listNeighbours({ ends, uses }: Edges, vertices: number): Job<Neighbours> {
   const isOnBorder = new Uint8Array(vertices);
   const counts = new Uint32Array(vertices);
-  const count = inChunks(ends.length, 8 * CHUNK, (start, end) => {
+  const count = inChunks(ends.length, 4 * CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
       counts[ends[i]]++;
       if (uses[i >> 1] === 1) isOnBorder[ends[i]] = 1;
@@ -48,7 +48,7 @@ function* listNeighbours({ ends, uses }: Edges, vertices: number): Job<Neighbour
     starts[vertex + 1] = starts[vertex] + (isOnBorder[vertex] ? 0 : counts[vertex]);
   }
   const list = new Uint32Array(starts[vertices]);
-  const fill = inChunks(ends.length, 8 * CHUNK, (start, end) => {
+  const fill = inChunks(ends.length, 4 * CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
       const vertex = ends[i];
       if (isOnBorder[vertex] === 0) list[starts[vertex] + --counts[vertex]] = ends[i ^ 1];
