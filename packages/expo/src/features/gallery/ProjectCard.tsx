@@ -53,10 +53,10 @@ export const ProjectCard = memo(function ProjectCard({
         <Thumbnail
           png={listing.thumbnail}
           icon={problem ? FileExclamationPoint : undefined}
-          className="w-full"
+          className="w-full p-2.5"
         />
-        <View className="min-h-14 justify-center border-t-2 border-outline bg-surface py-2 pl-3 pr-target">
-          <Text variant="action" numberOfLines={1}>
+        <View className="border-t-2 border-outline bg-surface px-3 py-2">
+          <Text variant="action" numberOfLines={1} ellipsizeMode="middle">
             {name}
           </Text>
           <Text variant="caption" tone={warning ? 'danger' : 'muted'} numberOfLines={1}>
@@ -69,7 +69,7 @@ export const ProjectCard = memo(function ProjectCard({
         label={`More for ${name}`}
         icon={Ellipsis}
         onPress={() => onMenu(listing)}
-        className="absolute bottom-2 right-1"
+        className="absolute right-0.5 top-0.5"
       />
     </View>
   );

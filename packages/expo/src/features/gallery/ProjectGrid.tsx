@@ -1,5 +1,5 @@
 import type { Listing } from '@sculpt/core/storage/library';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useLayout } from '../../components/use-layout';
@@ -15,6 +15,10 @@ const WIDEST_SHARE_OF_HEIGHT = 0.48;
 export function ProjectGrid({ listings }: { listings: readonly Listing[] }): ReactElement {
   const { width, height, insets } = useLayout();
   const [chosen, setChosen] = useState<Listing | null>(null);
+  const list = useRef<FlatList<Listing>>(null);
+  // Whatever was just made or edited comes first, and should be seen.
+  const newest = listings[0].modifiedAt;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
   const room = width - insets.left - insets.right - 2 * spacing.gutter + spacing.card;
   const widest = Math.min(WIDEST_CARD, height * WIDEST_SHARE_OF_HEIGHT);
   const columns = Math.max(2, Math.ceil(room / (widest + spacing.card)));
@@ -24,6 +28,7 @@ export function ProjectGrid({ listings }: { listings: readonly Listing[] }): Rea
       <FlatList
         // A list cannot change its number of columns.
         key={columns}
+        ref={list}
         data={listings}
         numColumns={columns}
         keyExtractor={({ fileName }) => fileName}

@@ -12,7 +12,7 @@ import { goToTab } from '../../lib/navigation';
 import { jobClock } from '../../store/jobs';
 import { closeProject, openProject } from '../../store/open-project';
 import { showToast } from '../../store/toasts';
-import { now } from './library';
+import { now, refreshListings } from './library';
 import { Thumbnails } from './thumbnails';
 
 /** An open project, with all that keeps it saved. */
@@ -90,6 +90,9 @@ export async function endSession(): Promise<boolean> {
   const { editor, autosave, thumbnails } = session;
   // The work goes to disk without waiting for the picture.
   let [isSaved] = await Promise.all([autosave.flush(), thumbnails.catchUp()]);
+  // The Gallery then comes up as it will stay.
+  isSaved &&= await autosave.flush();
+  await refreshListings();
   // The Editor is live meanwhile, so there may be more.
   do isSaved &&= await autosave.flush();
   while (isSaved && (editor.hasDraft || useSaving.getState().state.kind === 'saving'));
