@@ -36,6 +36,15 @@ test('Android backs nothing up and asks for no permission that needs consent', (
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
+test('other apps can hand over a project file', () => {
+  const [declared] = infoPlist.UTExportedTypeDeclarations;
+  expect(declared.UTTypeTagSpecification['public.filename-extension']).toEqual(['sculpt']);
+  expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(declared.UTTypeIdentifier);
+  expect(JSON.stringify(manifest.application[0].activity[0]['intent-filter'])).toMatch(
+    /action\.VIEW.*application\/octet-stream/,
+  );
+});
+
 test('phones and tablets turn either way', () => {
   expect(config.ios.supportsTablet).toBe(true);
   expect(infoPlist.UISupportedInterfaceOrientations).toEqual(
