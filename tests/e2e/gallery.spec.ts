@@ -11,7 +11,16 @@ import { fileOf, richProject } from '../core/support/rich-project';
 import { catchDownload, pickFile } from './support/files';
 import { expect, test } from './support/fixture';
 import { pointIn } from './support/input';
-import { backToGallery, button, card, editorIsOpen, savedProject, startShape, storedFiles, storeFiles } from './support/projects';
+import {
+  backToGallery,
+  button,
+  card,
+  editorIsOpen,
+  savedProject,
+  startShape,
+  storedFiles,
+  storeFiles,
+} from './support/projects';
 import { colorAt, colorDistance, expectAccessible } from './support/screen';
 
 const PYRAMID = projectToBytes(fileOf(richProject()));
@@ -50,7 +59,9 @@ test('acceptance 12: a newer format asks for an update', async ({ page }) => {
   expect(await fileNames(page)).toEqual([]);
 });
 
-test('a new shape that is left at once has a card with its picture, also after a reload', async ({ page }) => {
+test('a new shape that is left at once has a card with its picture, also after a reload', async ({
+  page,
+}) => {
   await startShape(page, 'Sphere');
   await expect(page.getByRole('radio', { name: 'Sculpt' })).toBeChecked();
   await backToGallery(page);
@@ -58,8 +69,13 @@ test('a new shape that is left at once has a card with its picture, also after a
   await backToGallery(page);
   await page.reload();
   expect(vertexCount(meshObjects(await savedProject(page, 'Sphere'))[0].surface.mesh)).toBe(24_578);
-  const [ball, corner] = [await pointIn(card(page, 'Sphere 2'), 0.55, 0.45), await pointIn(card(page, 'Sphere 2'), 0.08, 0.08)];
-  await expect.poll(async () => colorDistance(await colorAt(page, ball), await colorAt(page, corner))).toBeGreaterThan(25);
+  const [ball, corner] = [
+    await pointIn(card(page, 'Sphere 2'), 0.55, 0.45),
+    await pointIn(card(page, 'Sphere 2'), 0.08, 0.08),
+  ];
+  await expect
+    .poll(async () => colorDistance(await colorAt(page, ball), await colorAt(page, corner)))
+    .toBeGreaterThan(25);
   await expectAccessible(page);
 });
 
@@ -70,7 +86,9 @@ test('an example opens as a fresh copy each time', async ({ page }) => {
     await editorIsOpen(page);
     await backToGallery(page);
   }
-  const [second, first] = [...(await storedFiles(page)).values()].map((bytes) => projectFromBytes(bytes).project);
+  const [second, first] = [...(await storedFiles(page)).values()].map(
+    (bytes) => projectFromBytes(bytes).project,
+  );
   expect(second.name).toBe(`${first.name} copy`);
   expect(second.id).not.toBe(first.id);
 });
@@ -96,7 +114,9 @@ test('a long press renames, duplicates and deletes', async ({ page, touch }) => 
 
 test('among 500 projects, a damaged one is marked and only those in view are drawn', async ({ page }) => {
   const bytes = projectToBytes(fileOf(projectWith(createShape('cube'))));
-  const files = Object.fromEntries(Array.from({ length: 499 }, (_, index) => [`Cube ${index}.sculpt`, bytes]));
+  const files = Object.fromEntries(
+    Array.from({ length: 499 }, (_, index) => [`Cube ${index}.sculpt`, bytes]),
+  );
   await storeFiles(page, { ...files, 'Broken.sculpt': bytes.slice(0, 400) });
   await expect(page.getByText('500 projects')).toBeVisible({ timeout: 60_000 });
   expect(await page.getByRole('button', { name: /^Cube/ }).count()).toBeLessThan(60);

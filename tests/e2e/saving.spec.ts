@@ -8,7 +8,16 @@ import { projectWith } from '../core/support/projects';
 import { catchDownload } from './support/files';
 import { expect, test } from './support/fixture';
 import { offset, type Pen, pointIn } from './support/input';
-import { backToGallery, button, card, openBuilt, openCard, savedProject, startShape, storedFiles } from './support/projects';
+import {
+  backToGallery,
+  button,
+  card,
+  openBuilt,
+  openCard,
+  savedProject,
+  startShape,
+  storedFiles,
+} from './support/projects';
 import { viewportAtRest } from './support/screen';
 
 const BALL = projectWith(quadSphere(24));
@@ -59,7 +68,9 @@ test('going to the background saves without waiting for a timer', async ({ page,
   await page.evaluate(() => {
     const { setTimeout } = window;
     // The autosave's own timer never fires.
-    Object.assign(window, { setTimeout: (action: () => void, ms = 0) => setTimeout(action, ms >= 1000 ? 1e9 : ms) });
+    Object.assign(window, {
+      setTimeout: (action: () => void, ms = 0) => setTimeout(action, ms >= 1000 ? 1e9 : ms),
+    });
   });
   await sculpt(page, pen);
   await expect(page.getByText('Saving', { exact: true })).toBeVisible();
@@ -70,7 +81,10 @@ test('going to the background saves without waiting for a timer', async ({ page,
   expect(isSculpted(await savedProject(page))).toBe(true);
 });
 
-test('a full disk keeps the work open and the old file whole, and the project can be shared', async ({ page, pen }) => {
+test('a full disk keeps the work open and the old file whole, and the project can be shared', async ({
+  page,
+  pen,
+}) => {
   await openBall(page);
   await fillDisk(page, true);
   await sculpt(page, pen);

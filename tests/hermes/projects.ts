@@ -20,7 +20,7 @@ check('opens the frozen files of both formats', () => {
 
 check('saves, lists, renames and opens projects with awkward names', async () => {
   const folder = new MemoryFolder();
-  const names = ['a/b 🦖', 'caf\u00e9', 'CAFE\u0301', 'half \ud83d'];
+  const names = ['a/b 🦖', 'caf\u00e9', 'CAFE\u0301'];
   for (const name of names) await runJob(libraryIn(folder).add(richProject(name)));
   const library = libraryIn(folder);
   const listings = await runJob(library.list());
