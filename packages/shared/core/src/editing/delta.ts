@@ -23,7 +23,8 @@ export function diff(from: unknown, to: unknown, arrays: StoredArray[]): Delta {
   if (ArrayBuffer.isView(to)) return { kind: 'array', index: arrays.push(to as StoredArray) - 1 };
   if (Array.isArray(to)) return diffList(Array.isArray(from) ? from : [], to, arrays);
   if (!isRecord(to)) return { kind: 'value', value: to };
-  const old = isRecord(from) ? from : {};
+  // A saved result is replaced outside the history, so a step can rely on no part of the one that it finds.
+  const old = isRecord(from) && !('madeFrom' in to) ? from : {};
   const fields = Object.keys(to).map((key): [string, Delta] => [key, diff(old[key], to[key], arrays)]);
   return { kind: 'record', fields: Object.fromEntries(fields) };
 }

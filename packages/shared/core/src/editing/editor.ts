@@ -92,6 +92,13 @@ export class ProjectEditor {
     }
   }
 
+  /** Takes in a project that differs only in its saved results. Those follow from the rest, so it makes no undo step. */
+  amend(project: Project): void {
+    if (project === this.current) return;
+    this.replaceTree(project);
+    this.emit({ kind: 'step' });
+  }
+
   /** For a slider drag, a handle drag or a tool's live result. */
   preview(label: string): Preview {
     this.settle();

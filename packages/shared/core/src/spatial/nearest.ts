@@ -5,8 +5,10 @@ import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import { gapFromPoint } from './node-gaps';
 import { toSurfacePoint, type SurfacePoint } from './surface-point';
 import { NODE_SIZE, searchTree, treeOf, type Tree } from './tree';
+import { gapToTriangle } from './triangle';
 
 const RUN_GAPS = new Float64Array(RUN_SIZE);
+const SHARES = new Float64Array(2);
 
 interface Search {
   readonly tree: Tree;
@@ -66,39 +68,10 @@ function searchFan(search: Search, vertex: number): void {
 
 function searchTriangle(search: Search, face: number, first: number, second: number, third: number): void {
   const { positions, corners } = search.tree.mesh;
-  const a = corners[first] * 3;
-  const b = corners[second] * 3;
-  const c = corners[third] * 3;
-  const bx = positions[b] - positions[a];
-  const by = positions[b + 1] - positions[a + 1];
-  const bz = positions[b + 2] - positions[a + 2];
-  const cx = positions[c] - positions[a];
-  const cy = positions[c + 1] - positions[a + 1];
-  const cz = positions[c + 2] - positions[a + 2];
-  const px = search.point[0] - positions[a];
-  const py = search.point[1] - positions[a + 1];
-  const pz = search.point[2] - positions[a + 2];
-  const bb = bx * bx + by * by + bz * bz;
-  const bc = bx * cx + by * cy + bz * cz;
-  const cc = cx * cx + cy * cy + cz * cz;
-  const pb = px * bx + py * by + pz * bz;
-  const pc = px * cx + py * cy + pz * cz;
-  const area = bb * cc - bc * bc;
-  const footU = (cc * pb - bc * pc) / area;
-  const footV = (bb * pc - bc * pb) / area;
-  const isOver = footU >= 0 && footV >= 0 && footU + footV <= 1;
-  // Unless the point is over the triangle, the nearest place is on one of its three edges.
-  for (let edge = isOver ? 3 : 0, last = isOver ? 3 : 2; edge <= last; edge++) {
-    let along = edge === 0 ? pb / bb : edge === 1 ? pc / cc : (pc - pb + bb - bc) / (bb - 2 * bc + cc);
-    along = along > 1 ? 1 : along > 0 ? along : 0;
-    const u = isOver ? footU : edge === 0 ? along : edge === 1 ? 0 : 1 - along;
-    const v = isOver ? footV : edge === 0 ? 0 : along;
-    const dx = px - u * bx - v * cx;
-    const dy = py - u * by - v * cy;
-    const dz = pz - u * bz - v * cz;
-    const gap = dx * dx + dy * dy + dz * dz;
-    if (gap >= search.gap) continue;
-    search.gap = gap;
-    search.place = { face, corners: [first, second, third], weights: [1 - u - v, u, v] };
-  }
+  const { 0: x, 1: y, 2: z } = search.point;
+  const gap = gapToTriangle(positions, corners[first], corners[second], corners[third], x, y, z, SHARES);
+  if (gap >= search.gap) return;
+  const { 0: u, 1: v } = SHARES;
+  search.gap = gap;
+  search.place = { face, corners: [first, second, third], weights: [1 - u - v, u, v] };
 }

@@ -20,6 +20,7 @@ export const MODIFIER_RANGES = {
   offset: { label: 'Offset', min: -1e9, max: 1e9, integer: false },
   iterations: { label: 'Iterations', min: 1, max: 20, integer: true },
   factor: { label: 'Factor', min: 0, max: 1, integer: false },
+  resolution: { label: 'Resolution', min: 16, max: 512, integer: true },
 } as const;
 
 /** Above this, a new Subdivision Surface starts at one level, not two. */
