@@ -1,7 +1,7 @@
 // Phones have no WebAssembly, so manifold's is converted to JavaScript and joined to the library's own bindings.
 import { build, type Plugin } from 'esbuild';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT } from '../support/paths';
@@ -36,34 +36,50 @@ const withoutNode: Plugin = {
   },
 };
 
-console.error('Converting the boolean library, which takes about half a minute.');
-mkdirSync(FOLDER, { recursive: true });
-await build({
-  stdin: {
-    resolveDir: ROOT,
-    contents: `import bind from 'manifold-3d';
+async function generate(): Promise<void> {
+  console.error('Converting the boolean library, which takes about half a minute.');
+  mkdirSync(FOLDER, { recursive: true });
+  await build({
+    stdin: {
+      resolveDir: ROOT,
+      contents: `import bind from 'manifold-3d';
       ${convert()}
       export const createManifold = () =>
         bind({ instantiateWasm: (imports, done) => done({ exports: instantiate(imports) }) });`,
-  },
-  outfile: join(FOLDER, 'manifold.js'),
-  bundle: true,
-  format: 'esm',
-  minify: true,
-  // The bindings then take the same path everywhere. A phone's TextDecoder lacks the UTF-16 that they ask for.
-  define: {
-    'globalThis.process': 'undefined',
-    'globalThis.window': 'undefined',
-    'globalThis.TextDecoder': 'undefined',
-    'globalThis.FinalizationRegistry': 'undefined',
-    'import.meta.url': '""',
-    'WebAssembly.RuntimeError': 'Error',
-  },
-  plugins: [withoutNode],
-  logLevel: 'error',
-});
-writeFileSync(
-  join(FOLDER, 'manifold.d.ts'),
-  `import type { ManifoldToplevel } from 'manifold-3d';
+    },
+    outfile: join(FOLDER, 'manifold.js'),
+    bundle: true,
+    format: 'esm',
+    minify: true,
+    // The bindings then take the same path everywhere. A phone's TextDecoder lacks the UTF-16 that they ask for.
+    define: {
+      'globalThis.process': 'undefined',
+      'globalThis.window': 'undefined',
+      'globalThis.TextDecoder': 'undefined',
+      'globalThis.FinalizationRegistry': 'undefined',
+      'import.meta.url': '""',
+      'WebAssembly.RuntimeError': 'Error',
+    },
+    plugins: [withoutNode],
+    logLevel: 'error',
+  });
+  writeFileSync(
+    join(FOLDER, 'manifold.d.ts'),
+    `import type { ManifoldToplevel } from 'manifold-3d';
 export function createManifold(): Promise<ManifoldToplevel>;\n`,
-);
+  );
+}
+
+// This runs whenever the lockfile changes, which seldom concerns these.
+const recipe = [
+  'tools/generate/manifold.ts',
+  'node_modules/manifold-3d/package.json',
+  'node_modules/binaryen/package.json',
+]
+  .map((file) => readFileSync(join(ROOT, file), 'utf8'))
+  .join();
+const stamp = join(FOLDER, 'recipe.txt');
+if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== recipe) {
+  await generate();
+  writeFileSync(stamp, recipe);
+}

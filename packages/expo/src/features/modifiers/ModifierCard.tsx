@@ -8,12 +8,14 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Surface } from '../../components/Surface';
 import { Toggle } from '../../components/Toggle';
+import { useProBadge } from '../purchase/gate';
 import { changeStack } from './actions';
-import { applyDownTo } from './apply';
+import { applyDownTo, needsProToApply } from './apply';
 import { kindOf } from './kinds';
 import { changeSettings, type SettingsProps } from './ModifierSettings';
 
@@ -25,6 +27,7 @@ interface ModifierCardProps extends SettingsProps {
 export function ModifierCard({ open, onOpenChange, ...props }: ModifierCardProps): ReactElement {
   const { modifier } = props;
   const kind = kindOf(modifier);
+  const badge = useProBadge();
   const name = MODIFIER_NAMES[modifier.type];
   return (
     <Surface>
@@ -37,15 +40,20 @@ export function ModifierCard({ open, onOpenChange, ...props }: ModifierCardProps
         />
         <Toggle
           label={name}
-          detail={kind?.summary(modifier)}
+          detail={kind.summary(modifier)}
           value={modifier.enabled}
           onChange={(enabled) => changeSettings(props, { enabled })}
           className="flex-1"
         />
+        {kind.isPro && badge ? (
+          <View className="pl-2">
+            <Badge label={badge} />
+          </View>
+        ) : null}
       </View>
       {open ? (
         <View className="gap-row px-3 pb-3 pt-1">
-          {kind ? <kind.Settings {...props} /> : null}
+          <kind.Settings {...props} />
           <StackActions {...props} />
         </View>
       ) : null}
@@ -57,6 +65,8 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
   const name = MODIFIER_NAMES[modifier.type];
   const address = { objectId: object.id, modifierId: modifier.id };
   const index = object.modifiers.indexOf(modifier);
+  const { remove = removeModifier } = kindOf(modifier);
+  const badge = useProBadge();
   const move = (by: number): void =>
     void changeStack(`Move ${name}`, object.id, moveModifier(address, index + by));
   return (
@@ -70,6 +80,7 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
       />
       <Button
         label="Apply"
+        badge={needsProToApply(object, modifier) ? badge : undefined}
         disabled={!modifier.enabled}
         onPress={() => applyDownTo(object, modifier)}
         className="flex-1"
@@ -78,7 +89,7 @@ function StackActions({ object, modifier }: SettingsProps): ReactElement {
         label="Remove"
         icon={Trash}
         tone="danger"
-        onPress={() => void changeStack(`Remove ${name}`, object.id, removeModifier(address))}
+        onPress={() => void changeStack(`Remove ${name}`, object.id, remove(address))}
       />
     </View>
   );

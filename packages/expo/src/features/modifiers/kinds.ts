@@ -1,9 +1,13 @@
+import type { ModifierAddress, StackEdit } from '@sculpt/core/editing/modifier-edits';
+import { addRemesh, createBoolean, removeBoolean } from '@sculpt/core/editing/solid-edits';
 import type { Modifier } from '@sculpt/core/modeling/modifiers/modifier';
 import { createArray, createSmooth, createSubsurf } from '@sculpt/core/modeling/modifiers/settings';
 import { evaluatedSurface } from '@sculpt/core/project/evaluate';
 import type { MeshObject } from '@sculpt/core/project/project';
 import Copy from 'lucide-react-native/icons/copy';
 import Flip from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import Subtract from 'lucide-react-native/icons/squares-subtract';
 import Squircle from 'lucide-react-native/icons/squircle';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ComponentType } from 'react';
@@ -11,6 +15,9 @@ import type { ComponentType } from 'react';
 import type { IconShape } from '../../components/Icon';
 import { newId } from '../../lib/ids';
 import { viewport } from '../viewport/viewport';
+import { applySlowEdit } from '../../store/slow-edit';
+import { BooleanSettings, booleanSummary } from '../boolean/BooleanSettings';
+import { RemeshSettings } from '../remesh/RemeshSettings';
 import { appendModifier, AXES } from './actions';
 import { addMirror, MirrorChoices } from './MirrorChoices';
 import {
@@ -25,18 +32,19 @@ export interface ModifierKind<Kind extends Modifier = Modifier> {
   icon: IconShape;
   /** What it is for, in the list of modifiers to add. */
   purpose: string;
-  badge?: string;
+  /** Adding, changing and applying it need Pro. */
+  isPro?: boolean;
   add: (object: MeshObject) => Promise<void>;
   /** Other ways to add it, beside its name. */
   Choices?: ComponentType<{ object: MeshObject; onChoose: () => void }>;
   /** Its settings in a few words. */
   summary: (modifier: Kind) => string;
   Settings: ComponentType<SettingsProps<Kind>>;
-  /** Asked before it is baked into the mesh. When it says no, it has told the user why. */
-  mayApply?: (props: SettingsProps<Kind>) => boolean;
+  /** For a kind whose removal changes more than the stack. */
+  remove?: (address: ModifierAddress) => StackEdit;
 }
 
-type Kinds = { [Type in Modifier['type']]?: ModifierKind<Extract<Modifier, { type: Type }>> };
+type Kinds = { [Type in Modifier['type']]: ModifierKind<Extract<Modifier, { type: Type }>> };
 
 const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -74,8 +82,25 @@ export const MODIFIER_KINDS: Kinds = {
     summary: ({ iterations }) => counted(iterations, 'iteration'),
     Settings: SmoothSettings,
   },
+  boolean: {
+    icon: Subtract,
+    purpose: 'Combine, cut or intersect',
+    isPro: true,
+    add: (object) => appendModifier(object, createBoolean(newId())),
+    summary: booleanSummary,
+    Settings: BooleanSettings,
+    remove: removeBoolean,
+  },
+  remesh: {
+    icon: Grid,
+    purpose: 'Cover it in even quads',
+    isPro: true,
+    add: async ({ id }) => void (await applySlowEdit('Add Remesh', id, addRemesh(id, newId()))),
+    summary: ({ resolution }) => `Resolution ${resolution}`,
+    Settings: RemeshSettings,
+  },
 };
 
-export function kindOf({ type }: Modifier): ModifierKind | undefined {
-  return MODIFIER_KINDS[type] as ModifierKind | undefined;
+export function kindOf({ type }: Modifier): ModifierKind {
+  return MODIFIER_KINDS[type] as ModifierKind;
 }

@@ -22,6 +22,7 @@ import { useBrush } from '../brush/use-brush';
 import { useStrokes } from '../brush/use-strokes';
 import { Dock } from '../editor/Dock';
 import { Toolbar } from '../editor/Toolbar';
+import { RemeshButton } from '../remesh/RemeshButton';
 import { SubdivideButton } from '../subdivide/SubdivideButton';
 
 export function SculptControls(): ReactElement | null {
@@ -39,6 +40,7 @@ function Controls({ object }: { object: MeshObject }): ReactElement {
       <Toolbar>
         <BrushButtons object={object} />
         <SubdivideButton />
+        <RemeshButton />
       </Toolbar>
       <Dock
         above={

@@ -9,7 +9,14 @@ import { paintOn } from '../modeling/solid';
 import { getMeshObject, meshObjects, updateMeshObject } from '../project/access';
 import { evaluate } from '../project/evaluate';
 import type { Project } from '../project/project';
-import { addModifier, applyModifier, removeModifier, setModifier, type ModifierAddress, type StackEdit } from './modifier-edits';
+import {
+  addModifier,
+  applyModifier,
+  removeModifier,
+  setModifier,
+  type ModifierAddress,
+  type StackEdit,
+} from './modifier-edits';
 import { checkNotCircular, inputsOf, operandIds } from './results/inputs';
 import { sizeCheckFor } from './results/make';
 import { refreshObject } from './results/refresh';
@@ -41,7 +48,11 @@ export function remeshObject(objectId: string, resolution: number): SlowEdit {
     const project = yield* stage(0, 0.1, refreshObject(base, objectId));
     const object = getMeshObject(project, objectId);
     const shown = yield* stage(0.1, 0.15, evaluate(object));
-    const baked = { ...object, surface: shown, modifiers: object.modifiers.filter(({ enabled }) => !enabled) };
+    const baked = {
+      ...object,
+      surface: shown,
+      modifiers: object.modifiers.filter(({ enabled }) => !enabled),
+    };
     const solid = yield* stage(0.15, 0.95, remesh(shown.mesh, resolution, sizeCheckFor(project, baked)));
     const surface = { ...shown, ...(yield* stage(0.95, 1, paintOn(solid, shown))), mesh: solid.mesh };
     return updateMeshObject(project, objectId, () => ({ ...baked, surface }));
@@ -58,7 +69,8 @@ export function addRemesh(objectId: string, id: string): SlowEdit {
 }
 
 export function setResolution(address: ModifierAddress, resolution: number): SlowEdit {
-  return (project) => refreshObject(setModifier(address, { resolution })(project), address.objectId, address.modifierId);
+  return (project) =>
+    refreshObject(setModifier(address, { resolution })(project), address.objectId, address.modifierId);
 }
 
 export function createBoolean(id: string): BooleanModifier {
@@ -66,7 +78,8 @@ export function createBoolean(id: string): BooleanModifier {
 }
 
 export function setOperation(address: ModifierAddress, operation: BooleanModifier['operation']): SlowEdit {
-  return (project) => refreshObject(setModifier(address, { operation })(project), address.objectId, address.modifierId);
+  return (project) =>
+    refreshObject(setModifier(address, { operation })(project), address.objectId, address.modifierId);
 }
 
 /** Turns the Boolean on and hides the operand, which would cover the result. */

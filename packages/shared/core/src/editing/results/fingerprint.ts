@@ -5,8 +5,7 @@ import type { Job } from '../../jobs/job';
 import { paintArrays } from '../../layers/remap';
 import { freezeArrays } from '../../mesh/frozen-arrays';
 import type { Modifier } from '../../modeling/modifiers/modifier';
-import { workOf } from '../../modeling/modifiers/stack';
-import type { Inputs } from './inputs';
+import { worksOf, type Inputs } from './inputs';
 
 /** They say nothing of the outcome, and a copy has others. */
 const IGNORED_FIELDS = ['id', 'enabled', 'operandId', 'result'];
@@ -15,12 +14,12 @@ const IGNORED_FIELDS = ['id', 'enabled', 'operandId', 'result'];
  * "shape/paint": a digest of the content, so it survives saving, undoing and copying. The arrays' checksums are
  * those that saving keeps. Null when there is nothing to make, as for a Boolean with no operand.
  */
-export function* fingerprintOf({ object, modifier, earlier, operand, placement }: Inputs): Job<string | null> {
+export function* fingerprintOf(inputs: Inputs): Job<string | null> {
+  const { modifier, operand, placement } = inputs;
   if (modifier.type === 'boolean' && !operand) return null;
-  const works = [workOf(object.surface, earlier), ...(operand ? [workOf(operand.surface, operand.modifiers)] : [])];
   const shape: unknown[] = [settingsOf(modifier), placement];
   const paint: unknown[] = [];
-  for (const { start, pending } of works) {
+  for (const { start, pending } of worksOf(inputs)) {
     const { positions, faceStarts, corners, uvs, tints, slots, hardEdges } = start.mesh;
     shape.push(start.materialIds, pending.map(settingsOf));
     shape.push(yield* checksumsOf([positions, faceStarts, corners, uvs, tints, slots, hardEdges]));

@@ -1,6 +1,7 @@
 import { notAllowed } from '../../errors/refusal';
 import { IDENTITY_MATRIX, invert, matrixOf, multiply, type Matrix } from '../../math/transform';
 import type { BooleanModifier, Modifier, RemeshModifier } from '../../modeling/modifiers/modifier';
+import { workOf } from '../../modeling/modifiers/stack';
 import { getById, getMeshObject, meshObjects } from '../../project/access';
 import { poseAt } from '../../project/pose';
 import type { MeshObject, Project } from '../../project/project';
@@ -34,6 +35,11 @@ export function inputsOf(project: Project, { objectId, modifierId }: ModifierAdd
   return { object, modifier, earlier, operand, placement: toOwn && invert(other) && multiply(toOwn, other) };
 }
 
+/** The stored surface and the modifiers that give the object's side, and the operand's if there is one. */
+export function worksOf({ object, earlier, operand }: Inputs): ReturnType<typeof workOf>[] {
+  return [workOf(object.surface, earlier), ...(operand ? [workOf(operand.surface, operand.modifiers)] : [])];
+}
+
 export function operandIds(modifiers: readonly Modifier[]): string[] {
   return modifiers.flatMap((modifier) => (modifier.type === 'boolean' && modifier.operandId) || []);
 }
@@ -41,7 +47,8 @@ export function operandIds(modifiers: readonly Modifier[]): string[] {
 /** Booleans that are off count too, since anyone can turn them on. */
 export function checkNotCircular(project: Project, object: MeshObject, operand: MeshObject): void {
   const reached = new Set([operand.id]);
-  for (const id of reached) operandIds(getMeshObject(project, id).modifiers).forEach((next) => reached.add(next));
+  for (const id of reached)
+    operandIds(getMeshObject(project, id).modifiers).forEach((next) => reached.add(next));
   if (!reached.has(object.id)) return;
   throw notAllowed(
     `“${operand.name}” is made from “${object.name}”.`,

@@ -44,7 +44,11 @@ export class ResultKeeper {
       await options.clock.pause();
       if (isOvertaken()) return;
       const effort: Effort = options.mayRemake() ? 'quick' : 'none';
-      const { project, stale } = await runJob(reviewResults(editor.project, effort), { clock: options.clock, signal, sliceMs: 8 });
+      const { project, stale } = await runJob(reviewResults(editor.project, effort), {
+        clock: options.clock,
+        signal,
+        sliceMs: 8,
+      });
       if (isOvertaken()) return;
       this.isDue = false;
       options.onStale(stale);

@@ -13,10 +13,15 @@ import { evaluate, evaluatePart } from '../../project/evaluate';
 import { checkLimit, checkNewMeshSize } from '../../project/limits';
 import type { MeshObject, Project } from '../../project/project';
 import { haveSameShape } from './fingerprint';
-import { checkNotCircular, type Inputs } from './inputs';
+import { checkNotCircular, worksOf, type Inputs } from './inputs';
 
 /** Up to these sizes a phone takes about half a second, so a result is made again unasked. */
-const QUICK = { booleanTriangles: 4000, remeshTriangles: 60_000, remeshVertices: 30_000, repaintVertices: 300_000 };
+const QUICK = {
+  booleanTriangles: 4000,
+  remeshTriangles: 60_000,
+  remeshVertices: 30_000,
+  repaintVertices: 300_000,
+};
 
 /** How a result was made, so that new paint can follow the same way. Undo keeps no `SavedResult` alive. */
 const recipes = new WeakMap<SavedResult, { readonly solid: Solid; readonly hasCollar: boolean }>();
@@ -32,7 +37,9 @@ export function* makeResult(project: Project, inputs: Inputs, madeFrom: string):
   const hasCollar = other !== null && needsCollar(own, other);
   const last = recipeFor(inputs, madeFrom);
   const solid =
-    last && (last.hasCollar || !hasCollar) ? last.solid : yield* stage(0.1, 0.95, makeSolid(project, inputs, own, other));
+    last && (last.hasCollar || !hasCollar)
+      ? last.solid
+      : yield* stage(0.1, 0.95, makeSolid(project, inputs, own, other));
   const source = other ? joinPaint(own, other) : own;
   checkLimit('layers', source.layers.length);
   const paint = yield* stage(0.95, 1, paintOn(solid, source));
@@ -50,7 +57,11 @@ function makeSolid(project: Project, inputs: Inputs, own: Surface, other: Surfac
   const { object, modifier, operand, placement } = inputs;
   if (modifier.type === 'remesh') {
     const later = object.modifiers.slice(object.modifiers.indexOf(modifier) + 1);
-    return remesh(own.mesh, modifier.resolution, sizeCheckFor(project, { ...object, surface: own, modifiers: later }));
+    return remesh(
+      own.mesh,
+      modifier.resolution,
+      sizeCheckFor(project, { ...object, surface: own, modifiers: later }),
+    );
   }
   if (!operand || !other) throw new Error('A Boolean needs an operand.');
   if (!placement) throw notAllowed('An object with a scale of 0 has no inside.');
@@ -76,7 +87,10 @@ function inputTriangles({ object, earlier, operand }: Inputs): number {
 
 export function isQuickToMake(inputs: Inputs, madeFrom: string): boolean {
   const { type, result } = inputs.modifier;
-  const vertices = result ? vertexCount(result.surface.mesh) : Infinity;
+  // Undo can take a new material away again, so a result gains one only in an undo step of its own.
+  const materials = worksOf(inputs).flatMap(({ start }) => start.materialIds);
+  if (!result || !materials.every((id) => result.surface.materialIds.includes(id))) return false;
+  const vertices = vertexCount(result.surface.mesh);
   const last = recipeFor(inputs, madeFrom);
   if (last && (type === 'remesh' || last.hasCollar)) return vertices <= QUICK.repaintVertices;
   if (type === 'boolean') return inputTriangles(inputs) <= QUICK.booleanTriangles;

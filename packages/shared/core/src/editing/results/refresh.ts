@@ -31,14 +31,16 @@ export function* reviewResults(base: Project, effort: Effort, addresses = result
     const inputs = inputsOf(project, address);
     const madeFrom = yield* stage(from, from, fingerprintOf(inputs));
     if (madeFrom === (inputs.modifier.result?.madeFrom ?? null)) continue;
-    const isDue = madeFrom === null || effort === 'all' || (effort === 'quick' && isQuickToMake(inputs, madeFrom));
+    const isDue =
+      madeFrom === null || effort === 'all' || (effort === 'quick' && isQuickToMake(inputs, madeFrom));
     if (!isDue) {
       stale.push({ ...address, refusal: null });
       continue;
     }
     try {
       const ready = from + (to - from) * 0.9;
-      const result = madeFrom === null ? null : yield* stage(from, ready, makeResult(project, inputs, madeFrom));
+      const result =
+        madeFrom === null ? null : yield* stage(from, ready, makeResult(project, inputs, madeFrom));
       const edited = setModifier(address, { result })(project);
       project = yield* stage(ready, to, readyToShow(edited, address.objectId));
     } catch (error) {

@@ -54,11 +54,16 @@ export function* booleanOf({ target, operand, placement, operation }: BooleanTas
   const solving = solve({ name: target.name, mesh: own }, { name: operand.name, mesh: placed }, operation);
   const solution = yield* stage(0.05, 0.85, solving);
   if (solution.triangles.length === 0) {
-    const cause = operation === 'cut' ? `“${operand.name}” covers all of “${target.name}”.` : `“${target.name}” and “${operand.name}” do not overlap.`;
+    const cause =
+      operation === 'cut'
+        ? `“${operand.name}” covers all of “${target.name}”.`
+        : `“${target.name}” and “${operand.name}” do not overlap.`;
     throw notAllowed('Nothing would be left.', cause);
   }
   const gathered = yield* stage(0.85, 0.9, gatherPieces(source, solution));
-  const pieces = needsCollar(target.surface, operand.surface) ? addCollar(gathered, faceCount(own)) : gathered;
+  const pieces = needsCollar(target.surface, operand.surface)
+    ? addCollar(gathered, faceCount(own))
+    : gathered;
   const rebuild = yield* stage(0.9, 0.96, traceToSource(source, pieces, faceCount(own)));
   const { mesh, blend } = yield* stage(0.96, 1, remapMesh(source, rebuild));
   return { mesh, blends: [blend] };

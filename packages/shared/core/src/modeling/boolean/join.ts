@@ -35,12 +35,22 @@ export function joinMeshes(first: Surface, second: Surface, placement: Matrix): 
   const otherSlots = (b.slots ?? new Uint16Array(faceCount(b))).map((slot) => newSlots[slot]);
   return {
     positions: joined(Float32Array, a.positions, transformPositions(placement, b.positions)),
-    faceStarts: joined(Uint32Array, a.faceStarts, b.faceStarts.subarray(1).map((start) => start + corners)),
-    corners: joined(Uint32Array, a.corners, b.corners.map((vertex) => vertex + vertices)),
+    faceStarts: joined(
+      Uint32Array,
+      a.faceStarts,
+      b.faceStarts.subarray(1).map((start) => start + corners),
+    ),
+    corners: joined(
+      Uint32Array,
+      a.corners,
+      b.corners.map((vertex) => vertex + vertices),
+    ),
     uvs: (a.uvs ?? b.uvs) && joined(Float32Array, a.uvs ?? corners * 2, b.uvs ?? otherCorners * 2),
-    tints: (a.tints ?? b.tints) && joined(Uint8Array, a.tints ?? corners * 4, b.tints ?? otherCorners * 4, 255),
+    tints:
+      (a.tints ?? b.tints) && joined(Uint8Array, a.tints ?? corners * 4, b.tints ?? otherCorners * 4, 255),
     slots: materials.length > 1 ? joined(Uint16Array, a.slots ?? faceCount(a), otherSlots) : null,
-    hardEdges: (a.hardEdges ?? b.hardEdges) && joined(Uint8Array, a.hardEdges ?? corners, b.hardEdges ?? otherCorners),
+    hardEdges:
+      (a.hardEdges ?? b.hardEdges) && joined(Uint8Array, a.hardEdges ?? corners, b.hardEdges ?? otherCorners),
   };
 }
 
@@ -64,8 +74,12 @@ export function joinPaint(first: Paint, second: Paint): Paint {
     },
   });
   const [base, otherBase] = [first.layers[0], second.layers[0]];
-  const isBaseShared = (['blend', 'opacity', 'visible'] as const).every((key) => base[key] === otherBase[key]);
-  const layers = first.layers.map((layer) => spread(layer, layer, layer === base && isBaseShared ? otherBase : undefined));
+  const isBaseShared = (['blend', 'opacity', 'visible'] as const).every(
+    (key) => base[key] === otherBase[key],
+  );
+  const layers = first.layers.map((layer) =>
+    spread(layer, layer, layer === base && isBaseShared ? otherBase : undefined),
+  );
   for (const layer of second.layers.slice(isBaseShared ? 1 : 0).filter(hasPaint)) {
     let { id } = layer;
     while (layers.some((taken) => taken.id === id)) id += '+';

@@ -45,7 +45,12 @@ export function* gatherPieces(source: MeshGeometry, { positions, triangles, face
 }
 
 /** Null unless the triangles have just the face's vertices, and its outline one way round or the other. */
-function wholeFace(source: MeshGeometry, face: number, positions: Float32Array, parts: number[][]): Piece | null {
+function wholeFace(
+  source: MeshGeometry,
+  face: number,
+  positions: Float32Array,
+  parts: number[][],
+): Piece | null {
   const first = source.faceStarts[face];
   const sides = source.faceStarts[face + 1] - first;
   if (parts.length !== sides - 2) return null;
@@ -68,15 +73,27 @@ function wholeFace(source: MeshGeometry, face: number, positions: Float32Array, 
   }
   const corners = vertices.map((_, side) => first + side);
   if (forward === sides && backward === 0) return { face, vertices, corners };
-  return backward === sides && forward === 0 ? { face, vertices: vertices.reverse(), corners: corners.reverse() } : null;
+  return backward === sides && forward === 0
+    ? { face, vertices: vertices.reverse(), corners: corners.reverse() }
+    : null;
 }
 
-function sideAt(source: MeshGeometry, first: number, sides: number, positions: Float32Array, vertex: number): number {
+function sideAt(
+  source: MeshGeometry,
+  first: number,
+  sides: number,
+  positions: Float32Array,
+  vertex: number,
+): number {
   const old = source.positions;
   const at = vertex * 3;
   for (let side = 0; side < sides; side++) {
     const from = source.corners[first + side] * 3;
-    if (old[from] === positions[at] && old[from + 1] === positions[at + 1] && old[from + 2] === positions[at + 2])
+    if (
+      old[from] === positions[at] &&
+      old[from + 1] === positions[at + 1] &&
+      old[from + 2] === positions[at + 2]
+    )
       return side;
   }
   return -1;
@@ -89,7 +106,8 @@ function sideAt(source: MeshGeometry, first: number, sides: number, positions: F
 export function addCollar({ positions, pieces }: Pieces, firstOtherFace: number): Pieces {
   const count = positions.length / 3;
   const isOwn = new Uint8Array(count);
-  for (const { face, vertices } of pieces) if (face < firstOtherFace) vertices.forEach((vertex) => (isOwn[vertex] = 1));
+  for (const { face, vertices } of pieces)
+    if (face < firstOtherFace) vertices.forEach((vertex) => (isOwn[vertex] = 1));
   const added: number[] = [];
   const known = new Map<number, number>();
   const between = (from: number, to: number): number => {

@@ -50,7 +50,9 @@ function toManifold(library: ManifoldToplevel, { name, mesh }: Party, firstFace:
     faceID.reverse();
   }
   try {
-    return new library.Manifold(new library.Mesh({ numProp: 3, vertProperties: mesh.positions, triVerts, faceID }));
+    return new library.Manifold(
+      new library.Mesh({ numProp: 3, vertProperties: mesh.positions, triVerts, faceID }),
+    );
   } catch (error) {
     if (!(error instanceof library.ManifoldError)) throw error;
     throw notAllowed(

@@ -10,11 +10,19 @@ const CHUNK = 4096;
 const SHARES = new Float64Array(2);
 
 function blankWeights(count: number): Weights {
-  return { starts: uniformFaceStarts(count, 3), sources: new Uint32Array(count * 3), shares: new Float32Array(count * 3) };
+  return {
+    starts: uniformFaceStarts(count, 3),
+    sources: new Uint32Array(count * 3),
+    shares: new Float32Array(count * 3),
+  };
 }
 
 /** Finds where on the joined source each part of the result lies. A vertex on the seam belongs to the first party. */
-export function* traceToSource(source: Mesh, { positions, pieces }: Pieces, firstOtherFace: number): Job<Rebuild> {
+export function* traceToSource(
+  source: Mesh,
+  { positions, pieces }: Pieces,
+  firstOtherFace: number,
+): Job<Rebuild> {
   const geometry = { positions, ...packFaces(pieces.map(({ vertices }) => vertices)) };
   const cornerWeights = blankWeights(geometry.corners.length);
   const vertexWeights = blankWeights(positions.length / 3);
@@ -27,7 +35,10 @@ export function* traceToSource(source: Mesh, { positions, pieces }: Pieces, firs
       for (let side = 0, at = geometry.faceStarts[piece] * 3; side < vertices.length; side++, at += 3) {
         const vertex = vertices[side];
         if (corners) {
-          cornerWeights.sources[at] = cornerWeights.sources[at + 1] = cornerWeights.sources[at + 2] = corners[side];
+          cornerWeights.sources[at] =
+            cornerWeights.sources[at + 1] =
+            cornerWeights.sources[at + 2] =
+              corners[side];
           cornerWeights.shares[at] = 1;
         } else locate(source, face, positions, vertex, cornerWeights, at);
         if (isTraced[vertex] === 1) continue;
@@ -45,7 +56,14 @@ export function* traceToSource(source: Mesh, { positions, pieces }: Pieces, firs
 }
 
 /** Writes the corners and shares of the place on `face` that is nearest to a vertex. */
-function locate(source: Mesh, face: number, positions: Float32Array, vertex: number, into: Weights, at: number): void {
+function locate(
+  source: Mesh,
+  face: number,
+  positions: Float32Array,
+  vertex: number,
+  into: Weights,
+  at: number,
+): void {
   const triangles = faceTriangles(source, face);
   const { corners } = source;
   const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
@@ -60,7 +78,12 @@ function locate(source: Mesh, face: number, positions: Float32Array, vertex: num
 }
 
 /** The seam is hard, a cut across a face is smooth, and an edge between two source faces is as it was. */
-function* traceEdges(source: Mesh, made: MeshGeometry, faceSources: Uint32Array, firstOtherFace: number): Job<Int32Array> {
+function* traceEdges(
+  source: Mesh,
+  made: MeshGeometry,
+  faceSources: Uint32Array,
+  firstOtherFace: number,
+): Job<Int32Array> {
   const { count, sides, faceOfCorner } = yield* stage(0, 0.4, findEdges(made));
   const oldEdges = source.hardEdges && (yield* stage(0.4, 0.7, findEdges(source)));
   const edgeSources = new Int32Array(made.corners.length).fill(NEW_SMOOTH_EDGE);
@@ -70,8 +93,10 @@ function* traceEdges(source: Mesh, made: MeshGeometry, faceSources: Uint32Array,
       const other = sides[edge * 2 + 1];
       const face = faceSources[faceOfCorner[one]];
       const beyond = faceSources[faceOfCorner[other]];
-      if (face < firstOtherFace !== beyond < firstOtherFace) edgeSources[one] = edgeSources[other] = NEW_HARD_EDGE;
-      else if (oldEdges && face !== beyond) edgeSources[one] = edgeSources[other] = cornerBetween(source, oldEdges, face, beyond);
+      if (face < firstOtherFace !== beyond < firstOtherFace)
+        edgeSources[one] = edgeSources[other] = NEW_HARD_EDGE;
+      else if (oldEdges && face !== beyond)
+        edgeSources[one] = edgeSources[other] = cornerBetween(source, oldEdges, face, beyond);
     }
   });
   yield* stage(0.7, 1, trace);
@@ -83,7 +108,8 @@ function cornerBetween({ faceStarts }: Mesh, edges: Edges, face: number, beyond:
   const { sides, edgeOfCorner, faceOfCorner } = edges;
   for (let corner = faceStarts[face]; corner < faceStarts[face + 1]; corner++) {
     const edge = edgeOfCorner[corner];
-    if (faceOfCorner[sides[edge * 2]] === beyond || faceOfCorner[sides[edge * 2 + 1]] === beyond) return corner;
+    if (faceOfCorner[sides[edge * 2]] === beyond || faceOfCorner[sides[edge * 2 + 1]] === beyond)
+      return corner;
   }
   return NEW_HARD_EDGE;
 }

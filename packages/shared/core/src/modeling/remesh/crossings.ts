@@ -45,7 +45,7 @@ export function* findCrossings(source: MeshGeometry, occupancy: Occupancy, net: 
 
 /** The place of `wanted` in a rising stretch of `values`, or -1. */
 function search(values: Uint16Array, start: number, end: number, wanted: number): number {
-  for (let low = start, high = end; low < high; ) {
+  for (let low = start, high = end; low < high;) {
     const middle = (low + high) >> 1;
     const value = values[middle];
     if (value === wanted) return middle;

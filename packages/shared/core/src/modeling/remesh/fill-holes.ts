@@ -21,16 +21,32 @@ export function* fillHoles(mesh: MeshGeometry): Job<Rebuild | null> {
   const vertices = vertexCount(mesh);
   const rimVertices = holes.map((hole) => hole.map(([corner]) => mesh.corners[corner]));
   const middles = rimVertices.flatMap((rim) =>
-    [0, 1, 2].map((axis) => rim.reduce((sum, vertex) => sum + mesh.positions[vertex * 3 + axis], 0) / rim.length),
+    [0, 1, 2].map(
+      (axis) => rim.reduce((sum, vertex) => sum + mesh.positions[vertex * 3 + axis], 0) / rim.length,
+    ),
   );
-  const caps = holes.flatMap((hole, index) => hole.map(([corner, next]) => ({ corner, next, middle: vertices + index })));
+  const caps = holes.flatMap((hole, index) =>
+    hole.map(([corner, next]) => ({ corner, next, middle: vertices + index })),
+  );
   return {
     positions: extended(mesh.positions, middles),
-    faceStarts: extended(mesh.faceStarts, caps.map((_, index) => mesh.corners.length + 3 * (index + 1))),
-    corners: extended(mesh.corners, caps.flatMap(({ corner, next, middle }) => [mesh.corners[next], mesh.corners[corner], middle])),
+    faceStarts: extended(
+      mesh.faceStarts,
+      caps.map((_, index) => mesh.corners.length + 3 * (index + 1)),
+    ),
+    corners: extended(
+      mesh.corners,
+      caps.flatMap(({ corner, next, middle }) => [mesh.corners[next], mesh.corners[corner], middle]),
+    ),
     vertexWeights: copiesThenMeans(vertices, rimVertices),
-    cornerWeights: copiesThenMeans(mesh.corners.length, caps.flatMap(({ corner, next }) => [[next], [corner], [corner, next]])),
-    faceSources: extended(countingUp(faceCount(mesh)), caps.map(({ corner }) => edges.faceOfCorner[corner])),
+    cornerWeights: copiesThenMeans(
+      mesh.corners.length,
+      caps.flatMap(({ corner, next }) => [[next], [corner], [corner, next]]),
+    ),
+    faceSources: extended(
+      countingUp(faceCount(mesh)),
+      caps.map(({ corner }) => edges.faceOfCorner[corner]),
+    ),
     edgeSources: new Int32Array(0),
   };
 }
@@ -83,7 +99,10 @@ function groupRims({ corners }: MeshGeometry, rims: readonly Rim[]): Rim[][] {
   return holes;
 }
 
-function extended<Values extends Float32Array | Uint32Array>(values: Values, more: readonly number[]): Values {
+function extended<Values extends Float32Array | Uint32Array>(
+  values: Values,
+  more: readonly number[],
+): Values {
   const all = new (values.constructor as new (size: number) => Values)(values.length + more.length);
   all.set(values);
   all.set(more, values.length);
@@ -94,8 +113,14 @@ function extended<Values extends Float32Array | Uint32Array>(values: Values, mor
 function copiesThenMeans(count: number, groups: readonly (readonly number[])[]): Weights {
   let end = count;
   return {
-    starts: extended(countingUp(count + 1), groups.map((group) => (end += group.length))),
+    starts: extended(
+      countingUp(count + 1),
+      groups.map((group) => (end += group.length)),
+    ),
     sources: extended(countingUp(count), groups.flat()),
-    shares: extended(new Float32Array(count).fill(1), groups.flatMap((group) => group.map(() => 1 / group.length))),
+    shares: extended(
+      new Float32Array(count).fill(1),
+      groups.flatMap((group) => group.map(() => 1 / group.length)),
+    ),
   };
 }

@@ -34,13 +34,18 @@ export function gridAround({ positions }: MeshGeometry, resolution: number, isMi
   const byAxis = (value: (axis: number) => number): Vec3 => [value(0), value(1), value(2)];
   const middle = lerp(bounds.min, bounds.max, 0.5);
   const nodes = byAxis((axis) => 2 * Math.ceil((bounds.max[axis] - bounds.min[axis]) / voxel / 2 + 0.75));
-  const origin = byAxis((axis) => (isMirrored && axis === 0 ? 0 : middle[axis]) - ((nodes[axis] - 1) / 2) * voxel);
+  const origin = byAxis(
+    (axis) => (isMirrored && axis === 0 ? 0 : middle[axis]) - ((nodes[axis] - 1) / 2) * voxel,
+  );
   const placing = (position: Vec3, size: number): Matrix =>
     matrixOf({ ...IDENTITY_TRANSFORM, position, scale: [size, size, size] });
   return {
     nodes,
     isMirrored,
-    fromMesh: placing(byAxis((axis) => -origin[axis] / voxel), 1 / voxel),
+    fromMesh: placing(
+      byAxis((axis) => -origin[axis] / voxel),
+      1 / voxel,
+    ),
     toMesh: placing(origin, voxel),
   };
 }
@@ -64,7 +69,8 @@ export function* vertexYield(mesh: MeshGeometry): Job<number> {
       const cx = positions[c] - positions[a];
       const cy = positions[c + 1] - positions[a + 1];
       const cz = positions[c + 2] - positions[a + 2];
-      shadows += (Math.abs(by * cz - bz * cy) + Math.abs(bz * cx - bx * cz) + Math.abs(bx * cy - by * cx)) / 2;
+      shadows +=
+        (Math.abs(by * cz - bz * cy) + Math.abs(bz * cx - bx * cz) + Math.abs(bx * cy - by * cx)) / 2;
     }
   });
   yield* stage(0.4, 1, measure);

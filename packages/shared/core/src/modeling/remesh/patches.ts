@@ -50,5 +50,7 @@ for (let inside = 1; inside < 255; inside++) {
     groups.map((group) => patches.indexOf(group)),
     inside * EDGES,
   );
-  DOUBLED_FACE[inside] = faces.findIndex(([first, second]) => second && groups[first[0]] === groups[second[0]]);
+  DOUBLED_FACE[inside] = faces.findIndex(
+    ([first, second]) => second && groups[first[0]] === groups[second[0]],
+  );
 }

@@ -18,7 +18,9 @@ export function* relax(net: Net, placed: Float32Array, planeX: number): Job<Floa
   let next: Float32Array = new Float32Array(placed.length);
   reflect(net, positions, planeX);
   for (const [pass, lift] of LIFTS.entries()) {
-    const move = inChunks(vertexCount, CHUNK, (start, end) => relaxSome(topology, positions, next, lift, start, end));
+    const move = inChunks(vertexCount, CHUNK, (start, end) =>
+      relaxSome(topology, positions, next, lift, start, end),
+    );
     yield* stage(0.3 + (0.7 * pass) / LIFTS.length, 0.3 + (0.7 * (pass + 1)) / LIFTS.length, move);
     [positions, next] = [next, positions];
     reflect(net, positions, planeX);

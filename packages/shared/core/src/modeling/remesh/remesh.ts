@@ -59,5 +59,11 @@ function* coverWithQuads(mesh: Mesh, grid: Grid, checkSize: SizeCheck): Job<Rebu
   const weights = yield* stage(0.84, 1, weighAnchors(mesh, { source, positions: relaxed, corners, anchors }));
   const positions = transformPositions(grid.toMesh, relaxed);
   reflect(net, positions, 0);
-  return { ...weights, positions, corners, faceStarts: uniformFaceStarts(quads, 4), edgeSources: new Int32Array(0) };
+  return {
+    ...weights,
+    positions,
+    corners,
+    faceStarts: uniformFaceStarts(quads, 4),
+    edgeSources: new Int32Array(0),
+  };
 }

@@ -17,7 +17,7 @@ export type OnHit = (u: number, v: number, depth: number, facing: number, triang
  */
 export function* scanAlong(mesh: MeshGeometry, axis: Axis, onHit: OnHit): Job<void> {
   const count = mesh.corners.length / 3;
-  for (let next = 0; next < count; ) {
+  for (let next = 0; next < count;) {
     next = scanSome(mesh, axis, next, onHit);
     yield next / count;
   }

@@ -47,7 +47,11 @@ export function* weighAnchors(
   yield* stage(0.2, 0.25, findFaces);
   if (!old.uvs && !old.tints) return { vertexWeights, cornerWeights: null, faceSources };
   const byVertex = yield* stage(0.25, 0.35, weightsOver(oldCorners));
-  return { vertexWeights, cornerWeights: yield* stage(0.35, 1, weighCorners(old, fit, byVertex)), faceSources };
+  return {
+    vertexWeights,
+    cornerWeights: yield* stage(0.35, 1, weighCorners(old, fit, byVertex)),
+    faceSources,
+  };
 }
 
 /** A quad that straddles a UV seam stays on its first vertex's side, or it would show the whole image. */
@@ -61,7 +65,9 @@ function* weighCorners(old: Mesh, fit: Fit, byVertex: Weights): Job<Weights> {
     for (let quad = start; quad < end; quad++) {
       const lead = corners[quad * 4];
       const triangle = anchors.triangles[lead] * 3;
-      const reach = old.uvs ? SEAM_VOXELS ** 2 * uvRate(old.uvs, source, triangle, vertexSources, lead * 3) : 0;
+      const reach = old.uvs
+        ? SEAM_VOXELS ** 2 * uvRate(old.uvs, source, triangle, vertexSources, lead * 3)
+        : 0;
       for (let corner = quad * 4, to = quad * 12; corner < quad * 4 + 4; corner++, to += 3) {
         const vertex = corners[corner];
         const du = uvs ? uvs[vertex * 2] - uvs[lead * 2] : 0;
@@ -75,7 +81,16 @@ function* weighCorners(old: Mesh, fit: Fit, byVertex: Weights): Job<Weights> {
         if (!isAcross) continue;
         const { corners: ends } = source;
         const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
-        gapToTriangle(source.positions, ends[triangle], ends[triangle + 1], ends[triangle + 2], x, y, z, SHARES);
+        gapToTriangle(
+          source.positions,
+          ends[triangle],
+          ends[triangle + 1],
+          ends[triangle + 2],
+          x,
+          y,
+          z,
+          SHARES,
+        );
         shares.set([1 - SHARES[0] - SHARES[1], SHARES[0], SHARES[1]], to);
       }
     }
@@ -85,7 +100,13 @@ function* weighCorners(old: Mesh, fit: Fit, byVertex: Weights): Job<Weights> {
 }
 
 /** The squared change of UV per voxel, along whichever of a triangle's edges it is greatest. */
-function uvRate(uvs: Float32Array, source: MeshGeometry, triangle: number, oldCorners: Uint32Array, at: number): number {
+function uvRate(
+  uvs: Float32Array,
+  source: MeshGeometry,
+  triangle: number,
+  oldCorners: Uint32Array,
+  at: number,
+): number {
   const { positions, corners } = source;
   let rate = 0;
   for (let side = 0, before = 2; side < 3; before = side++) {
