@@ -152,8 +152,8 @@ export class Cage {
     edge.fade(clamp(spacing / 24, 0.2, 0.85));
     dot.size.value = clamp(spacing / 3, 1, 11);
     dot.fade(clamp(spacing / 6 - 1, 0, 1));
-    selectedEdge.size.value = clamp(spacing / 10, 1.5, 3.25);
-    underlay.size.value = selectedEdge.size.value * 1.7;
+    selectedEdge.size.value = clamp(spacing / 10, 2.25, 3.25);
+    underlay.size.value = selectedEdge.size.value + 2;
     selectedDot.size.value = clamp(spacing / 1.5, 6, 15);
   }
 }
