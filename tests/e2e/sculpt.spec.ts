@@ -104,6 +104,7 @@ for (const mode of ['Sculpt', 'Paint']) {
     const [start] = await sculptBall(page, 64);
     await switchTo(page, mode);
     await savedProject(page);
+    await page.evaluate(() => (document.activeElement as HTMLElement).blur());
     const [before, commitsBefore] = [await viewportAtRest(page), await commits()];
     expect(commitsBefore).toBeGreaterThan(0);
 

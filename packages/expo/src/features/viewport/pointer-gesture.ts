@@ -61,12 +61,17 @@ export function turnWheel({ point, right, down, pans }: WheelTurn): void {
   camera.pinch(pans ? { shift: [-right, -down] } : { zoom: Math.exp(-down * ZOOM_PER_WHEEL_POINT) });
 }
 
+interface PenState {
+  hasBegun: boolean;
+  pressure: number | null;
+  /** Phones report a pen's touch just before its pressure. */
+  early: PointerInput | null;
+}
+
 /** Touch events say where each pointer is, and only the pan's own events say how hard a pen presses. */
 function contacts(gestures: Gestures): PanGesture {
-  let hasBegun = false;
-  let pressure: number | null = null;
-  /** Phones report a pen's touch just before its pressure. */
-  let earlyPen: PointerInput | null = null;
+  // An object, because the worklets plugin gives each gesture callback its own copy of a captured variable.
+  const pen: PenState = { hasBegun: false, pressure: null, early: null };
 
   const inputsOf = ({ changedTouches, pointerType }: GestureTouchEvent): PointerInput[] => {
     const isPen = pointerType === PointerType.STYLUS;
@@ -76,22 +81,22 @@ function contacts(gestures: Gestures): PanGesture {
       isPen,
       time,
       point: [x, y],
-      pressure: isPen ? pressure : null,
+      pressure: isPen ? pen.pressure : null,
     }));
   };
   const notePressure = ({ stylusData }: { stylusData?: { pressure: number } }): void => {
-    pressure = stylusData?.pressure ?? pressure;
+    pen.pressure = stylusData?.pressure ?? pen.pressure;
   };
   const landEarlyPen = (): void => {
-    if (earlyPen) gestures.down({ ...earlyPen, pressure });
-    earlyPen = null;
+    if (pen.early) gestures.down({ ...pen.early, pressure: pen.pressure });
+    pen.early = null;
   };
 
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin((event) => {
-      hasBegun = true;
+      pen.hasBegun = true;
       finishTyping();
       notePressure(event);
       landEarlyPen();
@@ -101,7 +106,7 @@ function contacts(gestures: Gestures): PanGesture {
     .onTouchesDown((event) => {
       if (!viewport.isShowing) return;
       for (const input of inputsOf(event)) {
-        if (input.isPen && !hasBegun) earlyPen = input;
+        if (input.isPen && !pen.hasBegun) pen.early = input;
         else gestures.down(input);
       }
     })
@@ -115,8 +120,8 @@ function contacts(gestures: Gestures): PanGesture {
     })
     .onTouchesCancelled(() => gestures.cancel())
     .onFinalize(() => {
-      hasBegun = false;
-      pressure = earlyPen = null;
+      pen.hasBegun = false;
+      pen.pressure = pen.early = null;
       gestures.cancel();
     });
 }
