@@ -60,7 +60,7 @@ describe('glTF geometry', () => {
     const writer = new GltfWriter();
     const { objects, mesh } = await imported(writer.show(primitives(writer)));
     expectSolid(mesh);
-    expect([vertexCount(mesh), faceCount(mesh), hardCorners(mesh)]).toEqual([8, 12, 24]);
+    expect([vertexCount(mesh), faceCount(mesh), hardCorners(mesh)]).toEqual([8, 12, 36]);
     expect([worldBox(objects), worldVolume(objects[0])]).toEqual([UNIT_BOX, 1]);
   });
 
@@ -183,7 +183,7 @@ describe('glTF scenes', () => {
       }),
     );
     expect(worldBox(objects)).toEqual([0, 0, 1, 3, 1, 2]);
-    expect(leftOut).toBe('Left out: animation; bones and morph targets.');
+    expect(leftOut).toBe('Left out: animation; bones; morph targets.');
   });
 
   it('reads the default scene, or everything when there is none', async () => {

@@ -4,6 +4,9 @@ import type { Vec3 } from '../../math/vector';
 import { CHUNK, type LooseMesh } from '../../mesh/weld/loose-mesh';
 import type { Look } from './materials';
 
+/** glTF draws a mesh with no normals flat. That is a low-poly model's style, but only an oversight in a scan. */
+const LOW_POLY_FACES = 2000;
+
 /** One primitive in its final pose, with a row per point. */
 export interface Piece {
   readonly look: Look;
@@ -21,6 +24,7 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
   const points = (yield* joinRows(pieces, 3, (piece) => piece.points)) ?? new Float32Array(0);
   const normals = yield* joinRows(pieces, 3, (piece) => piece.normals);
   const uvs = yield* joinRows(pieces, 2, (piece) => piece.uvs);
+  const faces = corners.length / 3;
   const isColored = pieces.some(({ colors }) => colors);
   const isTextured = looks.some(({ material }) => material.texture);
   const tints = isColored
@@ -42,12 +46,12 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
     );
   return {
     points,
-    faceStarts: yield* stage(1, 1, triangleStarts(corners.length / 3)),
+    faceStarts: yield* stage(1, 1, triangleStarts(faces)),
     corners,
     uvs: uvs && { values: uvs, rows: corners },
     normals: normals && { values: normals, rows: corners },
-    smoothingGroups: null,
-    slots: looks.length > 1 ? slotsOf(pieces, looks, corners.length / 3) : null,
+    smoothingGroups: !normals && faces <= LOW_POLY_FACES ? new Uint32Array(faces) : null,
+    slots: looks.length > 1 ? slotsOf(pieces, looks, faces) : null,
     paint,
     tints,
   };

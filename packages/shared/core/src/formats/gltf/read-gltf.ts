@@ -88,8 +88,8 @@ function* listShowings(file: GltfFile, nodes: readonly PlacedNode[], scene: Impo
     const primitives = all.filter(hasTriangles);
     if (primitives.length < all.length) scene.leftOut.add('pointsAndLines');
     if (primitives.length === 0) continue;
-    if (typeof skin === 'number' || primitives.some(({ targets }) => targets?.length))
-      scene.leftOut.add('rig');
+    if (typeof skin === 'number') scene.leftOut.add('bones');
+    if (primitives.some(({ targets }) => targets?.length)) scene.leftOut.add('morphs');
     let triangles = 0;
     for (const primitive of primitives) {
       triangles += statedTriangles(file, primitive);

@@ -1,7 +1,8 @@
 /** What an import can leave out, in the order in which it is told. */
 const WORDS = {
   animation: 'animation',
-  rig: 'bones and morph targets',
+  bones: 'bones',
+  morphs: 'morph targets',
   pointsAndLines: 'points and lines',
   curves: 'curves',
   materialFile: 'colors and textures in the separate MTL file',
