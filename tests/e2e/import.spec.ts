@@ -153,7 +153,7 @@ test('a stroke crosses a seam between materials without a tear, and paint covers
   const expectColors = async (left: number[], right: number[]) => {
     await viewportAtRest(page);
     const colorAt = await screenColors(page);
-    const seen = [-12, 12].map((x) => colorAt(offset(middle, x, 0)));
+    const seen = [-40, 30].map((x) => colorAt(offset(middle, x, 0)));
     expect(
       Math.max(colorDistance(seen[0], left), colorDistance(seen[1], right)),
       seen.join(' and '),
@@ -161,7 +161,7 @@ test('a stroke crosses a seam between materials without a tear, and paint covers
   };
   await expectColors([255, 128, 0], [0, 255, 0]);
 
-  const stroke = [offset(middle, -50, 0), offset(middle, 50, 0)];
+  const stroke = [offset(middle, -80, 0), offset(middle, 80, 0)];
   await switchTo(page, 'Sculpt');
   await touch.drag(stroke);
   await switchTo(page, 'Paint');

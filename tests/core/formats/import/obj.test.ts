@@ -240,7 +240,7 @@ describe('OBJ shading', () => {
 
   it('shades a scan smooth despite its spikes, and a dense box with its edges', async () => {
     const spiked = sphereObj((point, vertex) => point.map((value) => value * (vertex % 900 === 7 ? 1.2 : 1)));
-    expect((await imported(spiked)).mesh.hardEdges).toBeNull();
+    for (const file of [spiked, `s off\n${spiked}`]) expect((await imported(file)).mesh.hardEdges).toBeNull();
     const box = sphereObj((point) => point.map((value) => value / Math.max(...point.map(Math.abs))));
     expect(hardCorners((await imported(box)).mesh)).toBe(12 * 24 * 2);
   });

@@ -4,9 +4,6 @@ import type { Vec3 } from '../../math/vector';
 import { CHUNK, type LooseMesh } from '../../mesh/weld/loose-mesh';
 import type { Look } from './materials';
 
-/** glTF draws a mesh with no normals flat. That is a low-poly model's style, but only an oversight in a scan. */
-const LOW_POLY_FACES = 2000;
-
 /** One primitive in its final pose, with a row per point. */
 export interface Piece {
   readonly look: Look;
@@ -50,7 +47,8 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
     corners,
     uvs: uvs && { values: uvs, rows: corners },
     normals: normals && { values: normals, rows: corners },
-    smoothingGroups: !normals && faces <= LOW_POLY_FACES ? new Uint32Array(faces) : null,
+    // With no normals, glTF asks for no smoothing.
+    smoothingGroups: normals ? null : new Uint32Array(faces),
     slots: looks.length > 1 ? slotsOf(pieces, looks, faces) : null,
     paint,
     tints,

@@ -109,7 +109,10 @@ function* byGroups(geometry: MeshGeometry, groups: Uint32Array): Job<Uint8Array 
   yield* inChunks(groups.length, 4 * CHUNK, (start, end) => {
     for (let face = start; face < end && isOneGroup; face++) isOneGroup = groups[face] === groups[0];
   });
-  if (isOneGroup) return groups[0] === 0 ? allOf(corners.length) : null;
+  if (isOneGroup && groups[0] !== 0) return null;
+  // No smoothing at all is a low-poly model's style, but in a scan it is only the format's default.
+  if (isOneGroup)
+    return vertexCount(geometry) > DENSE_VERTICES ? yield* byAngle(geometry) : allOf(corners.length);
 
   const isBorder = new Uint8Array(vertexCount(geometry));
   const lastGroups = new Uint32Array(isBorder.length);
