@@ -67,7 +67,7 @@ interface SelectionControlsProps {
 
 /** All that acts on the selection. It gives way while a change is previewed. */
 function SelectionControls({ selection, onTransform }: SelectionControlsProps): ReactElement {
-  const { wide } = useLayout();
+  const { wide, landscape } = useLayout();
   const isEmpty = selection.members.length === 0;
   useSelecting();
   useSelectionHandles();
@@ -83,7 +83,7 @@ function SelectionControls({ selection, onTransform }: SelectionControlsProps): 
         <ModifiersButton />
       </Toolbar>
       <Dock
-        above={<StatusLine selection={selection} />}
+        above={<StatusLine selection={selection}>{landscape ? <SelectionBar /> : null}</StatusLine>}
         tools={TOOL_ICONS.map(([id, icon]) => (
           <Chip
             key={id}
@@ -93,7 +93,7 @@ function SelectionControls({ selection, onTransform }: SelectionControlsProps): 
           />
         ))}
       >
-        <SelectionBar />
+        {landscape ? null : <SelectionBar />}
       </Dock>
     </>
   );

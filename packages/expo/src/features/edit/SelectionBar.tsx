@@ -12,6 +12,9 @@ import { useLayout } from '../../components/use-layout';
 import { selectEverything, selectNothing } from './actions';
 import { setBoxing, setKind, useEdit } from './edit-store';
 
+/** A phone on its side is wide, but shares this row with the status line. */
+const LOW_WINDOW = 600;
+
 const KINDS: readonly Option<ElementKind>[] = [
   { value: 'vertex', label: 'Vertex', icon: CircleDot },
   { value: 'edge', label: 'Edge', icon: Slash },
@@ -20,7 +23,7 @@ const KINDS: readonly Option<ElementKind>[] = [
 
 export function SelectionBar(): ReactElement {
   const { kind, isBoxing } = useEdit();
-  const { wide, landscape } = useLayout();
+  const { wide, height } = useLayout();
   return (
     <ChipRow className="shrink">
       <Segmented
@@ -28,7 +31,7 @@ export function SelectionBar(): ReactElement {
         options={KINDS}
         value={kind}
         onChange={setKind}
-        iconsOnly={!wide || landscape}
+        iconsOnly={!wide || height < LOW_WINDOW}
       />
       <Chip label="Box select" text="Box" selected={isBoxing} onPress={() => setBoxing(!isBoxing)} />
       <Chip label="Select all" text="All" onPress={selectEverything} />

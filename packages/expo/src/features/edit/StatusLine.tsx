@@ -1,5 +1,5 @@
 import type { ElementKind, Selection } from '@sculpt/core/modeling/selection/selection';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
@@ -20,7 +20,13 @@ function describe({ kind, members }: Selection, isBoxing: boolean): string {
 }
 
 /** Says what is selected or what to select, beside the controls that need a selection. */
-export function StatusLine({ selection }: { selection: Selection }): ReactElement {
+export function StatusLine({
+  selection,
+  children,
+}: {
+  selection: Selection;
+  children?: ReactNode;
+}): ReactElement {
   const { hint, isBoxing } = useEdit();
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const hasHandles = !hint && !isBoxing && selection.members.length > 0;
@@ -32,8 +38,9 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
   return (
     <View
       style={floating.area}
-      className={`min-h-target items-end justify-between gap-1.5 ${leftHanded ? 'flex-row-reverse' : 'flex-row'}`}
+      className={`min-h-target items-end gap-1.5 ${leftHanded ? 'flex-row-reverse' : 'flex-row'}`}
     >
+      {children}
       <View
         style={floating.note}
         className={`shrink rounded-pill px-2.5 py-1 ${hint ? 'bg-outline' : 'bg-surface'}`}
@@ -47,6 +54,7 @@ export function StatusLine({ selection }: { selection: Selection }): ReactElemen
           {hint ?? describe(selection, isBoxing)}
         </Text>
       </View>
+      <View style={floating.note} className="-mx-1 grow" />
       {hasHandles ? (
         <View style={floating.area} className="flex-row gap-1.5 pr-0.5">
           {selection.kind === 'edge' ? <Chip label="Select loop" text="Loop" onPress={selectLoops} /> : null}
