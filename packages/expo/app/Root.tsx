@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../src/components/ErrorBoundary';
+import { DropZone } from '../src/features/import/DropZone';
 import { Overlays } from '../src/features/overlays/Overlays';
 import { StorageGate } from '../src/features/saving/StorageGate';
 import { navigationRef } from '../src/lib/navigation';
@@ -33,6 +34,7 @@ export function Root(): ReactElement | null {
             <Overlays>
               <StorageGate>
                 <Tabs />
+                <DropZone />
               </StorageGate>
             </Overlays>
           </NavigationContainer>

@@ -1,13 +1,12 @@
 import { isImportableName } from '@sculpt/core/formats/model/file-type';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Surface } from '../../components/Surface';
 import { onFileDrop } from '../../lib/file-drops';
 import type { OutsideFile } from '../../lib/outside-file';
-import { spacing } from '../../lib/theme';
 import { useJobs } from '../../store/jobs';
 import { showToast } from '../../store/toasts';
 import { importFile } from './import-flow';
@@ -24,16 +23,14 @@ export function DropZone(): ReactElement | null {
   const [isOver, setIsOver] = useState(false);
   useEffect(() => onFileDrop({ hover: setIsOver, drop: (files) => void importDropped(files) }), []);
   return isOver ? (
-    <Surface fill="seafoam" radius="sheet" style={styles.cover}>
-      <EmptyState
-        icon={Download}
-        title="Drop to import"
-        message="An OBJ, GLB, glTF or project file opens as a new project."
-      />
-    </Surface>
+    <View className="absolute inset-0 bg-surface p-row" style={{ pointerEvents: 'none' }}>
+      <Surface fill="seafoam" radius="sheet" className="flex-1">
+        <EmptyState
+          icon={Download}
+          title="Drop to import"
+          message="An OBJ, GLB, glTF or project file opens as a new project."
+        />
+      </Surface>
+    </View>
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: spacing.row, pointerEvents: 'none' },
-});

@@ -4,7 +4,6 @@ import { Coverable } from '../../components/Coverable';
 import { SheetHost } from '../../components/SheetHost';
 import { useKeys } from '../../lib/keys';
 import { useSettings } from '../../store/settings';
-import { DropZone } from '../import/DropZone';
 import { PurchaseSheet } from '../purchase/PurchaseSheet';
 import { runShortcut } from '../shortcuts/use-shortcut';
 import { Dialogs } from './Dialogs';
@@ -23,7 +22,6 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
       <SheetHost dockSide={leftHanded ? 'right' : 'left'} />
       <JobProgress />
       <Dialogs />
-      <DropZone />
       <Toasts />
     </>
   );
