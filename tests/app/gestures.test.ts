@@ -107,6 +107,17 @@ test('the view twists only once the fingers have clearly turned', () => {
   expect(pinches.map(({ twist }) => twist)).toEqual([0, 0, expect.closeTo(0.2)]);
 });
 
+test('a quick pan whose fingers are reported one at a time does not twist', () => {
+  const { gestures, pinches } = setUp();
+  gestures.down(finger(0, 600));
+  gestures.down(finger(1, 660));
+  for (const y of [40, 80]) {
+    gestures.move([finger(0, 600, y)]);
+    gestures.move([finger(1, 660, y)]);
+  }
+  expect(pinches.map(({ twist }) => twist)).toEqual([0, 0, 0, 0]);
+});
+
 test('a pen takes over from the palm, ignores touches, and lifts with its last pressure', () => {
   const { gestures, log } = setUp();
   gestures.down(finger(0, 300));

@@ -119,7 +119,7 @@ test('a camera is added at the view, keyed and looked through', async ({ page, t
   await touch.drag([spot, offset(spot, 0, 250)], { fingers: 2 });
   await inPanel(page, 'Cameras', async () => {
     await button(page, 'Move camera to this view').tap();
-    await page.getByRole('switch', { name: 'Look through camera' }).tap();
+    await expect(page.getByRole('switch', { name: 'Look through camera' })).toBeChecked();
   });
   expect(colorDistance(await colorAt(page, spot), cube)).toBeGreaterThan(15);
   await goTo(page, 0);
@@ -127,7 +127,10 @@ test('a camera is added at the view, keyed and looked through', async ({ page, t
 
   const { objects, ...settings } = await savedProject(page);
   expect(settings).toMatchObject({ fps: 60, frameEnd: 120, activeCameraId: objects[1].id });
-  expect(objects[1].keyframes.map(({ frame }) => frame)).toEqual([0, 120]);
+  expect(objects[1].keyframes.map(({ frame }) => frame)).toEqual([0, 0, 120, 120]);
+  expect(poseAt(objects[1], 120).rotation).toEqual(
+    poseAt(objects[1], 0).rotation.map((part) => expect.closeTo(part)),
+  );
 });
 
 test.describe('on a small phone', () => {

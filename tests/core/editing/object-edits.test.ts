@@ -1,4 +1,4 @@
-import { addCamera } from '@sculpt/core/editing/camera-edits';
+import { addCamera, aimCamera } from '@sculpt/core/editing/camera-edits';
 import type { Edit } from '@sculpt/core/editing/editor';
 import {
   addReference,
@@ -6,6 +6,7 @@ import {
   deleteReference,
   removeTexture,
 } from '@sculpt/core/editing/image-edits';
+import { setKey } from '@sculpt/core/editing/key-edits';
 import { addMesh, changeMaterial, deleteObject, duplicateObject } from '@sculpt/core/editing/object-edits';
 import { projectFromBytes } from '@sculpt/core/formats/project/read-project';
 import { projectToBytes } from '@sculpt/core/formats/project/write-project';
@@ -13,6 +14,7 @@ import { IDENTITY_TRANSFORM } from '@sculpt/core/math/transform';
 import { faceCount } from '@sculpt/core/mesh/mesh';
 import { createShape } from '@sculpt/core/mesh/shapes';
 import { meshObjects, updateMeshObject } from '@sculpt/core/project/access';
+import { poseAt } from '@sculpt/core/project/pose';
 import type { Project } from '@sculpt/core/project/project';
 import { expect, test } from 'vitest';
 
@@ -90,6 +92,15 @@ test('the first camera is the active one, until it is deleted', () => {
   const { id } = apply(add).objects[1];
   expect(apply(add).activeCameraId).toBe(id);
   expect(apply(deleteObject(id)).activeCameraId).toBeNull();
+});
+
+test('aiming a camera whose position alone is keyed keeps its earlier shot', () => {
+  const { apply } = cubeScene();
+  const { id } = apply(addCamera(IDENTITY_TRANSFORM, { kind: 'perspective', fieldOfView: 40 })).objects[1];
+  apply(setKey(id, 'position', 0));
+  const shot = { position: [1, 2, 3], rotation: [0, 1, 0, 0], scale: [1, 1, 1] } as const;
+  const camera = apply(aimCamera(id, 30, shot)).objects[1];
+  expect([poseAt(camera, 0), poseAt(camera, 30)]).toEqual([IDENTITY_TRANSFORM, shot]);
 });
 
 test('a mesh without UVs shows the whole picture on each side, upright and unmirrored', () => {

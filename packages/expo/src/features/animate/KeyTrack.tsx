@@ -11,6 +11,11 @@ const HEIGHT = 46;
 const DIAMOND_Y = 18;
 /** The letters under a diamond need this many points to its neighbours. */
 const CAPTION_ROOM = 26;
+const HINTS = {
+  nothing: 'Tap an object to animate it.',
+  mesh: 'Set a key below, pick a later frame, then move the object.',
+  camera: 'Set a key below, pick a later frame, then aim it from Cameras.',
+};
 
 export interface TimelineTrackProps {
   object: SceneObject | null;
@@ -33,13 +38,7 @@ export function KeyTrack({ object, axis, onHold }: TimelineTrackProps): ReactEle
     : [];
   return (
     <Track height={HEIGHT} axis={axis} markers={markers} onHold={onHold}>
-      {object?.keyframes.length ? null : (
-        <TrackHint>
-          {object
-            ? 'Set a key below, pick a later frame, then move the object.'
-            : 'Tap an object to animate it.'}
-        </TrackHint>
-      )}
+      {object?.keyframes.length ? null : <TrackHint>{HINTS[object?.kind ?? 'nothing']}</TrackHint>}
     </Track>
   );
 }
@@ -50,7 +49,7 @@ export function TrackHint({ children }: { children: string }): ReactElement {
       variant="caption"
       tone="muted"
       maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}
-      className="px-8 text-center"
+      className="mx-8 self-center bg-surface text-center"
     >
       {children}
     </Text>

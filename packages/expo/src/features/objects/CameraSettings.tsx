@@ -1,4 +1,4 @@
-import { FIELD_OF_VIEW_RANGE, setActiveCamera, setLens } from '@sculpt/core/editing/camera-edits';
+import { aimCamera, FIELD_OF_VIEW_RANGE, setActiveCamera, setLens } from '@sculpt/core/editing/camera-edits';
 import type { CameraObject } from '@sculpt/core/project/project';
 import Focus from 'lucide-react-native/icons/focus';
 import type { ReactElement } from 'react';
@@ -10,8 +10,9 @@ import { Toggle } from '../../components/Toggle';
 import { useLiveEdit } from '../../store/live-edit';
 import { applyEdit, useProject } from '../../store/open-project';
 import { setThroughCamera, useView } from '../../store/view';
+import { useWorkspace } from '../../store/workspace';
 import { viewport } from '../viewport/viewport';
-import { applyPose } from './posing';
+import { announceKeys } from './posing';
 
 export function CameraSettings({ camera }: { camera: CameraObject }): ReactElement {
   const isActive = useProject((project) => project.activeCameraId === camera.id);
@@ -20,8 +21,10 @@ export function CameraSettings({ camera }: { camera: CameraObject }): ReactEleme
     applyEdit('Active camera', setActiveCamera(on ? camera.id : null));
   const lookThrough = (on: boolean): void => setThroughCamera(on && (isActive || activate(true)));
   const moveToView = (): void => {
-    const { position, rotation } = viewport.camera().transform;
-    applyPose('Move camera', camera, { position, rotation });
+    const { transform } = viewport.camera();
+    if (!applyEdit('Move camera', aimCamera(camera.id, useWorkspace.getState().frame, transform))) return;
+    announceKeys(camera, transform);
+    setThroughCamera(isActive);
   };
   return (
     <>

@@ -61,7 +61,7 @@ function pivotFor(object: SceneObject, pose: Transform, kind: HandleKind): Vec3 
   return pivotOf(pose, meshBounds(object.surface.mesh));
 }
 
-function announceKeys(object: SceneObject, change: Partial<Transform>): void {
+export function announceKeys(object: SceneObject, change: Partial<Transform>): void {
   if (!CHANNELS.some((channel) => change[channel] && isKeyed(object, channel))) return;
   const { mode, frame } = useWorkspace.getState();
   haptics.keySet();

@@ -148,8 +148,9 @@ export class Gestures {
     const from = state.spread;
     const to = (state.spread = this.spread());
     const turn = Math.atan2(Math.sin(to.angle - from.angle), Math.cos(to.angle - from.angle));
-    const isTwisting = Math.abs(state.turned) > TWIST_THRESHOLD;
-    if (!isTwisting) state.turned += turn;
+    // Fingers may be reported one at a time, so a quick pan seems to turn and then turn back.
+    const isTwisting = Math.min(Math.abs(state.turned), Math.abs(state.turned + turn)) > TWIST_THRESHOLD;
+    state.turned = isTwisting ? Infinity : state.turned + turn;
     this.targets.pinch({
       shift: between(from.center, to.center),
       zoom: to.gap / from.gap,

@@ -17,6 +17,7 @@ import { disposeTree } from '../../three/dispose';
 import { cornersOf, outlinePoints } from '../../three/outline-points';
 import type { SceneHit } from '../../three/pick';
 import { Stage } from '../../three/stage';
+import { useCovered } from './covered';
 import { decodeNextImage } from './decoding';
 import { frameWithin, freeShot, FRONT, Navigator, THREE_QUARTERS } from './navigator';
 import { prepare } from './preparation';
@@ -257,7 +258,7 @@ class Viewport {
     const { width, height } = this.screenSize;
     const room = {
       width: width * 0.8,
-      height: Math.max(height * 0.5, Math.min(height * 0.72, height - 150)),
+      height: Math.max(height * 0.35, Math.min(height * 0.72, height - 150 - useCovered.getState().height)),
     };
     this.navigator.jumpTo(frameWithin(orbit, this.pointsToFrame(objectId), this.screenSize, room));
   }

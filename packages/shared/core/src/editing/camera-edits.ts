@@ -1,7 +1,8 @@
 import type { Transform } from '../math/transform';
-import { unusedName, updateObject } from '../project/access';
+import { getById, unusedName, updateObject } from '../project/access';
 import type { CameraObject, Lens } from '../project/project';
 import type { Edit } from './editor';
+import { isKeyed, poseObject, setKey } from './key-edits';
 
 /** In degrees. */
 export const FIELD_OF_VIEW_RANGE = { min: 5, max: 120 } as const;
@@ -24,6 +25,20 @@ export function addCamera(transform: Transform, lens: Lens): Edit {
       objects: [...project.objects, camera],
       activeCameraId: project.activeCameraId ?? camera.id,
     };
+  };
+}
+
+/** A shot is a place and a direction. If only one has keys, the other gets them too, so that those shots stay. */
+export function aimCamera(id: string, frame: number, { position, rotation }: Transform): Edit {
+  return (project, newId) => {
+    const camera = getById(project.objects, id);
+    const holds = (['position', 'rotation'] as const)
+      .filter((channel) => !isKeyed(camera, channel))
+      .flatMap((channel) => camera.keyframes.map((key) => setKey(id, channel, key.frame)));
+    return [...holds, poseObject(id, frame, { position, rotation })].reduce(
+      (edited, edit) => edit(edited, newId),
+      project,
+    );
   };
 }
 
