@@ -16,7 +16,7 @@ const within = (actual: number, wanted: number, slack = 5) =>
 
 /** A ball in Sculpt, a fifth less deep than it is wide. */
 async function openBall(page: Page, size = 1, away = 0) {
-  const mesh = quadSphere(20);
+  const mesh = quadSphere(48);
   const positions = mesh.positions.map((value, at) => value * size * (at % 3 === 2 ? 0.8 : 1) + away);
   await openBuilt(page, projectWith({ ...mesh, positions }));
   return modelOnScreen(page);

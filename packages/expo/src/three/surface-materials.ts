@@ -24,16 +24,19 @@ export interface Traits {
   readonly anchor: Vec3;
 }
 
+const WIRE = 'wire';
+
 /** Surfaces that look alike share one material, for as long as any of them is drawn. */
 export class SurfaceMaterials {
   private readonly shared = { look: { value: 0 }, showsGuides: { value: true } };
   private readonly made = new Map<string, RawShaderMaterial>();
   private unused: RawShaderMaterial[] = [];
 
-  /** Guides are the sculpt mask and the selection's outline. */
+  /** Guides are the wireframe, the sculpt mask and the selection's outline. */
   show(look: Look, showsGuides: boolean): void {
     this.shared.look.value = LOOK_NUMBERS[look];
     this.shared.showsGuides.value = showsGuides;
+    for (const material of this.made.values()) material.visible = showsGuides || material.name !== WIRE;
   }
 
   surface(material: Material, image: GpuTexture | null, traits: Traits): RawShaderMaterial {
@@ -70,6 +73,7 @@ export class SurfaceMaterials {
     return this.once(`${anchor}`, () =>
       shaderMaterial(WIRE_VERTEX_SHADER, WIRE_FRAGMENT_SHADER, {
         ...GLAZE,
+        name: WIRE,
         transparent: true,
         uniforms: { anchor: { value: anchor } },
       }),

@@ -40,10 +40,24 @@ export function Dock({ tools, children, above }: DockProps): ReactElement {
       >
         <UndoRedo />
         {landscape ? values : null}
-        {tools ? (
-          <ChipRow className={landscape && values ? 'max-w-[50%] shrink' : 'shrink'}>{tools}</ChipRow>
-        ) : null}
+        {tools ? <Tools besideValues={landscape && values !== null}>{tools}</Tools> : null}
       </View>
+    </View>
+  );
+}
+
+function Tools({ besideValues, children }: { besideValues: boolean; children: ReactNode }): ReactElement {
+  const { wide } = useLayout();
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  const share = wide ? 'max-w-[50%]' : 'max-w-[36%]';
+  // Tools that scroll run off the screen's edge, and not off a margin.
+  const bleeds = !wide && !leftHanded;
+  return (
+    <View style={floating.area} className={`shrink ${besideValues ? share : ''} ${bleeds ? '-mr-row' : ''}`}>
+      <ChipRow>
+        {children}
+        {bleeds ? <View /> : null}
+      </ChipRow>
     </View>
   );
 }

@@ -33,7 +33,7 @@ const THUMBNAIL_ROOM: Size = { width: 330, height: 330 };
 export async function renderPixels(request: RenderRequest): Promise<ImagePixels> {
   const { scenery } = viewport;
   const { frame } = request;
-  const presentation = { wireframe: false, showsSource: false, ...(frame === undefined ? {} : { frame }) };
+  const presentation = { showsSource: false, ...(frame === undefined ? {} : { frame }) };
   await viewport.prepared;
   scenery.update(presentation);
   await scenery.textures.settled();
@@ -50,7 +50,7 @@ export async function captureThumbnail(): Promise<Uint8Array | null> {
   scenery.update();
   await scenery.textures.settled();
   if (!viewport.stage || editor.hasDraft || editor !== useOpenProject.getState().editor) return null;
-  scenery.update({ wireframe: false });
+  scenery.update();
   const { shown } = scenery.model;
   const { orbit } = frameWithin(
     THREE_QUARTERS,

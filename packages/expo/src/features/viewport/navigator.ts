@@ -54,6 +54,8 @@ export class Navigator {
   current = THREE_QUARTERS;
   /** What was last framed. */
   focus: Omit<Framing, 'orbit'> = { center: [0, 0, 0], radius: 1 };
+  /** False once a gesture has moved the camera from there. */
+  isFramed = false;
   private pivot: Vec3 = [0, 0, 0];
   private readonly surroundings: Surroundings;
 
@@ -70,6 +72,7 @@ export class Navigator {
     this.focus = { center, radius };
     this.pivot = center;
     this.moveTo(orbit);
+    this.isFramed = true;
   }
 
   startOrbit(): void {
@@ -126,6 +129,7 @@ export class Navigator {
 
   private moveTo(orbit: Orbit): void {
     this.current = orbit;
+    this.isFramed = false;
     this.surroundings.onMove();
   }
 }

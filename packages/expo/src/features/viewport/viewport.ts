@@ -159,8 +159,10 @@ class Viewport {
   }
 
   resize(size: Size, pixelRatio: number): void {
+    const hasTurned = size.width !== this.screenSize.width;
     this.size = size;
     this.pixelRatio = pixelRatio;
+    if (hasTurned && this.navigator.isFramed && !useView.getState().throughCamera) this.frame();
     this.requestDraw();
   }
 
