@@ -149,8 +149,9 @@ function tileBoard(): Project {
   return { ...scene([board], materials), images: [image] };
 }
 
-async function lookUnlit(page: Page, project: Project) {
+async function lookUnlit(page: Page, project: Project, mode = 'Paint') {
   await openBuilt(page, project);
+  await page.getByRole('radio', { name: mode, exact: true }).tap();
   await changeView(page, 'Unlit', 'Look through camera');
 }
 
@@ -203,7 +204,7 @@ test('a crowd of small objects keeps each one’s colour, in few draw calls', as
     ),
     transform: { ...IDENTITY_TRANSFORM, position: [x, y, 0], scale: [0.06, 0.06, 0.06] },
   }));
-  await lookUnlit(page, scene(cubes, materials));
+  await lookUnlit(page, scene(cubes, materials), 'Object');
   const colorAt = await screenColors(page);
   expect(places.map(([x, y]) => colorAt(onScreen(x, y)))).toEqual(
     materials.map(({ baseColor }) => baseColor.slice(0, 3)),

@@ -7,7 +7,7 @@ import { findById, meshObjects } from '@sculpt/core/project/access';
 import { canBatch } from '@sculpt/core/project/batch';
 import { evaluatedSurface, liveCopies } from '@sculpt/core/project/evaluate';
 import { poseAt } from '@sculpt/core/project/pose';
-import type { MeshObject, Project } from '@sculpt/core/project/project';
+import type { MeshObject, Project, SceneObject } from '@sculpt/core/project/project';
 import { Scene } from 'three';
 
 import { areSame } from './are-same';
@@ -43,6 +43,7 @@ interface Entry extends Shown {
 const WRITTEN_AS = { positions: 'shape', sculptMask: 'mask', colors: 'paint', layerMask: 'paint' } as const;
 /** With more objects than this, the small ones that stand still are drawn in batches. */
 const CROWD = 120;
+const NOTHING_DRAWN = { objects: [] as readonly SceneObject[], frame: 0 };
 
 /** The project's visible meshes, as three.js objects. */
 export class ModelScene {
@@ -55,6 +56,8 @@ export class ModelScene {
   private inputs: readonly unknown[] = [];
   private imagesVersion = 0;
   private isCrowded = false;
+  private selectedId: string | null = null;
+  private drawn = NOTHING_DRAWN;
 
   constructor(supplies: Supplies) {
     this.supplies = supplies;
@@ -72,7 +75,6 @@ export class ModelScene {
     this.written.set(objectId, written);
     const list = written[WRITTEN_AS[array]];
     for (const end of ranges) list.push(end);
-    if (typeof this.entries.get(objectId)?.drawer === 'number') this.inputs = [];
   }
 
   /** A texture, or its pixels, have arrived. */
@@ -80,20 +82,18 @@ export class ModelScene {
     this.imagesVersion++;
   }
 
-  /** Brings the scene up to date. While only strokes have happened, it touches only what they did. */
+  /** Brings the scene up to date. After a stroke, a drag or a step of playback, it touches only what changed. */
   update(project: Project, presentation: Presentation): void {
-    const inputs = [project, this.imagesVersion, ...Object.values(presentation)];
-    if (!areSame(inputs, this.inputs)) this.updateAll(project, presentation);
-    else {
-      for (const id of this.written.keys()) {
-        const object = this.entries.get(id)?.object;
-        if (!object) continue;
-        const entry = this.entryFor(project, object, presentation);
-        this.entries.set(id, entry);
-        this.bounds = unite([this.bounds, entry.bounds]);
-      }
+    const { frame, ...style } = presentation;
+    const inputs = [project.materials, project.images, this.imagesVersion, ...Object.values(style)];
+    const changed = areSame(inputs, this.inputs) ? this.changedInPlace(project.objects, frame) : null;
+    if (!changed) this.updateAll(project, presentation);
+    else if (changed.length > 0) {
+      for (const object of changed) this.entries.set(object.id, this.entryFor(project, object, presentation));
+      this.measure();
     }
     this.inputs = inputs;
+    this.drawn = { objects: project.objects, frame };
     this.written.clear();
   }
 
@@ -102,6 +102,35 @@ export class ModelScene {
     this.batches.drop();
     this.written.clear();
     this.inputs = [];
+    this.drawn = NOTHING_DRAWN;
+  }
+
+  /** The objects to draw again, if each has a node of its own and keeps it. Otherwise null. */
+  private changedInPlace(objects: readonly SceneObject[], frame: number): MeshObject[] | null {
+    const { drawn } = this;
+    if (objects.length !== drawn.objects.length) return null;
+    const changed = [...this.written.keys()].flatMap((id) => findById(objects, id) ?? []);
+    if (objects !== drawn.objects || frame !== drawn.frame) {
+      for (let place = 0, count = objects.length; place < count; place++) {
+        const object = objects[place];
+        if (object === drawn.objects[place] && (frame === drawn.frame || object.keyframes.length === 0))
+          continue;
+        if (object.id !== drawn.objects[place].id) return null;
+        if (!this.written.has(object.id)) changed.push(object);
+      }
+    }
+    const meshes = changed.filter((object) => object.kind === 'mesh');
+    const keepsNode = (object: MeshObject): boolean =>
+      object.visible && this.entries.get(object.id)?.drawer instanceof SurfaceNode && !this.mayBatch(object);
+    return meshes.every(keepsNode) ? meshes : null;
+  }
+
+  private mayBatch({ id, keyframes }: MeshObject): boolean {
+    return this.isCrowded && id !== this.selectedId && keyframes.length === 0;
+  }
+
+  private measure(): void {
+    this.bounds = unite(this.shown.map(({ bounds }) => bounds));
   }
 
   private updateAll(project: Project, presentation: Presentation): void {
@@ -110,6 +139,7 @@ export class ModelScene {
     const batches = new Map<number, Entry[]>();
     const materials = new Set<unknown>();
     this.isCrowded = objects.length > CROWD;
+    this.selectedId = presentation.selectedId;
     for (const object of objects) {
       const entry = this.entryFor(project, object, presentation);
       const { drawer } = entry;
@@ -128,7 +158,7 @@ export class ModelScene {
       if (typeof drawer !== 'number' && entries.get(id)?.drawer !== drawer) drawer.dispose();
     });
     this.entries = entries;
-    this.bounds = unite(this.shown.map(({ bounds }) => bounds));
+    this.measure();
   }
 
   private entryFor(project: Project, object: MeshObject, presentation: Presentation): Entry {
@@ -152,8 +182,7 @@ export class ModelScene {
       showsMask: isSelected && presentation.showsMask,
     };
     const common = { ...piece, object, inputs: this.inputsOf(project, object, surface, presentation) };
-    const standsStill = !isSelected && object.keyframes.length === 0;
-    if (this.isCrowded && standsStill && canBatch(project, surface, this.supplies.readImage)) {
+    if (this.mayBatch(object) && canBatch(project, surface, this.supplies.readImage)) {
       const bounds = transformBounds(pose, boundsOf(surface.mesh.positions));
       return { ...common, drawer: batchNumberOf(object.id), bounds };
     }

@@ -45,21 +45,25 @@ vec4 softened() {
 }
 `;
 
-/** The selected object's pixels have no alpha. The outline is where they are near, but not here. */
 const PRESENT = /* glsl */ `
-uniform float outlineWidth;
-uniform vec3 outlineColor;
 ${SOFTENED}
 void main() {
-  vec4 color = softened();
+  pixel = vec4(softened().rgb, 1.0);
+}
+`;
+
+/** The selected object's pixels have no alpha. The outline is where they are near, but not here. */
+const OUTLINE = /* glsl */ `
+uniform float width;
+uniform vec3 ink;
+void main() {
+  vec4 color = at(vec2(0.0));
   float nearby = 0.0;
-  if (outlineWidth > 0.0) {
-    for (int side = 0; side < 8; side++) {
-      float angle = (float(side) + 0.5) * 0.7854;
-      nearby += 1.0 - at(outlineWidth * vec2(cos(angle), sin(angle))).a;
-    }
+  for (int side = 0; side < 8; side++) {
+    float angle = (float(side) + 0.5) * 0.7854;
+    nearby += 1.0 - at(width * vec2(cos(angle), sin(angle))).a;
   }
-  pixel = vec4(mix(color.rgb, outlineColor, min(nearby * 0.7, 1.0) * color.a), 1.0);
+  pixel = vec4(mix(color.rgb, ink, min(nearby * 0.7, 1.0) * color.a), 1.0);
 }
 `;
 
@@ -110,7 +114,8 @@ export class Pass<Settings extends object> {
 
 export interface Passes {
   /** Puts a frame on the screen. */
-  present: Pass<{ outlineWidth: number; outlineColor: Color }>;
+  present: Pass<object>;
+  outline: Pass<{ width: number; ink: Color }>;
   /** Turns a capture into straight-alpha pixels of its final size. */
   develop: Pass<{ softens: boolean; flips: boolean }>;
   copyImage: Pass<object>;
@@ -118,7 +123,8 @@ export interface Passes {
 
 export function createPasses(): Passes {
   return {
-    present: new Pass(PRESENT, { outlineWidth: 0, outlineColor: new Color(colors.accent) }),
+    present: new Pass(PRESENT, {}),
+    outline: new Pass(OUTLINE, { width: 0, ink: new Color(colors.accent) }),
     develop: new Pass<{ softens: boolean; flips: boolean }>(DEVELOP, { softens: false, flips: false }),
     copyImage: new Pass(COPY_IMAGE, {}),
   };

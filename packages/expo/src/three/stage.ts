@@ -43,6 +43,7 @@ export class Stage {
   private readonly renderer: WebGLRenderer;
   private readonly passes = createPasses();
   private readonly screen = new WebGLRenderTarget();
+  private readonly outlined = new WebGLRenderTarget();
   private readonly negative = new WebGLRenderTarget();
   private readonly print = new WebGLRenderTarget(1, 1, { depthBuffer: false });
   private freeing: ReturnType<typeof setTimeout> | undefined;
@@ -53,18 +54,21 @@ export class Stage {
   }
 
   draw({ size, model, among, onTop, outlineWidth }: Frame): void {
-    const { gl, renderer, screen } = this;
+    const { gl, renderer, screen, outlined } = this;
     this.begin(screen, size, false);
     this.render(model);
     // Alpha marks the selected object, and overlays must not change that.
     gl.colorMask(true, true, true, false);
     this.render(among);
-    renderer.clearDepth();
-    this.render(onTop);
     gl.colorMask(true, true, true, true);
+    if (outlineWidth > 0) {
+      this.begin(outlined, size, false);
+      this.passes.outline.run(renderer, screen.texture, { width: outlineWidth });
+    } else renderer.clearDepth();
+    this.render(onTop);
     renderer.setRenderTarget(null);
     renderer.setViewport(0, 0, size.width, size.height);
-    this.passes.present.run(renderer, screen.texture, { outlineWidth });
+    this.passes.present.run(renderer, (outlineWidth > 0 ? outlined : screen).texture);
     gl.endFrameEXP();
   }
 

@@ -7,6 +7,7 @@ import { poseAt } from '@sculpt/core/project/pose';
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { Object3D } from 'three';
 
+import { onAppState } from '../../lib/app-state';
 import { getProject, useOpenProject } from '../../store/open-project';
 import { showToast } from '../../store/toasts';
 import { setThroughCamera, useView } from '../../store/view';
@@ -133,6 +134,7 @@ class Viewport {
     const stops = [
       useWorkspace.subscribe(redraw),
       useView.subscribe(redraw),
+      onAppState({ returned: redraw }),
       useOpenProject.subscribe(({ editor }, before) => {
         if (editor === before.editor) return;
         stopEditor();

@@ -1,7 +1,7 @@
 import { beforeWriting } from '../mesh/frozen-arrays';
 import type { VertexRanges } from '../mesh/mesh';
 import { markWritten } from '../mesh/revision';
-import { checkProjectLimits } from '../project/limits';
+import { checkProjectLimits, mayHaveGrown } from '../project/limits';
 import type { ImageReader } from '../project/material';
 import type { NewId, Project } from '../project/project';
 import { applyDelta, changesNothing, diff, type StoredArray } from './delta';
@@ -115,7 +115,7 @@ export class ProjectEditor {
     const show = (edit: Edit): void => {
       if (!draft.isOpen) return;
       const edited = edit(base, this.newId);
-      checkProjectLimits(edited);
+      if (mayHaveGrown(base, edited)) checkProjectLimits(edited);
       this.replaceTree(edited);
     };
     return Object.assign(draft, { show });

@@ -29,7 +29,15 @@ export function isEmpty({ min, max }: Bounds): boolean {
 }
 
 export function unite(boxes: readonly Bounds[]): Bounds {
-  return boundsOf(boxes.flatMap((box) => (isEmpty(box) ? [] : [...box.min, ...box.max])));
+  const min: [number, number, number] = [Infinity, Infinity, Infinity];
+  const max: [number, number, number] = [-Infinity, -Infinity, -Infinity];
+  for (const box of boxes) {
+    for (let axis = 0; axis < 3; axis++) {
+      if (box.min[axis] < min[axis]) min[axis] = box.min[axis];
+      if (box.max[axis] > max[axis]) max[axis] = box.max[axis];
+    }
+  }
+  return { min, max };
 }
 
 /** The box around a transformed box. */

@@ -38,6 +38,16 @@ export function checkProjectLimits(project: Project): void {
   checkLimit('projectBytes', projectBytes(project));
 }
 
+/** False after an edit that only moves, keys, names or recolours things. It is far quicker than the check. */
+export function mayHaveGrown(before: Project, after: Project): boolean {
+  if (after.images !== before.images || after.objects.length !== before.objects.length) return true;
+  return after.objects.some((object, place) => {
+    const old = before.objects[place];
+    if (object === old || object.kind !== 'mesh') return false;
+    return old.kind !== 'mesh' || object.surface !== old.surface || object.modifiers !== old.modifiers;
+  });
+}
+
 /** Refuses an object's mesh of `size` before it is built. */
 export function checkNewMeshSize(project: Project, object: MeshObject, size: MeshSize): void {
   checkCounts(meshObjects(project), (other) => (other === object ? size : sizeOf(other.surface.mesh)));
