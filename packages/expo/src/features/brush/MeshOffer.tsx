@@ -8,13 +8,15 @@ import { Button } from '../../components/Button';
 import { Surface } from '../../components/Surface';
 import { Text } from '../../components/Text';
 import { chooseForMesh, useMeshChoices } from '../../store/mesh-choices';
-import { applyDownTo } from '../modifiers/apply';
+import { applyDownTo, needsProToApply } from '../modifiers/apply';
+import { useProBadge } from '../purchase/gate';
 import { addDetail } from '../subdivide/add-detail';
 
 /** What a mesh needs before brushes work well on it, offered in one tap. */
 export function MeshOffer({ object }: { object: MeshObject }): ReactElement | null {
   const { id, surface, modifiers } = object;
   const { keepsCoarse, editsSource } = useMeshChoices(id);
+  const badge = useProBadge();
   const levels = useMemo(() => subdivisionsNeeded(surface.mesh), [surface.mesh]);
   const paused = modifiers
     .filter(({ enabled, type }) => enabled && type !== 'mirror' && type !== 'array')
@@ -24,7 +26,11 @@ export function MeshOffer({ object }: { object: MeshObject }): ReactElement | nu
     return (
       <Offer
         message={`Brushes work on the mesh under ${MODIFIER_NAMES[paused.type]}. Apply it to work on the result.`}
-        accept={['Apply', () => applyDownTo(object, paused)]}
+        accept={[
+          'Apply',
+          () => applyDownTo(object, paused),
+          needsProToApply(object, paused) ? badge : undefined,
+        ]}
         decline={['Edit the source', () => chooseForMesh(id, { editsSource: true })]}
       />
     );
@@ -38,7 +44,7 @@ export function MeshOffer({ object }: { object: MeshObject }): ReactElement | nu
   ) : null;
 }
 
-type Choice = [label: string, onPress: () => void];
+type Choice = [label: string, onPress: () => void, badge?: string];
 
 function Offer({
   message,
@@ -54,7 +60,7 @@ function Offer({
       <Text role="status">{message}</Text>
       <View className="flex-row justify-end gap-2">
         <Button label={decline[0]} onPress={decline[1]} />
-        <Button kind="main" label={accept[0]} onPress={accept[1]} />
+        <Button kind="main" label={accept[0]} onPress={accept[1]} badge={accept[2]} />
       </View>
     </Surface>
   );

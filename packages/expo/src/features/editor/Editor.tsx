@@ -8,7 +8,7 @@ import { useLayout } from '../../components/use-layout';
 import { redo, undo } from '../../store/open-project';
 import { setWireframe, useView } from '../../store/view';
 import { needsMesh, setMode, useWorkspace } from '../../store/workspace';
-import { StaleNotice } from '../results/StaleNotice';
+import { ResultWatch } from '../results/ResultWatch';
 import { useShortcut } from '../shortcuts/use-shortcut';
 import { ClearOfSheets } from '../viewport/ClearOfSheets';
 import { Preparing } from '../viewport/Preparing';
@@ -30,7 +30,7 @@ export function Editor(): ReactElement {
       <Preparing />
       <View style={[floating.area, { position: 'absolute', ...insets }]}>
         <TopBar />
-        <StaleNotice />
+        <ResultWatch />
         <View style={floating.area} className="flex-1 justify-end pt-2">
           <ModeControls />
         </View>

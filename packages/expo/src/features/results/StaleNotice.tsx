@@ -8,20 +8,25 @@ import { RowText } from '../../components/RowText';
 import { Surface } from '../../components/Surface';
 import { useProject } from '../../store/open-project';
 import { useProBadge } from '../purchase/gate';
-import { updateResults, useResultKeeper, useStaleResults } from './stale-results';
+import { updateResults, useStaleResults } from './stale-results';
 
-/** Keeps the open project's Boolean and Remesh results up to date, and shows when one is not. */
-export function StaleNotice(): ReactElement | null {
-  useResultKeeper();
+interface StaleNoticeProps {
+  /** An object whose results are not on show. */
+  exceptId?: string | null;
+  className?: string;
+}
+
+/** Says that a Boolean or a Remesh is out of date, if one is, and updates them all in one tap. */
+export function StaleNotice({ exceptId, className }: StaleNoticeProps): ReactElement | null {
   const badge = useProBadge();
-  const first = useStaleResults((stale) => stale.at(0));
+  const first = useStaleResults((stale) => stale.find(({ objectId }) => objectId !== exceptId));
   const [name, type] = useProject((project) => {
     const object = first && findById(meshObjects(project), first.objectId);
     return [object?.name, object && findById(object.modifiers, first.modifierId)?.type] as const;
   });
   if (!first || !type) return null;
   return (
-    <View aria-live="polite" className="mt-2 w-full max-w-sm self-center px-row">
+    <View aria-live="polite" className={className}>
       <Surface fill="custard" className="flex-row items-center gap-3 py-1.5 pl-3.5 pr-2">
         <RowText label={`${MODIFIER_NAMES[type]} is out of date`} detail={first.refusal?.message ?? name} />
         <Button label="Update" badge={badge} onPress={() => void updateResults()} />

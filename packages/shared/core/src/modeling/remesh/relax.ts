@@ -6,8 +6,8 @@ import { reflect, type Net } from './net';
 const CHUNK = 8192;
 /** The part of the way to its neighbours' middle that a vertex slides along the surface in each pass. */
 const SLIDE = 0.7;
-/** The same across the surface. Going in and out by turns irons out the grid's steps, and shrinks nothing. */
-const LIFTS = [0.55, -0.58, 0.55, -0.58];
+/** The same across the surface. It irons out the grid's steps on sharp edges; the pass outward limits the shrinking. */
+const LIFTS = [0.55, -0.5, 0.55, 0.3];
 
 /** Evens out the quads, which the grid leaves in every size. */
 export function* relax(net: Net, placed: Float32Array, planeX: number): Job<Float32Array> {
