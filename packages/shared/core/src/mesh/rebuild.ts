@@ -54,3 +54,14 @@ export function emptyWeights(rows: number, entries: number): Weights {
     shares: new Float32Array(entries),
   };
 }
+
+/** A new array of the same type: `head`, then `tail`. */
+export function extended<Values extends Uint32Array | Int32Array | Float32Array>(
+  head: Values,
+  tail: readonly number[],
+): Values {
+  const values = new (head.constructor as new (size: number) => Values)(head.length + tail.length);
+  values.set(head);
+  values.set(tail, head.length);
+  return values;
+}

@@ -1,7 +1,7 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
 import { findEdges, type Edges } from '../../mesh/edges';
 import { faceCount, vertexCount, type MeshGeometry } from '../../mesh/mesh';
-import { countingUp, type Rebuild, type Weights } from '../../mesh/rebuild';
+import { extended, countingUp, type Rebuild, type Weights } from '../../mesh/rebuild';
 
 const CHUNK = 65_536;
 
@@ -97,16 +97,6 @@ function groupRims({ corners }: MeshGeometry, rims: readonly Rim[]): Rim[][] {
     }
   }
   return holes;
-}
-
-function extended<Values extends Float32Array | Uint32Array>(
-  values: Values,
-  more: readonly number[],
-): Values {
-  const all = new (values.constructor as new (size: number) => Values)(values.length + more.length);
-  all.set(values);
-  all.set(more, values.length);
-  return all;
 }
 
 /** The old elements as they are, and then a new one for the mean of each group. */

@@ -1,7 +1,7 @@
 import { stage, type Job } from '../../jobs/job';
 import type { Vec3 } from '../../math/vector';
 import { faceCount, gatherPositions, vertexCount, type Mesh } from '../../mesh/mesh';
-import { countingUp, type Rebuild, type Weights } from '../../mesh/rebuild';
+import { countingUp, extended, type Rebuild, type Weights } from '../../mesh/rebuild';
 import { copyKept, dropUnused } from './kept';
 
 /** Old corners and their shares, in turn. The shares sum to 1, and none is negative. */
@@ -52,7 +52,7 @@ class MixList {
     for (let row = 0; row < ends.length; row++) starts[offset + row + 1] = offset + ends[row];
     const shares = new Float32Array(offset + this.shares.length).fill(1, 0, offset);
     shares.set(this.shares, offset);
-    return { starts, sources: joined(kept, this.sources), shares };
+    return { starts, sources: extended(kept, this.sources), shares };
   }
 }
 
@@ -122,7 +122,7 @@ export class MeshBuilder {
 
   *build(): Job<ToolResult> {
     const kept = yield* stage(0, 0.4, copyKept(this.mesh, this.isRemoved, this.isHardened));
-    const corners = joined(kept.vertices, this.corners);
+    const corners = extended(kept.vertices, this.corners);
     const vertices = yield* stage(0.4, 0.7, dropUnused(corners, vertexCount(this.mesh), this.vertices));
     const keptPositions = gatherPositions(this.mesh.positions, vertices);
     const vertexWeights = this.vertexMixes.weightsAfter(vertices);
@@ -131,29 +131,19 @@ export class MeshBuilder {
     yield 0.9;
     const pastKeptCorners = (corner: number): number => kept.corners.length + corner;
     const rebuild: Rebuild = {
-      positions: joined(keptPositions, this.positions),
-      faceStarts: joined(kept.starts, this.faceEnds.map(pastKeptCorners)),
+      positions: extended(keptPositions, this.positions),
+      faceStarts: extended(kept.starts, this.faceEnds.map(pastKeptCorners)),
       corners,
-      edgeSources: joined(kept.edgeSources, this.edgeSources),
-      faceSources: joined(kept.faces, this.faceSources),
+      edgeSources: extended(kept.edgeSources, this.edgeSources),
+      faceSources: extended(kept.faces, this.faceSources),
       vertexWeights,
       cornerWeights,
     };
     return {
       rebuild,
-      restPositions: joined(keptPositions, this.restPositions),
+      restPositions: extended(keptPositions, this.restPositions),
       selectedFaces: this.selectedFaces.map((face) => kept.faces.length + face),
       selectedEdges: this.selectedEdges.map(pastKeptCorners),
     };
   }
-}
-
-function joined<Values extends Uint32Array | Int32Array | Float32Array>(
-  head: Values,
-  tail: readonly number[],
-): Values {
-  const values = new (head.constructor as new (size: number) => Values)(head.length + tail.length);
-  values.set(head);
-  values.set(tail, head.length);
-  return values;
 }
