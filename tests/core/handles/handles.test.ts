@@ -154,12 +154,9 @@ describe('placing', () => {
   });
 
   test('close up, it is small and sits on the surface in view', () => {
-    const { position, radius } = spotForShape(
-      viewFrom([0, 0, 101], { target: [0, 0, 100] }),
-      box(100),
-      [0, 0, 100],
-    );
-    expect([position, radius]).toEqual([[0, 0, 100], 0.125]);
+    const target: Vec3 = [40, 30, 100];
+    const { position, radius } = spotForShape(viewFrom([40, 30, 101], { target }), box(100), target);
+    expect([position, radius]).toEqual([target, 0.125]);
   });
 
   test('a wide reference fits across the view', () => {
