@@ -9,15 +9,18 @@ export interface ObjObject {
   subdivisionLevels: number | null;
 }
 
-/** The statements in force from one face up to the next run's first. */
+/** A stretch of faces, and the statements in force over it. */
 export interface Run {
   readonly firstFace: number;
+  readonly endFace: number;
   readonly object: ObjObject;
   readonly group: string;
   readonly material: string;
   /** Null before the first `s`. */
   readonly smoothing: number | null;
 }
+
+const SORTING = new Set(['o', 'g', 'usemtl', 's']);
 
 const LEFT_OUT = new Map<string, LeftOut>([
   ['mtllib', 'materialFile'],
@@ -29,39 +32,40 @@ const LEFT_OUT = new Map<string, LeftOut>([
 
 /** Follows the statements that sort an OBJ's faces into objects, groups, materials and smoothing groups. */
 export class Outline {
-  readonly runs: Run[] = [
-    { firstFace: 0, object: { name: '', subdivisionLevels: null }, group: '', material: '', smoothing: null },
-  ];
+  /** None is empty. */
+  readonly runs: Run[] = [];
   readonly leftOut = new Set<LeftOut>();
   hasObjects = false;
   hasUnknownLines = false;
+  private firstFace = 0;
+  private object: ObjObject = { name: '', subdivisionLevels: null };
+  private group = '';
+  private material = '';
+  private smoothing: number | null = null;
 
   /** Takes a line that is neither a vertex nor a face, and how many faces came before it. */
   read(line: string, faces: number): void {
-    const keyword = line.split(/\s/, 1)[0];
-    const rest = line.slice(keyword.length).trim();
+    const blank = line.search(/\s|$/);
+    const keyword = line.slice(0, blank);
+    const rest = line.slice(blank).trim();
+    if (SORTING.has(keyword)) this.endRun(faces);
     const leftOut = LEFT_OUT.get(keyword);
     if (leftOut) this.leftOut.add(leftOut);
-    else if (keyword === 'g') this.change(faces, { group: rest });
-    else if (keyword === 'usemtl') this.change(faces, { material: rest });
-    else if (keyword === 's')
-      this.change(faces, { smoothing: /^on\b/i.test(rest) ? 1 : parseInt(rest, 10) >>> 0 });
+    else if (keyword === 'g') this.group = rest;
+    else if (keyword === 'usemtl') this.material = rest;
+    else if (keyword === 's') this.smoothing = rest === 'on' ? 1 : parseInt(rest, 10) >>> 0;
     else if (keyword === 'o') {
       this.hasObjects = true;
-      this.change(faces, { object: { name: rest, subdivisionLevels: null } });
+      this.object = { name: rest, subdivisionLevels: null };
     } else if (keyword.startsWith('#')) {
       const levels = SUBDIVISION.exec(line)?.[1];
-      if (levels)
-        this.runs[this.runs.length - 1].object.subdivisionLevels = Math.min(
-          MODIFIER_RANGES.levels.max,
-          Number(levels),
-        );
+      if (levels) this.object.subdivisionLevels = Math.min(MODIFIER_RANGES.levels.max, Number(levels));
     } else this.hasUnknownLines = true;
   }
 
-  private change(firstFace: number, changes: Partial<Run>): void {
-    const last = this.runs.length - 1;
-    const run = { ...this.runs[last], ...changes, firstFace };
-    this.runs[this.runs[last].firstFace === firstFace ? last : last + 1] = run;
+  endRun(endFace: number): void {
+    const { firstFace, object, group, material, smoothing } = this;
+    if (endFace > firstFace) this.runs.push({ firstFace, endFace, object, group, material, smoothing });
+    this.firstFace = endFace;
   }
 }

@@ -97,6 +97,7 @@ class Parser {
   *finish(): Job<ParsedObj> {
     const { bytes, corners, outline, pointNotes } = this;
     const { pointCount, earlyPoint, size } = corners;
+    outline.endRun(this.faces);
     if (earlyPoint > pointCount)
       throw faultAt(bytes, corners.earlyPointAt, `uses vertex ${earlyPoint} of ${pointCount}`);
     if (pointNotes.commaAt >= 0 && pointNotes.pointAt >= 0)

@@ -8,8 +8,9 @@ import { NOT_A_MODEL } from '../model/file-type';
 import { unreadable } from '../model/refusals';
 import { weldObject, type ImportedScene } from '../model/scene';
 import { asTints } from './colors';
+import type { Run } from './outline';
 import { parseObj, type ParsedObj } from './parse-obj';
-import { forFaces, splitObjects, type FaceRun } from './split-objects';
+import { forFaces, splitObjects } from './split-objects';
 
 export function* readObj(bytes: Uint8Array, scene: ImportedScene): Job<void> {
   const obj = yield* stage(0, 0.6, parseObj(bytes));
@@ -56,14 +57,14 @@ function materialMaker(
   };
 }
 
-function faceCountOf(runs: readonly FaceRun[]): number {
+function faceCountOf(runs: readonly Run[]): number {
   return runs.reduce((total, { firstFace, endFace }) => total + endFace - firstFace, 0);
 }
 
 /** Cuts one object out of the file's lists. */
 function* gather(
   obj: ParsedObj,
-  runs: readonly FaceRun[],
+  runs: readonly Run[],
   materials: readonly string[],
   scratch: Uint32Array,
 ): Job<LooseMesh> {

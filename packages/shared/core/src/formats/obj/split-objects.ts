@@ -1,26 +1,21 @@
-import { inChunks, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { mergePoints, recentre } from '../../mesh/weld/points';
 import { limitOf } from '../../project/limits';
 import type { ObjObject, Run } from './outline';
 import type { ParsedObj } from './parse-obj';
 
 const CHUNK = 16_384;
-
-export interface FaceRun extends Run {
-  readonly endFace: number;
-}
+/** What starting on a run costs, in faces. */
+const FACES_PER_CALL = 8;
 
 /** The faces that become one object. An empty name means that the file gives none. */
 export interface Part extends ObjObject {
-  readonly runs: readonly FaceRun[];
+  readonly runs: readonly Run[];
 }
 
 /** One part per `o`. A file with none has one per `g`, but groups that form one surface stay together. */
 export function* splitObjects(obj: ParsedObj): Job<Part[]> {
-  const { runs: all, hasObjects } = obj.outline;
-  const runs = all
-    .map((run, index) => ({ ...run, endFace: all[index + 1]?.firstFace ?? obj.faceStarts.length - 1 }))
-    .filter(({ firstFace, endFace }) => endFace > firstFace);
+  const { runs, hasObjects } = obj.outline;
   if (hasObjects)
     return collect(runs, ({ object }) => object).map((own) => ({ ...own[0].object, runs: own }));
 
@@ -31,7 +26,7 @@ export function* splitObjects(obj: ParsedObj): Job<Part[]> {
   return sets.map((set) => ({
     ...set[0][0].object,
     name: sets.length === 1 && (set.length > 1 || set[0][0].group === 'default') ? '' : set[0][0].group,
-    runs: set.flat().sort((a, b) => a.firstFace - b.firstFace),
+    runs: sets.length === 1 ? runs : set.flat().sort((a, b) => a.firstFace - b.firstFace),
   }));
 }
 
@@ -48,7 +43,7 @@ function collect<Item>(items: readonly Item[], keyOf: (item: Item, index: number
  * For each group, the first of those that it is joined to. Groups are joined by a vertex that both use. Open
  * patches are also joined by vertices at the same position, since apart they would tear; solids that touch are not.
  */
-function* joinGroups(obj: ParsedObj, groups: readonly FaceRun[][]): Job<number[]> {
+function* joinGroups(obj: ParsedObj, groups: readonly Run[][]): Job<number[]> {
   const { faceStarts, corners } = obj;
   const { vertexOf } = yield* mergePoints((yield* recentre(obj.points)).points);
   const leaders = groups.map((_, group) => group);
@@ -92,15 +87,26 @@ function* joinGroups(obj: ParsedObj, groups: readonly FaceRun[][]): Job<number[]
   return leaders.map((_, group) => leaderOf(group));
 }
 
-/** Calls `work` on short stretches of the runs' faces, pausing between them. */
+/** Calls `work` on short stretches of the runs' faces, with pauses. There may be a run for nearly every face. */
 export function* forFaces(
-  runs: readonly FaceRun[],
-  work: (start: number, end: number, run: FaceRun) => void,
+  runs: readonly Run[],
+  work: (start: number, end: number, run: Run) => void,
 ): Job<void> {
-  for (const run of runs) {
-    const { firstFace, endFace } = run;
-    yield* inChunks(endFace - firstFace, CHUNK, (start, end) =>
-      work(firstFace + start, firstFace + end, run),
-    );
+  let at = 0;
+  let done = 0;
+  const workSlice = (): void => {
+    for (let budget = CHUNK; budget > 0 && at < runs.length;) {
+      const run = runs[at];
+      const start = run.firstFace + done;
+      const end = Math.min(run.endFace, start + budget);
+      work(start, end, run);
+      budget -= end - start + FACES_PER_CALL;
+      done = end < run.endFace ? end - run.firstFace : 0;
+      if (done === 0) at++;
+    }
+  };
+  while (at < runs.length) {
+    workSlice();
+    yield at / runs.length;
   }
 }
