@@ -84,6 +84,16 @@ test('a coarse mesh is offered detail that keeps its shape', async ({ page }) =>
   expect(mesh.corners.every((vertex) => reach(vertex) === 1)).toBe(true);
 });
 
+test('a brush finer than the mesh says so, and offers detail', async ({ page, touch }) => {
+  const line = await sculptBall(page);
+  await touch.drag(line);
+  await expect(button(page, 'Add detail')).toHaveCount(0);
+  await page.getByRole('slider', { name: 'Radius' }).press('Home');
+  await touch.drag(line);
+  await button(page, 'Add detail').tap();
+  await expect.poll(async () => vertexCount(surfaceOf(await savedProject(page)).mesh)).toBe(6 * 72 * 72 + 2);
+});
+
 for (const mode of ['Sculpt', 'Paint']) {
   test(`a ${mode} stroke renders no React, reads nothing back and uploads a small part of the mesh`, async ({
     page,

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { useSettings } from '../../store/settings';
 import { floating } from '../editor/floating';
 
-/** A short row over the Dock, which starts at the side away from the toolbar. */
+/** A short row over the Dock. It keeps its height when empty, so that the toolbar above it stays put. */
 export function OptionRow({ children }: { children: ReactNode }): ReactElement {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   return (
-    <View style={floating.area} className={`flex-row gap-2 pb-0.5 ${leftHanded ? 'justify-end' : ''}`}>
+    <View
+      style={floating.area}
+      className={`min-h-[46px] flex-row gap-2 pb-0.5 ${leftHanded ? 'justify-end' : ''}`}
+    >
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import type { BrushSettings } from '@sculpt/core/brush/settings';
 import { useEffect, useState } from 'react';
 
 import { useBeforeDraw } from '../viewport/hooks';
+import { hintIfTooFine } from './fine-brush-hint';
 import { showRingsAt, StrokeDriver } from './stroke-driver';
 import { useMeshTool } from './use-mesh-tool';
 
@@ -17,6 +18,7 @@ export function useStrokes(objectId: string, settings: BrushSettings | null, onS
       move: (sample) => driver.extend(sample),
       release: (sample) => {
         driver.lift(sample);
+        hintIfTooFine(objectId, settings, sample.point);
         onStroke?.();
       },
       cancel: () => driver.takeBack(),

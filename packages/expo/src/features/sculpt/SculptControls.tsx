@@ -46,7 +46,9 @@ function Controls({ object }: { object: MeshObject }): ReactElement {
         above={
           <>
             <MeshOffer object={object} />
-            <BrushOptions objectId={object.id} brush={brush} invert={invert} />
+            <OptionRow>
+              <BrushOptions objectId={object.id} brush={brush} invert={invert} />
+            </OptionRow>
           </>
         }
         tools={SCULPT_BRUSHES.map((option) => (
@@ -74,7 +76,7 @@ function BrushOptions({ objectId, brush, invert }: BrushOptionsProps): ReactElem
   const opposite = INVERTED_NAMES[brush];
   if (!opposite) return null;
   return (
-    <OptionRow>
+    <>
       <Segmented
         label="Direction"
         options={[
@@ -98,6 +100,6 @@ function BrushOptions({ objectId, brush, invert }: BrushOptionsProps): ReactElem
           />
         </>
       ) : null}
-    </OptionRow>
+    </>
   );
 }
