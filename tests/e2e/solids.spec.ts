@@ -15,7 +15,8 @@ import { viewportAtRest } from './support/screen';
 const notice = (page: Page) => page.getByText('Boolean is out of date');
 
 /** The selected object, "Mesh", and a cube whose side stands at x = 0.5. */
-const withBlock = (mesh: Mesh) => pairOf(mesh, createShape('cube'), { position: [2.5, 0, 0], scale: [2, 2, 2] });
+const withBlock = (mesh: Mesh) =>
+  pairOf(mesh, createShape('cube'), { position: [2.5, 0, 0], scale: [2, 2, 2] });
 
 async function shownMesh(page: Page) {
   await expect(page.getByRole('alertdialog')).toHaveCount(0);
@@ -54,32 +55,36 @@ async function moveTool(page: Page, x: number) {
   await field.press('Enter');
 }
 
-test('a Boolean cuts, intersects and combines, follows its operand, and is applied', { tag: '@jitless' }, async ({ page }) => {
-  test.slow();
-  await grantPro(page);
-  await openBuilt(page, withBlock(createShape('cube')).editor.project);
-  await chooseTool(page);
-  await expectSpan(page, -1, 0.5);
-  expect((await savedProject(page)).objects[1].visible).toBe(false);
-  await page.getByRole('radio', { name: 'Combine' }).tap();
-  await expectSpan(page, -1, 4.5);
-  await page.getByRole('radio', { name: 'Intersect' }).tap();
-  await expectSpan(page, 0.5, 1);
-  await closeSheet(page, 'Modifiers');
+test(
+  'a Boolean cuts, intersects and combines, follows its operand, and is applied',
+  { tag: '@jitless' },
+  async ({ page }) => {
+    test.slow();
+    await grantPro(page);
+    await openBuilt(page, withBlock(createShape('cube')).editor.project);
+    await chooseTool(page);
+    await expectSpan(page, -1, 0.5);
+    expect((await savedProject(page)).objects[1].visible).toBe(false);
+    await page.getByRole('radio', { name: 'Combine' }).tap();
+    await expectSpan(page, -1, 4.5);
+    await page.getByRole('radio', { name: 'Intersect' }).tap();
+    await expectSpan(page, 0.5, 1);
+    await closeSheet(page, 'Modifiers');
 
-  await moveTool(page, 2);
-  await expectSpan(page, 0, 1);
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
-  await button(page, 'Undo').tap();
-  await expectSpan(page, 0.5, 1);
-  await expect(notice(page)).toHaveCount(0);
+    await moveTool(page, 2);
+    await expectSpan(page, 0, 1);
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
+    await button(page, 'Undo').tap();
+    await expectSpan(page, 0.5, 1);
+    await expect(notice(page)).toHaveCount(0);
 
-  await select(page, 'Mesh');
-  await button(page, 'Modifiers').tap();
-  await button(page, 'Apply').tap();
-  await expect(page.getByRole('switch', { name: 'Boolean' })).toHaveCount(0);
-  await expectSpan(page, 0.5, 1);
-});
+    await select(page, 'Mesh');
+    await button(page, 'Modifiers').tap();
+    await button(page, 'Apply').tap();
+    await expect(page.getByRole('switch', { name: 'Boolean' })).toHaveCount(0);
+    await expectSpan(page, 0.5, 1);
+  },
+);
 
 test('an open operand is refused with the reason, and stays in view', async ({ page }) => {
   await grantPro(page);
@@ -90,7 +95,9 @@ test('an open operand is refused with the reason, and stays in view', async ({ p
   expect((await savedProject(page)).objects[1].visible).toBe(true);
 });
 
-test('without Pro a saved result draws and toggles; a stale one says so, and updating needs Pro', async ({ page }) => {
+test('without Pro a saved result draws and toggles; a stale one says so, and updating needs Pro', async ({
+  page,
+}) => {
   const pair = withBlock(quadSphere(24));
   await pair.addBoolean('cut');
   await openBuilt(page, pair.editor.project);
@@ -131,14 +138,21 @@ test('Remesh in Sculpt gives about the count that it names, in one undo step', a
 
   await viewportAtRest(page);
   const { x, y } = middleOf(page);
-  await touch.drag([{ x: x + 90, y }, { x: x + 110, y: y + 10 }]);
-  await expect.poll(async () => surfaceOf(await savedProject(page)).mesh.positions.join() === mesh.positions.join()).toBe(false);
+  await touch.drag([
+    { x: x + 90, y },
+    { x: x + 110, y: y + 10 },
+  ]);
+  await expect
+    .poll(async () => surfaceOf(await savedProject(page)).mesh.positions.join() === mesh.positions.join())
+    .toBe(false);
   await button(page, 'Undo').tap();
   await button(page, 'Undo').tap();
   expect(vertexCount(await shownMesh(page))).toBe(512);
 });
 
-test('the Remesh modifier changes its resolution, and a cancelled change leaves it as it was', async ({ page }) => {
+test('the Remesh modifier changes its resolution, and a cancelled change leaves it as it was', async ({
+  page,
+}) => {
   await grantPro(page);
   await startShape(page, 'Cube');
   await button(page, 'Modifiers').tap();

@@ -68,9 +68,14 @@ export function addRemesh(objectId: string, id: string): SlowEdit {
   };
 }
 
+/** Turns the Remesh on, so that its result is always of its resolution. */
 export function setResolution(address: ModifierAddress, resolution: number): SlowEdit {
   return (project) =>
-    refreshObject(setModifier(address, { resolution })(project), address.objectId, address.modifierId);
+    refreshObject(
+      setModifier(address, { resolution, enabled: true })(project),
+      address.objectId,
+      address.modifierId,
+    );
 }
 
 export function createBoolean(id: string): BooleanModifier {

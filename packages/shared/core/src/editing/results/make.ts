@@ -17,7 +17,7 @@ import { checkNotCircular, worksOf, type Inputs } from './inputs';
 
 /** Up to these sizes a phone takes about half a second, so a result is made again unasked. */
 const QUICK = {
-  booleanTriangles: 4000,
+  booleanTriangles: 3000,
   remeshTriangles: 60_000,
   remeshVertices: 30_000,
   repaintVertices: 300_000,
