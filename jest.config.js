@@ -16,7 +16,7 @@ export default {
   },
   // Besides Expo's and React Native's, these packages ship only as ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!@?expo|@?react-native|@react-navigation|nativewind|lucide|earcut|property-graph|meshoptimizer|three/examples)',
+    '/node_modules/(?!@?expo|@?react-native|@react-navigation|nativewind|lucide|earcut|property-graph|meshoptimizer|three/)',
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
   ],
   moduleNameMapper: {

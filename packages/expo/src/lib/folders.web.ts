@@ -36,13 +36,16 @@ const infoOf = ({ name, content, changedAt }: StoredFile): FileInfo => ({
 });
 
 function storeFolder(store: StoreName): Folder {
+  // A put is atomic, and moving a stored blob writes it again. So a hidden file, which is a save on its way to
+  // its real name, waits here, out of the listing, and costs neither a second write nor a second share of the quota.
+  const hidden = new Map<string, StoredFile>();
   const get = async (name: string): Promise<StoredFile> => {
     const file = await (await database()).get(store, name);
     if (!file) throw new Error(`${name} is not there.`);
     return file;
   };
   const put = async (file: StoredFile, inPlaceOf?: string): Promise<void> => {
-    const change = (await database()).transaction(store, 'readwrite');
+    const change = (await database()).transaction(store, 'readwrite', { durability: 'strict' });
     await Promise.all([change.store.put(file), inPlaceOf && change.store.delete(inPlaceOf), change.done]);
   };
   return {
@@ -58,11 +61,21 @@ function storeFolder(store: StoreName): Folder {
       const writer = new BlobWriter();
       return {
         write: (bytes, position) => writer.write(bytes, position),
-        close: () => put({ name, content: writer.toBlob(), changedAt: Date.now() }),
+        async close() {
+          const file = { name, content: writer.toBlob(), changedAt: Date.now() };
+          if (name.startsWith('.')) hidden.set(name, file);
+          else await put(file);
+        },
       };
     },
-    move: async (from, to) => put({ ...(await get(from)), name: to }, from),
-    remove: async (name) => (await database()).delete(store, name),
+    async move(from, to) {
+      const file = hidden.get(from) ?? (await get(from));
+      hidden.delete(from);
+      await put({ ...file, name: to }, from);
+    },
+    async remove(name) {
+      if (!hidden.delete(name)) await (await database()).delete(store, name);
+    },
     isFull: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
   };
 }

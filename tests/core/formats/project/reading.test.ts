@@ -189,6 +189,7 @@ describe('refusals', () => {
         (bytes) => bytes.writeFloatLE(Infinity, 8),
       ),
     ],
+    ['8,192 px', (_, entries) => entries['images/0.png'].fill(1, 17, 20)],
     ['8,192 px', (document) => (document.images[0].width = 8193)],
     ['64 layers', (document) => (surface(document).layers = Array(65).fill(surface(document).layers[0]))],
     ['10,000 objects', (document) => (document.objects = Array(10_001).fill(null))],

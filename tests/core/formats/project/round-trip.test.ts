@@ -94,6 +94,26 @@ test('a stray NaN is saved as zero, so the project still opens', () => {
   expect(read.surface.mesh.positions).toEqual(cube.surface.mesh.positions.map((value) => value || 0));
 });
 
+test('a project that would not open again is not written', () => {
+  const project = projectWith(createShape('cube'));
+  const [cube] = meshObjects(project);
+  const { mesh } = cube.surface;
+  const withSurface = (change: object) => ({
+    ...project,
+    objects: [{ ...cube, surface: { ...cube.surface, ...change } }],
+  });
+  projectToBytes(fileOf(project));
+  for (const faulty of [
+    { ...project, materials: [] },
+    { ...project, frameEnd: 1.5 },
+    withSurface({ sculptMask: new Uint8Array(3) }),
+    withSurface({ mesh: { ...mesh, corners: mesh.corners.map((vertex) => vertex + 1) } }),
+    withSurface({ mesh: { ...mesh, slots: new Uint16Array(6).fill(1) } }),
+  ]) {
+    expect(() => projectToBytes(fileOf(faulty))).toThrow("Couldn't save this project.");
+  }
+});
+
 test('shared arrays are stored once, and those that strokes write to come back apart', () => {
   const project = projectWith(createShape('cube'));
   const [cube] = meshObjects(project);

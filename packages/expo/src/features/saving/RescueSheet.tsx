@@ -1,3 +1,4 @@
+import { Refusal } from '@sculpt/core/errors/refusal';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
@@ -44,6 +45,7 @@ export function RescueSheet(): ReactElement | null {
   return (
     <Sheet title={failureWords(state.error)} open={showsRescue} onClose={close}>
       <Text tone="muted">Your work is still open and the last save is whole. The app keeps trying.</Text>
+      {state.error instanceof Refusal && state.error.detail ? <Text>{state.error.detail}</Text> : null}
       <Row
         label="Share"
         detail="Send the project, with your latest changes"

@@ -10,6 +10,9 @@ import { claimStorage, warnBeforeClosing } from '../../lib/storage-claim';
 import { updateFolderCopy } from './folder-copy';
 import { useSaving } from './session';
 
+/** Once a launch: the gate mounts again after an error, when a project may be open. */
+let clearing: Promise<unknown> | undefined;
+
 async function saveAtOnce(): Promise<void> {
   await useSaving.getState().session?.autosave.flushAtOnce();
   await updateFolderCopy();
@@ -28,7 +31,7 @@ export function StorageGate({ children }: { children: ReactNode }): ReactElement
   useEffect(() => {
     void claimStorage(() => setClaim('waiting')).then(() => {
       // What cannot be cleared now is only cache, and goes at a later launch.
-      void Promise.allSettled([emptyFolder(undoFolder), discardOutgoing()]);
+      clearing ??= Promise.allSettled([emptyFolder(undoFolder), discardOutgoing()]);
       setClaim('held');
     });
   }, []);

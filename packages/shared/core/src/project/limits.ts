@@ -72,7 +72,7 @@ export function projectBytes(project: Project): number {
   return sum(surfaces, surfaceBytes) + sum(project.images, ({ bytes }) => bytes.length);
 }
 
-function storedSurfaces({ surface, modifiers }: MeshObject): Surface[] {
+export function storedSurfaces({ surface, modifiers }: MeshObject): Surface[] {
   return [surface, ...modifiers.flatMap((modifier) => savedSurfaceOf(modifier) ?? [])];
 }
 

@@ -1,6 +1,7 @@
 import { Refusal } from '../errors/refusal';
 import { settled, type ByteSource } from '../formats/project/bytes';
 import { wait, type Job } from '../jobs/job';
+import { JobCancelled } from '../jobs/run-job';
 
 const COPY_PIECE = 256 * 1024;
 
@@ -57,6 +58,12 @@ export function* reading<Result>(
   }
 }
 
+/** The error of a failed write, in the user's words if the disk is full. */
+export function explained(folder: Folder, error: unknown): unknown {
+  const isOurs = error instanceof Refusal || error instanceof JobCancelled;
+  return !isOurs && folder.isFull(error) ? new Refusal('no-space', 'Not enough space to save.') : error;
+}
+
 /** Leaves no part of a file behind when it fails or is cancelled. */
 export function* writing<Result>(
   folder: Folder,
@@ -72,10 +79,10 @@ export function* writing<Result>(
     yield* wait(closing);
     return result;
   } catch (error) {
-    const isFull = !(error instanceof Refusal) && folder.isFull(error);
+    const cause = explained(folder, error);
     if (writer) yield* wait(writer.close().catch(() => undefined));
     yield* wait(folder.remove(name).catch(() => undefined));
-    throw isFull ? new Refusal('no-space', 'Not enough space to save.') : error;
+    throw cause;
   }
 }
 

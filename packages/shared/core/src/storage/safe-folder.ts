@@ -3,7 +3,7 @@ import type { ProjectFile } from '../formats/project/project-file';
 import { readProject } from '../formats/project/read-project';
 import { wait, type Job } from '../jobs/job';
 import { foldFileName, freeFileName, isProjectFileName, stemOf } from './file-names';
-import { reading, writing, type FileInfo, type FileOutput, type Folder } from './folder';
+import { explained, reading, writing, type FileInfo, type FileOutput, type Folder } from './folder';
 
 const PENDING = /^\.(.+)\.saving$/;
 const pendingName = (fileName: string): string => `.${fileName}.saving`;
@@ -109,6 +109,8 @@ export class SafeFolder {
     this.busy.add(fileName);
     try {
       yield* job;
+    } catch (error) {
+      throw explained(this.folder, error);
     } finally {
       this.busy.delete(fileName);
     }

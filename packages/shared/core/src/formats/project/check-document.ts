@@ -1,9 +1,9 @@
+import { stage, type Job } from '../../jobs/job';
 import type { Surface } from '../../layers/surface';
 import { checkLimit } from '../../project/limits';
-import type { MeshObject, Project } from '../../project/project';
-import type { Archive } from './archive';
+import type { MeshObject, Project, SceneObject } from '../../project/project';
 import { damaged } from './damaged';
-import { NO_ENTRY, type Stored } from './schema';
+import { documentSchema, NO_ENTRY, OBJECT_SCHEMAS, parsed, type Stored } from './schema';
 
 interface Size {
   vertices: number;
@@ -11,8 +11,30 @@ interface Size {
   bytes: number;
 }
 
-/** Checks ids, references, array lengths and limits from the zip's directory alone, before any array is read. */
-export function checkDocument(project: Stored<Project>, archive: Archive): void {
+/** An entry's size in bytes. */
+type SizeOf = (name: string) => number;
+
+/** Checks the schema, ids, references, array lengths and limits, with no need of any array's content. */
+export function* checkedDocument(
+  json: unknown,
+  version: number,
+  sizeOf: SizeOf,
+): Job<Stored<Project> & { modifiedAt: string }> {
+  const objectSchema = OBJECT_SCHEMAS[version];
+  if (!objectSchema) throw damaged(`There is no format ${version}.`);
+  const document = parsed(documentSchema, json);
+  checkLimit('objects', document.objects.length);
+  const objects: Stored<SceneObject>[] = [];
+  for (const [index, object] of document.objects.entries()) {
+    objects.push(parsed(objectSchema, object, ['objects', index]));
+    yield index / document.objects.length;
+  }
+  const project = { ...document, objects };
+  yield* stage(1, 1, checkConsistency(project, sizeOf));
+  return project;
+}
+
+function* checkConsistency(project: Stored<Project>, sizeOf: SizeOf): Job<void> {
   const materials = uniqueIds(project.materials, 'materials');
   const images = uniqueIds(project.images, 'images');
   uniqueIds(project.objects, 'objects');
@@ -24,7 +46,7 @@ export function checkDocument(project: Stored<Project>, archive: Archive): void 
   const total: Size = { vertices: 0, triangles: 0, bytes: 0 };
   for (const { bytes, width, height } of project.images) {
     checkLimit('imageSide', Math.max(width, height));
-    total.bytes += archive.get(bytes).size;
+    total.bytes += sizeOf(bytes);
   }
   for (const object of project.objects) {
     if (object.kind !== 'mesh') continue;
@@ -32,12 +54,13 @@ export function checkDocument(project: Stored<Project>, archive: Archive): void 
     for (const surface of surfacesOf(object)) {
       if (!surface.materialIds.every((id) => materials.has(id)))
         throw damaged(`A material of ${object.name} is missing.`);
-      const size = measure(surface, archive);
+      const size = measure(surface, sizeOf);
       total.bytes += size.bytes;
       if (surface !== object.surface) continue;
       total.vertices += size.vertices;
       total.triangles += size.triangles;
     }
+    yield 0;
   }
   checkLimit('vertices', total.vertices);
   checkLimit('triangles', total.triangles);
@@ -55,11 +78,11 @@ function uniqueIds(items: readonly { id: string }[], what: string): Set<string> 
   return ids;
 }
 
-function measure({ mesh, layers, sculptMask }: Stored<Surface>, archive: Archive): Size {
+function measure({ mesh, layers, sculptMask }: Stored<Surface>, sizeOf: SizeOf): Size {
   checkLimit('layers', layers.length);
   uniqueIds(layers, 'layers');
   if (layers[0].mask) throw damaged('A Base layer has a mask.');
-  const countOf = (name: string, width: number): number => Math.floor(archive.get(name).size / width);
+  const countOf = (name: string, width: number): number => Math.floor(sizeOf(name) / width);
   const vertices = countOf(mesh.positions, 12);
   const faces = Math.max(0, countOf(mesh.faceStarts, 4) - 1);
   const corners = countOf(mesh.corners, 4);
@@ -69,7 +92,7 @@ function measure({ mesh, layers, sculptMask }: Stored<Surface>, archive: Archive
   let bytes = 0;
   const expect = (name: string | null | undefined, size: number): void => {
     if (typeof name !== 'string') return;
-    if (name !== NO_ENTRY && archive.get(name).size !== size) throw damaged(`${name} has the wrong length.`);
+    if (name !== NO_ENTRY && sizeOf(name) !== size) throw damaged(`${name} has the wrong length.`);
     bytes += size;
   };
   expect(mesh.positions, vertices * 12);

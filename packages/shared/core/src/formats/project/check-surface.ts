@@ -4,11 +4,16 @@ import { faceCount, vertexCount } from '../../mesh/mesh';
 import { damaged } from './damaged';
 import { allFinite } from './finite';
 
-const CHUNK = 200_000;
+const CHUNK = 50_000;
 
-/** Checks what is inside a surface's arrays, whose lengths are known to agree. */
-export function* checkSurface({ mesh, materialIds }: Surface): Job<void> {
-  const { positions, faceStarts, corners, uvs, slots } = mesh;
+/** By a mesh's corners, what they were last found to agree with. None of it is ever written in place. */
+const checked = new WeakMap<Uint32Array, unknown[]>();
+
+/** Checks a surface's indices, once its arrays' lengths are known to agree. */
+export function* checkFaces({ mesh, materialIds }: Surface): Job<void> {
+  const { faceStarts, corners, slots } = mesh;
+  const inputs = [faceStarts, slots, vertexCount(mesh), materialIds.length];
+  if (checked.get(corners)?.every((input, index) => input === inputs[index])) return;
   const faces = faceCount(mesh);
   if (faceStarts[0] !== 0 || faceStarts[faces] !== corners.length)
     throw damaged('Faces and corners disagree.');
@@ -21,6 +26,10 @@ export function* checkSurface({ mesh, materialIds }: Surface): Job<void> {
     if (!allBelow(corners, start, end, vertexCount(mesh)))
       throw damaged('A face uses a vertex that is not there.');
   });
+  checked.set(corners, inputs);
+}
+
+export function* checkFinite({ mesh: { positions, uvs } }: Surface): Job<void> {
   for (const floats of uvs ? [positions, uvs] : [positions]) {
     yield* inChunks(floats.length, CHUNK, (start, end) => {
       if (!allFinite(floats.subarray(start, end))) throw damaged('A coordinate is not a finite number.');

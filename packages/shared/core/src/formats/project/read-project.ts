@@ -7,20 +7,21 @@ import { FORMAT_VERSION } from '../../project/format-version';
 import { checkLimit, checkProjectLimits } from '../../project/limits';
 import type { ImageAsset } from '../../project/material';
 import type { Project, SceneObject } from '../../project/project';
-import { openArchive, readDocument, readThumbnail, type Archive } from './archive';
+import { imageSizeOf } from '../image-size';
+import { openArchive, readDocument, readThumbnail } from './archive';
 import { ArrayLoader } from './array-loader';
 import { sourceOf, type ByteSource } from './bytes';
-import { checkDocument } from './check-document';
-import { checkSurface } from './check-surface';
-import { damaged } from './damaged';
+import { checkedDocument } from './check-document';
+import { checkFaces, checkFinite } from './check-surface';
 import type { ProjectFile } from './project-file';
-import { documentSchema, NO_ENTRY, OBJECT_SCHEMAS, parsed, type Stored } from './schema';
+import { NO_ENTRY, type Stored } from './schema';
 
 /** Reads a project of any format up to `newestFormat`, or throws a `Refusal` that names the cause. */
 export function* readProject(source: ByteSource, newestFormat = FORMAT_VERSION): Job<ProjectFile> {
   const archive = yield* stage(0, 0.02, openArchive(source));
-  const { modifiedAt, ...stored } = yield* stage(0.02, 0.1, parseDocument(archive, newestFormat));
-  checkDocument(stored, archive);
+  const { version, json } = yield* stage(0.02, 0.04, readDocument(archive, newestFormat));
+  const checking = checkedDocument(json, version, (name) => archive.get(name).size);
+  const { modifiedAt, ...stored } = yield* stage(0.04, 0.1, checking);
   const thumbnail = yield* stage(0.1, 0.1, readThumbnail(archive));
   const project = yield* stage(0.1, 1, loadProject(stored, new ArrayLoader(archive, source.size)));
   checkProjectLimits(project);
@@ -32,27 +33,15 @@ export function projectFromBytes(bytes: Uint8Array): ProjectFile {
   return finish(readProject(sourceOf(bytes)));
 }
 
-function* parseDocument(
-  archive: Archive,
-  newestFormat: number,
-): Job<Stored<Project> & { modifiedAt: string }> {
-  const { version, json } = yield* readDocument(archive, newestFormat);
-  const objectSchema = OBJECT_SCHEMAS[version];
-  if (!objectSchema) throw damaged(`There is no format ${version}.`);
-  const document = parsed(documentSchema, json);
-  checkLimit('objects', document.objects.length);
-  const objects: Stored<SceneObject>[] = [];
-  for (const [index, object] of document.objects.entries()) {
-    objects.push(parsed(objectSchema, object, ['objects', index]));
-    yield index / document.objects.length;
-  }
-  return { ...document, objects };
-}
-
 function* loadProject(stored: Stored<Project>, arrays: ArrayLoader): Job<Project> {
   const images: ImageAsset[] = [];
-  for (const image of stored.images)
-    images.push({ ...image, bytes: yield* arrays.shared(Uint8Array, image.bytes) });
+  for (const image of stored.images) {
+    const bytes = yield* arrays.shared(Uint8Array, image.bytes);
+    // A decoder goes by the image's own header, whatever the document says.
+    const { width, height } = imageSizeOf(bytes) ?? image;
+    checkLimit('imageSide', Math.max(width, height));
+    images.push({ ...image, bytes });
+  }
   const kinds = new Map<string | null, string>(stored.objects.map(({ id, kind }) => [id, kind]));
   const objects: SceneObject[] = [];
   for (const object of stored.objects) {
@@ -107,6 +96,7 @@ function* loadSurface(stored: Stored<Surface>, arrays: ArrayLoader): Job<Surface
       ? new Uint8Array(vertexCount(mesh))
       : yield* arrays.own(Uint8Array, stored.sculptMask);
   const surface = { ...stored, mesh, layers, sculptMask };
-  yield* stage(arrays.progress, arrays.progress, checkSurface(surface));
+  for (const check of [checkFaces, checkFinite])
+    yield* stage(arrays.progress, arrays.progress, check(surface));
   return surface;
 }

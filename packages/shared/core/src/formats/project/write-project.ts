@@ -1,9 +1,14 @@
 import { strToU8 } from 'fflate';
-import { Refusal } from '../../errors/refusal';
+import { notAllowed, Refusal } from '../../errors/refusal';
 import { finish, stage, type Job } from '../../jobs/job';
 import { freezeArrays, type FrozenArrays } from '../../mesh/frozen-arrays';
+import { meshObjects } from '../../project/access';
 import { FORMAT_VERSION } from '../../project/format-version';
+import { storedSurfaces } from '../../project/limits';
+import type { Project } from '../../project/project';
 import { joinBytes, type ByteSink } from './bytes';
+import { checkedDocument } from './check-document';
+import { checkFaces } from './check-surface';
 import { checksumOf } from './checksums';
 import { finiteOrZero } from './finite';
 import { DOCUMENT_ENTRY, MOST_DOCUMENT_BYTES, THUMBNAIL_ENTRY, type ProjectFile } from './project-file';
@@ -53,18 +58,25 @@ function* addEntry(zip: ZipWriter, name: string, array: ArrayBufferView, frozen:
 /** One list item to a line, each a step of the job. */
 function* encodeDocument({ project, modifiedAt }: ProjectFile, arrays: Entries): Job<Uint8Array> {
   const { objects, materials, images, references, ...fields } = project;
-  const encode = (value: unknown): string => JSON.stringify(storedForm(value, '', arrays));
-  const pieces = [strToU8(encode({ formatVersion: FORMAT_VERSION, ...fields, modifiedAt }).slice(0, -1))];
+  const json = storedForm({ formatVersion: FORMAT_VERSION, ...fields, modifiedAt }, '', arrays) as Record<
+    string,
+    unknown
+  >;
+  const pieces = [strToU8(JSON.stringify(json).slice(0, -1))];
   for (const [index, { bytes, mimeType }] of images.entries())
     arrays.set(bytes, `images/${index}.${mimeType === 'image/png' ? 'png' : 'jpg'}`);
   for (const [key, items] of Object.entries({ materials, images, references, objects })) {
+    const list: unknown[] = [];
     pieces.push(strToU8(`,\n"${key}":[`));
     for (const [index, item] of items.entries()) {
-      pieces.push(strToU8(`${index === 0 ? '' : ','}\n${encode(item)}`));
-      yield key === 'objects' ? index / items.length : 0;
+      list.push(storedForm(item, '', arrays));
+      pieces.push(strToU8(`${index === 0 ? '' : ','}\n${JSON.stringify(list[index])}`));
+      yield 0;
     }
     pieces.push(strToU8(']'));
+    json[key] = list;
   }
+  yield* checkReopens(project, json, arrays);
   const document = joinBytes([...pieces, strToU8('}\n')]);
   if (document.length > MOST_DOCUMENT_BYTES)
     throw new Refusal(
@@ -73,6 +85,22 @@ function* encodeDocument({ project, modifiedAt }: ProjectFile, arrays: Entries):
       'A project can hold up to 128 MB of names and keys.',
     );
   return document;
+}
+
+/** Runs the reader's checks, so that a fault in some edit can never put an unreadable file in place of a good one. */
+function* checkReopens(project: Project, json: unknown, arrays: Entries): Job<void> {
+  const sizes = new Map<string, number>();
+  for (const [array, name] of arrays) if (sizes.set(name, array.byteLength).size % 256 === 0) yield 0;
+  try {
+    yield* checkedDocument(json, FORMAT_VERSION, (name) => sizes.get(name) ?? 0);
+    for (const object of meshObjects(project)) {
+      for (const surface of storedSurfaces(object)) yield* stage(1, 1, checkFaces(surface));
+      yield 1;
+    }
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw notAllowed("Couldn't save this project.", `${error.detail} Undo the last change to save it.`);
+  }
 }
 
 /** Replaces each typed array with the name of its entry. An array that several meshes share is stored once. */
