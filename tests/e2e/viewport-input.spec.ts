@@ -6,8 +6,8 @@ import { projectWith } from '../core/support/projects';
 import { expect, test } from './support/fixture';
 import { offset } from './support/input';
 import { button, openBuilt, savedProject } from './support/projects';
-import { expectAccessible, glCounts, viewportAtRest } from './support/screen';
-import { modelOnScreen } from './support/viewport';
+import { expectAccessible, glCounts, screenColors, viewportAtRest } from './support/screen';
+import { modelOnScreen, STAGE } from './support/viewport';
 
 const MIDDLE = { x: 195, y: 422 };
 const EMPTY_SPACE = { x: 40, y: 160 };
@@ -131,4 +131,22 @@ test('the Editor is accessible, and a mode that needs a mesh says so when there 
   await expectAccessible(page);
   await button(page, 'Go to Object mode').tap();
   await expect(page.getByRole('radio', { name: 'Object' })).toBeChecked();
+});
+
+test('the model is drawn again, and refitted, when the screen turns', async ({ page }) => {
+  await openBall(page);
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect
+      .poll(() => page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => canvas.width))
+      .toBe(width);
+    await viewportAtRest(page);
+    const colorAt = await screenColors(page);
+    const [red, , blue] = colorAt({ x: width / 2, y: height / 2 });
+    expect(red - blue, 'warm clay is in the middle').toBeGreaterThan(15);
+    expect(colorAt({ x: width / 2 + 40, y: 66 })).toEqual(STAGE);
+  }
 });

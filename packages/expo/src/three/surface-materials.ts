@@ -33,10 +33,14 @@ export class SurfaceMaterials {
   private unused: RawShaderMaterial[] = [];
 
   /** Guides are the wireframe, the sculpt mask and the selection's outline. */
-  show(look: Look, showsGuides: boolean): void {
+  show(look: Look, showsGuides: boolean, isUnderLines = false): void {
     this.shared.look.value = LOOK_NUMBERS[look];
     this.shared.showsGuides.value = showsGuides;
-    for (const material of this.made.values()) material.visible = showsGuides || material.name !== WIRE;
+    for (const material of this.made.values()) {
+      if (material.name === WIRE) material.visible = showsGuides;
+      // Faces step back for the lines that lie on them, and only then: it lets the far side speckle the silhouette.
+      else material.polygonOffset = isUnderLines;
+    }
   }
 
   surface(material: Material, image: GpuTexture | null, traits: Traits): RawShaderMaterial {
@@ -48,8 +52,6 @@ export class SurfaceMaterials {
       return shaderMaterial(SURFACE_VERTEX_SHADER, SURFACE_FRAGMENT_SHADER, {
         defines: { ...defines, TEXTURED: image !== null, CUT_OUT: alphaCutoff !== null },
         side: DoubleSide,
-        // Lines that lie on the surface are drawn over it.
-        polygonOffset: true,
         polygonOffsetFactor: 1,
         polygonOffsetUnits: 2,
         uniforms: {

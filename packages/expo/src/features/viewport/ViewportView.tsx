@@ -18,6 +18,7 @@ const WEB_PROPS = Platform.OS === 'web' ? { onContextLost: () => viewport.detach
 export function ViewportView(): ReactElement {
   const [gesture] = useState(createPointerGesture);
   const [size, setSize] = useState<Size | null>(null);
+  const [surface, setSurface] = useState<Size | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const outer = useRef<View>(null);
   const controlRef = useControlRef(LABEL);
@@ -29,6 +30,8 @@ export function ViewportView(): ReactElement {
   useEffect(() => {
     if (size && isShown) viewport.resize(size, pixelRatio);
   }, [size, pixelRatio, isShown]);
+  // A surface is cleared when it is resized, which a browser's does in an effect that runs just before this one.
+  useEffect(() => viewport.requestDraw(), [surface]);
   if (failure) throw failure.error;
 
   // A surface has the screen's own density, so a denser screen gets a smaller one, stretched.
@@ -62,7 +65,7 @@ export function ViewportView(): ReactElement {
                 style={{ flex: 1 }}
                 msaaSamples={0}
                 onContextCreate={(gl) => viewport.attach(gl)}
-                onLayout={() => viewport.requestDraw()}
+                onLayout={({ nativeEvent }) => setSurface(nativeEvent.layout)}
               />
             </View>
           ) : null}

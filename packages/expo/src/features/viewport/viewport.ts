@@ -231,7 +231,8 @@ class Viewport {
     const range = this.depthRange(shot);
     const tight = viewOf(shot, size, range);
     const wide = viewOf(shot, size, wideRange(range));
-    scenery.materials.show(useView.getState().look, true);
+    const { look, wireframe } = useView.getState();
+    scenery.materials.show(look, true, wireframe || scenery.among.children.length > 0);
     scenery.showGuides(true);
     scenery.grid.surround(this.navigator.focus.center, this.navigator.focus.radius);
     scenery.placeCameras(wide, wideRange(range)[0]);
