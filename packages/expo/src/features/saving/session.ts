@@ -72,6 +72,7 @@ export function beginSession({ file: { project, ...stored }, slot }: StoredProje
   const thumbnails = new Thumbnails(editor, stored.thumbnail !== null, (png) => autosave.setThumbnail(png));
   useSaving.setState({ ...IDLE, session: { editor, slot, autosave, thumbnails } });
   goToTab('Editor');
+  void refreshListings();
 }
 
 /** Closes the open project, dropping whatever is not saved. */
