@@ -20,6 +20,7 @@ export default {
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
   ],
   moduleNameMapper: {
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest/async-storage-mock',
   },
