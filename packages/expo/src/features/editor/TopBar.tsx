@@ -5,6 +5,7 @@ import { Segmented } from '../../components/Segmented';
 import { CONTROL_TEXT_GROWTH, Text } from '../../components/Text';
 import { useLayout } from '../../components/use-layout';
 import { setMode, useWorkspace } from '../../store/workspace';
+import { ExportButton } from '../export/ExportButton';
 import { LeaveButton } from '../saving/LeaveButton';
 import { SaveIndicator } from '../saving/SaveIndicator';
 import { floating } from './floating';
@@ -19,7 +20,6 @@ export function TopBar(): ReactElement {
   const mode = useWorkspace((state) => state.mode);
   const oneRow = wide || landscape;
   const saveState = <SaveIndicator />;
-  const exportButton = null;
   return (
     <View style={floating.area} className="gap-2 px-row pt-row">
       <View style={floating.area} className="flex-row items-center gap-2">
@@ -36,7 +36,7 @@ export function TopBar(): ReactElement {
         />
         <View style={floating.area} className="flex-1 flex-row justify-end gap-2">
           {oneRow ? <ViewControls /> : null}
-          {exportButton}
+          <ExportButton />
         </View>
       </View>
       {oneRow ? null : (

@@ -16,7 +16,7 @@ export function isColored(project: Project): boolean {
   );
 }
 
-function hasPaint({ colors }: PaintLayer): boolean {
+export function hasPaint({ colors }: PaintLayer): boolean {
   for (let alpha = 3, size = colors.length; alpha < size; alpha += 4) if (colors[alpha] !== 0) return true;
   return false;
 }

@@ -18,9 +18,13 @@ export function texelAt(texture: Texture, pixels: ImagePixels, u: number, v: num
 }
 
 function wrapped(coordinate: number, size: number, wrap: Wrap): number {
-  const pixel = Math.floor(coordinate * size);
+  return coordinate === 1 ? size - 1 : wrapPixel(Math.floor(coordinate * size), size, wrap);
+}
+
+/** The column or row that stands for one which may lie outside the image. */
+export function wrapPixel(pixel: number, size: number, wrap: Wrap): number {
   if (pixel >= 0 && pixel < size) return pixel;
-  if (wrap === 'clamp' || coordinate === 1) return clamp(pixel, 0, size - 1);
+  if (wrap === 'clamp') return clamp(pixel, 0, size - 1);
   const period = wrap === 'mirror' ? 2 * size : size;
   const within = ((pixel % period) + period) % period;
   return within < size ? within : period - 1 - within;

@@ -1,5 +1,6 @@
 import type { Job } from '../../../jobs/job';
 import { settled, type ByteSink } from '../bytes';
+import { crc32 } from './crc';
 import {
   DIRECTORY_ENTRY,
   END,
@@ -14,6 +15,8 @@ import {
 /** Small enough that a phone's blocking write stays far inside one frame. */
 const PIECE = 256 * 1024;
 const FIRST_OF_JANUARY_1980 = 0x21;
+/** An extra field's id that zip readers do not know, and so skip. */
+const PADDING_FIELD = 0x1986;
 
 export interface NewEntry {
   /** ASCII. */
@@ -24,10 +27,12 @@ export interface NewEntry {
   bytes(): Uint8Array;
 }
 
+type Listing = Omit<NewEntry, 'bytes'>;
+
 /** Writes a zip of stored entries, without seeking. Its jobs yield only to pause: their numbers mean nothing. */
 export class ZipWriter {
   private readonly sink: ByteSink;
-  private readonly listed: { entry: NewEntry; position: number }[] = [];
+  private readonly listed: { entry: Listing; position: number }[] = [];
   private piece = new Uint8Array(PIECE);
   private filled = 0;
   private position = 0;
@@ -42,6 +47,27 @@ export class ZipWriter {
     describe(viewOf(header), 4, entry);
     yield* this.put(header.length, () => header);
     yield* this.put(entry.size, entry.bytes);
+  }
+
+  /** Starts the content on a multiple of `alignment` bytes, by padding the header with an extra field. */
+  *addAligned(name: string, pieces: readonly Uint8Array[], alignment: number): Job<void> {
+    let [size, crc] = [0, 0];
+    for (const piece of pieces) {
+      for (let at = 0; at < piece.length; at += PIECE) {
+        crc = crc32(piece.subarray(at, at + PIECE), crc);
+        yield 0;
+      }
+      size += piece.length;
+    }
+    this.listed.push({ entry: { name, size, crc }, position: this.position });
+    const header = record(LOCAL_HEADER, name);
+    const spare = (alignment - ((this.position + header.length + 4) % alignment)) % alignment;
+    const padding = new Uint8Array(4 + spare);
+    viewOf(padding).setUint16(0, PADDING_FIELD, true);
+    viewOf(padding).setUint16(2, spare, true);
+    describe(viewOf(header), 4, { name, size, crc });
+    viewOf(header).setUint16(28, padding.length, true);
+    for (const piece of [header, padding, ...pieces]) yield* this.put(piece.length, () => piece);
   }
 
   *close(): Job<void> {
@@ -84,7 +110,7 @@ function record({ signature, size }: { signature: number; size: number }, name =
 }
 
 /** The fields that a local header and a directory entry share. */
-function describe(view: DataView, at: number, { name, size, crc }: NewEntry): void {
+function describe(view: DataView, at: number, { name, size, crc }: Listing): void {
   view.setUint16(at, 20, true);
   view.setUint16(at + 4, STORED, true);
   view.setUint16(at + 8, FIRST_OF_JANUARY_1980, true);

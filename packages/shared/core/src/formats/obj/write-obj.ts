@@ -1,0 +1,187 @@
+import { inChunks, stage, type Job } from '../../jobs/job';
+import { isMirroring } from '../../math/transform';
+import { clamp, type Vec3 } from '../../math/vector';
+import { faceCount, vertexCount, type Mesh } from '../../mesh/mesh';
+import { pickRows } from '../../mesh/weld/loose-mesh';
+import { isColored } from '../../project/coloring';
+import { evaluatePart } from '../../project/evaluate';
+import { compositeOf } from '../../project/paint';
+import { writeVertexColors } from '../export/corner-paint';
+import { aroundOrigin, forEachPart, gatherParts, longestSideOf } from '../export/scene';
+import type { ExportSource, Part } from '../export/scene';
+import { codeOf, MOST_DECIMALS, NUMBER_ROOM, putDecimal, putWhole, TextWriter } from '../export/text-writer';
+import { itemsByKey, splitMesh, splitNormals } from '../export/vertices';
+import type { ByteSink } from '../project/bytes';
+import { cageOf } from './cage';
+
+const [SPACE, LINE_FEED, SLASH, V, F] = [...' \n/vf'].map(codeOf);
+/** Of an object's size. That is about all that its positions hold. */
+const SIGNIFICANT_DIGITS = 7;
+/** Each byte as a space and a fraction with three decimals, which read back as the same byte. */
+const FRACTION_SIZE = 6;
+const FRACTIONS = Uint8Array.from(
+  Array.from({ length: 256 }, (_, byte) => ` ${(byte / 255).toFixed(3)}`).join(''),
+  codeOf,
+);
+
+/** The visible objects in world space, as polygons with UVs and sRGB vertex colours. */
+export function* writeObj(source: ExportSource, sink: ByteSink): Job<void> {
+  const parts = yield* stage(0, 0.1, gatherParts(source));
+  yield* stage(
+    0.1,
+    1,
+    new ObjWriter(source, sink).write(parts, () => 0),
+  );
+}
+
+/** The same, but before Subdivision Surface, whose level goes in a comment. */
+export function* writeSds(source: ExportSource, sink: ByteSink): Job<void> {
+  const cages = gatherParts(source, (object) => evaluatePart(object, cageOf(object).modifiers));
+  const parts = yield* stage(0, 0.1, cages);
+  yield* stage(
+    0.1,
+    1,
+    new ObjWriter(source, sink).write(parts, ({ object }) => cageOf(object).levels),
+  );
+}
+
+/** A line break would end the name, and a backslash at its end would join the next line to it. */
+function oneLine(name: string): string {
+  const spaced = [...name].map((letter) =>
+    letter < ' ' || '\x85\u2028\u2029'.includes(letter) ? ' ' : letter,
+  );
+  return spaced.join('').trim().replace(/\\$/, '\\_') || 'Object';
+}
+
+/** The lists that faces point into. `splitCorners` is each corner's row among its object's UVs and normals. */
+interface FaceLists {
+  readonly splitCorners: Uint32Array;
+  readonly firstPoint: number;
+  /** 0 for none. */
+  readonly firstUv: number;
+  readonly firstNormal: number;
+}
+
+class ObjWriter {
+  private readonly source: ExportSource;
+  private readonly text: TextWriter;
+  /** Some readers take colours only if every vertex has one. */
+  private readonly hasColors: boolean;
+  private readonly next = { point: 1, uv: 1, normal: 1 };
+
+  constructor(source: ExportSource, sink: ByteSink) {
+    this.source = source;
+    this.text = new TextWriter(sink);
+    this.hasColors = isColored(source.project);
+  }
+
+  *write(parts: readonly Part[], levelsOf: (part: Part) => number): Job<void> {
+    yield* forEachPart(parts, (part) => this.writePart(part, levelsOf(part)));
+    yield* this.text.flush();
+  }
+
+  private *writePart(part: Part, levels: number): Job<void> {
+    const { text, next } = this;
+    const { mesh } = part.surface;
+    const isMirrored = isMirroring(part.matrix);
+    const { positions, origin, bounds } = yield* stage(0, 0.05, aroundOrigin(part));
+    const magnitude = Math.ceil(Math.log10(longestSideOf(bounds) || 1));
+    const colors = this.hasColors ? yield* stage(0.05, 0.05, this.colorsOf(part)) : null;
+    text.add(`o ${oneLine(part.object.name)}\n`);
+    if (levels > 0) text.add(`# subdivision-surface levels=${levels}\n`);
+    const decimals = clamp(SIGNIFICANT_DIGITS - magnitude, 0, MOST_DECIMALS);
+    yield* stage(0.05, 0.5, writePoints(text, positions, origin, decimals, colors));
+
+    // A smoothing group says that all edges are smooth, or all hard. A mix needs normals.
+    const isFlat = mesh.hardEdges !== null && !mesh.hardEdges.includes(0);
+    const hardEdges = !isFlat && mesh.hardEdges?.includes(1) ? mesh.hardEdges : null;
+    const split = yield* stage(0.5, 0.55, splitMesh({ ...mesh, positions, tints: null, hardEdges }));
+    const lists = {
+      splitCorners: split.drawnCorners,
+      firstPoint: next.point,
+      firstUv: mesh.uvs ? next.uv : 0,
+      firstNormal: hardEdges ? next.normal : 0,
+    };
+    next.point += vertexCount(mesh);
+    if (mesh.uvs) {
+      const corners = yield* stage(0.55, 0.55, itemsByKey(split.count, split.drawnCorners, null));
+      const uvs = yield* stage(0.55, 0.55, pickRows(mesh.uvs, 2, corners));
+      for (let i = 1, size = uvs.length; i < size; i += 2) uvs[i] = 1 - uvs[i];
+      yield* stage(0.55, 0.6, text.addTuples(uvs, 2, 6, ['vt ', ' ', '\n']));
+      next.uv += split.count;
+    }
+    if (hardEdges) {
+      const normals = yield* stage(0.6, 0.6, splitNormals(split, isMirrored));
+      yield* stage(0.6, 0.65, text.addTuples(normals, 3, 4, ['vn ', ' ', '\n']));
+      next.normal += split.count;
+    }
+    text.add(isFlat ? 's off\n' : 's 1\n');
+    yield* stage(0.65, 1, writeFaces(text, mesh, lists, isMirrored));
+  }
+
+  private *colorsOf({ surface }: Part): Job<Uint8ClampedArray> {
+    const composite = compositeOf(this.source.project, surface, this.source.readImage);
+    const colors = new Uint8ClampedArray(composite.offset.length);
+    yield* inChunks(colors.length / 4, 32_768, (start, end) =>
+      writeVertexColors(composite, colors, start, end),
+    );
+    return colors;
+  }
+}
+
+function writePoints(
+  text: TextWriter,
+  positions: Float32Array,
+  origin: Vec3,
+  decimals: number,
+  colors: Uint8ClampedArray | null,
+): Job<void> {
+  return text.addRows(
+    positions.length / 3,
+    (start, end) => (end - start) * 4 * NUMBER_ROOM,
+    (bytes, at, start, end) => {
+      const fractions = FRACTIONS;
+      for (let vertex = start; vertex < end; vertex++) {
+        bytes[at++] = V;
+        for (let axis = 0; axis < 3; axis++) {
+          bytes[at] = SPACE;
+          at = putDecimal(bytes, at + 1, positions[vertex * 3 + axis] + origin[axis], decimals);
+        }
+        for (let channel = 0; colors !== null && channel < 3; channel++) {
+          let from = colors[vertex * 4 + channel] * FRACTION_SIZE;
+          for (const last = from + FRACTION_SIZE; from < last;) bytes[at++] = fractions[from++];
+        }
+        bytes[at++] = LINE_FEED;
+      }
+      return at;
+    },
+  );
+}
+
+function writeFaces(text: TextWriter, mesh: Mesh, lists: FaceLists, isMirrored: boolean): Job<void> {
+  const { faceStarts, corners } = mesh;
+  const { splitCorners, firstPoint, firstUv, firstNormal } = lists;
+  return text.addRows(
+    faceCount(mesh),
+    (start, end) => (faceStarts[end] - faceStarts[start]) * NUMBER_ROOM,
+    (bytes, at, start, end) => {
+      for (let face = start; face < end; face++) {
+        bytes[at++] = F;
+        const first = faceStarts[face];
+        for (let side = 0, sides = faceStarts[face + 1] - first; side < sides; side++) {
+          const corner = first + (isMirrored && side > 0 ? sides - side : side);
+          bytes[at] = SPACE;
+          at = putWhole(bytes, at + 1, firstPoint + corners[corner]);
+          if (firstUv + firstNormal === 0) continue;
+          bytes[at++] = SLASH;
+          if (firstUv > 0) at = putWhole(bytes, at, firstUv + splitCorners[corner]);
+          if (firstNormal === 0) continue;
+          bytes[at] = SLASH;
+          at = putWhole(bytes, at + 1, firstNormal + splitCorners[corner]);
+        }
+        bytes[at++] = LINE_FEED;
+      }
+      return at;
+    },
+  );
+}
