@@ -57,7 +57,17 @@ function findStray(
   points: number,
   restart: number,
 ): number {
-  for (let i = start; i < end; i++) if (sequence[i] >= points && sequence[i] !== restart) return sequence[i];
+  let i = start;
+  // Four at a time, since the loop itself costs as much as a test.
+  while (
+    i + 4 <= end &&
+    sequence[i] < points &&
+    sequence[++i] < points &&
+    sequence[++i] < points &&
+    sequence[++i] < points
+  )
+    i++;
+  for (; i < end; i++) if (sequence[i] >= points && sequence[i] !== restart) return sequence[i];
   return -1;
 }
 

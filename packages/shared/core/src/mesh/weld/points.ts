@@ -6,8 +6,6 @@ import { CHUNK } from './loose-mesh';
 
 /** A model this many times its own size from the origin has lost two of a float32's seven digits. */
 const FAR = 100;
-const NEGATIVE_ZERO = -0x80000000;
-const EXPONENT = 0x7f800000;
 
 export class NotFinite extends Error {}
 
@@ -41,6 +39,7 @@ export function* recentre(points: Float32Array | Float64Array): Job<Recentred> {
 }
 
 export interface MergedPoints {
+  /** It may be the points' own array. */
   readonly positions: Float32Array;
   /** For each point, the number of its position. */
   readonly vertexOf: Uint32Array;
@@ -51,13 +50,18 @@ export function* mergePoints(points: Float32Array): Job<MergedPoints> {
   const count = points.length / 3;
   const bits = new Int32Array(points.buffer, points.byteOffset, points.length);
   const table = new Uint32Array(tableSizeFor(count));
-  const distinct = new Int32Array(points.length);
   const vertexOf = new Uint32Array(count);
   let found = 0;
   yield* inChunks(count, CHUNK / 2, (start, end) => {
-    found = mergeRun(bits, table, distinct, vertexOf, found, start, end);
+    found = mergeRun(points, bits, table, vertexOf, found, start, end);
   });
-  return { positions: new Float32Array(distinct.buffer, 0, found * 3), vertexOf };
+  if (found === count) return { positions: points, vertexOf };
+  const positions = new Float32Array(found * 3);
+  let copied = 0;
+  yield* inChunks(count, CHUNK, (start, end) => {
+    copied = copyFirsts(points, vertexOf, positions, copied, start, end);
+  });
+  return { positions, vertexOf };
 }
 
 /** A power of two that leaves a hash table at most half full. */
@@ -65,44 +69,61 @@ export function tableSizeFor(entries: number): number {
   return 2 ** Math.ceil(Math.log2(entries * 2 + 1));
 }
 
+/** The table holds, plus one, the first point at each position. */
 function mergeRun(
+  points: Float32Array,
   bits: Int32Array,
   table: Uint32Array,
-  distinct: Int32Array,
   vertexOf: Uint32Array,
   found: number,
   start: number,
   end: number,
 ): number {
   const mask = table.length - 1;
-  const negativeZero = NEGATIVE_ZERO;
-  const exponent = EXPONENT;
-  for (let point = start, i = start * 3; point < end; point++) {
-    let x = bits[i++];
-    let y = bits[i++];
-    let z = bits[i++];
-    if (x === negativeZero) x = 0;
-    if (y === negativeZero) y = 0;
-    if (z === negativeZero) z = 0;
-    // Fractional factors bring the high bits down: round numbers differ in nothing else.
-    let slot = (x * 1236.0679775 + y * 39916.8017723 + z * 211953.3271494) & mask;
-    let entry = table[slot];
-    while (entry !== 0) {
+  for (let point = start, i = start * 3; point < end; point++, i += 3) {
+    const x = points[i];
+    const y = points[i + 1];
+    const z = points[i + 2];
+    if ((x + y + z) * 0 !== 0) throw new NotFinite();
+    // Fractional factors bring the high bits down: round numbers differ in nothing else. -0 must hash as 0.
+    let slot =
+      ((x && bits[i]) * 1236.0679775 +
+        (y && bits[i + 1]) * 39916.8017723 +
+        (z && bits[i + 2]) * 211953.3271494) &
+      mask;
+    for (;;) {
+      const entry = table[slot];
+      if (entry === 0) {
+        table[slot] = point + 1;
+        vertexOf[point] = found++;
+        break;
+      }
       const at = entry * 3;
-      if (distinct[at - 3] === x && distinct[at - 2] === y && distinct[at - 1] === z) break;
+      if (points[at - 3] === x && points[at - 2] === y && points[at - 1] === z) {
+        vertexOf[point] = vertexOf[entry - 1];
+        break;
+      }
       slot = (slot + 1) & mask;
-      entry = table[slot];
     }
-    if (entry === 0) {
-      if ((x & exponent) === exponent || (y & exponent) === exponent || (z & exponent) === exponent)
-        throw new NotFinite();
-      const at = found * 3;
-      distinct[at] = x;
-      distinct[at + 1] = y;
-      distinct[at + 2] = z;
-      table[slot] = entry = ++found;
-    }
-    vertexOf[point] = entry - 1;
   }
   return found;
+}
+
+function copyFirsts(
+  points: Float32Array,
+  vertexOf: Uint32Array,
+  positions: Float32Array,
+  copied: number,
+  start: number,
+  end: number,
+): number {
+  for (let point = start, to = copied * 3; point < end; point++) {
+    if (vertexOf[point] !== copied) continue;
+    const from = point * 3;
+    positions[to++] = points[from];
+    positions[to++] = points[from + 1];
+    positions[to++] = points[from + 2];
+    copied++;
+  }
+  return copied;
 }

@@ -38,6 +38,8 @@ function* byNormals(
   vertexOfRow: Uint32Array | null,
 ): Job<Uint8Array | null> {
   const { values, rows } = normals;
+  const isOneEach = vertexOfRow?.length === vertexCount(geometry);
+  if (isOneEach && !(yield* lacksAny(values))) return null;
   const isSplit = new Uint8Array(vertexCount(geometry));
   const firstRows = new Uint32Array(isSplit.length);
   const users = vertexOfRow ?? geometry.corners;
@@ -58,6 +60,18 @@ function* byNormals(
     return isMissing(values, rows[lowA]) || isMissing(values, rows[lowB]) ? meetSharply(faceA, faceB) : true;
   };
   return yield* stage(0.2, 1, markEdges(geometry, isSplit, isSharp));
+}
+
+function* lacksAny(normals: Float32Array): Job<boolean> {
+  let found = false;
+  yield* inChunks(normals.length / 3, 2 * CHUNK, (start, end) => {
+    const values = normals;
+    for (let row = start; row < end; row++) {
+      const x = values[row * 3];
+      if (!(x * x > 0) && isMissing(values, row)) found = true;
+    }
+  });
+  return found;
 }
 
 /** Marks and counts the vertices that have several normals, or none. With no `rows`, user i has row i. */
