@@ -20,7 +20,8 @@ import { raycast } from '@sculpt/core/spatial/raycast';
 import { meshBounds, treeOf } from '@sculpt/core/spatial/tree';
 import { Ray, Triangle, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
-import { facesOf, messy, moved, pointsOf, sheet, VARIED_MESHES } from '../support/meshes-to-brush';
+import { facesOf, pointsOf } from '../support/mesh-checks';
+import { messy, moved, sheet, VARIED_MESHES } from '../support/meshes-to-brush';
 import { seededRandom } from '../support/random';
 
 describe.each(Object.entries(VARIED_MESHES))('%s', (_, make) => {

@@ -1,8 +1,9 @@
 import { finish } from '@sculpt/core/jobs/job';
 import type { Vec3 } from '@sculpt/core/math/vector';
-import { faceCount, faceVertices, NO_ATTRIBUTES, packFaces, type Mesh } from '@sculpt/core/mesh/mesh';
+import { NO_ATTRIBUTES, packFaces, type Mesh } from '@sculpt/core/mesh/mesh';
 import { createShape, quadSphere } from '@sculpt/core/mesh/shapes';
 import { orderSpatially } from '@sculpt/core/mesh/spatial-order';
+import { facesOf, pointsOf } from './mesh-checks';
 import { seededRandom } from './random';
 
 export function meshFrom(
@@ -12,16 +13,6 @@ export function meshFrom(
   const mesh = { ...NO_ATTRIBUTES, ...packFaces(faces), positions: Float32Array.from(points.flat()) };
   return finish(orderSpatially(mesh)).mesh;
 }
-
-export const pointsOf = ({ positions }: Mesh) =>
-  Array.from({ length: positions.length / 3 }, (_, v): Vec3 => [
-    positions[v * 3],
-    positions[v * 3 + 1],
-    positions[v * 3 + 2],
-  ]);
-
-export const facesOf = (mesh: Mesh) =>
-  Array.from({ length: faceCount(mesh) }, (_, f) => faceVertices(mesh, f));
 
 export const moved = (mesh: Mesh, move: (point: Vec3) => Vec3) =>
   meshFrom(pointsOf(mesh).map(move), facesOf(mesh));

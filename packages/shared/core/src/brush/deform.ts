@@ -8,12 +8,20 @@ import type { Plane, RestSurface } from './rest-surface';
 export function translate(stamp: Stamp, positions: Float32Array, from: Float32Array, shift: Vec3): void {
   const { vertices, weights, count, sway } = stamp;
   const { 0: x, 1: y, 2: z } = shift;
-  for (let i = 0; i < count; i++) {
+  let shiftX = x;
+  let shiftY = y;
+  let shiftZ = z;
+  for (let i = 0; i < count; i += 1) {
+    if (sway) {
+      shiftX = x * sway[i * 3];
+      shiftY = y * sway[i * 3 + 1];
+      shiftZ = z * sway[i * 3 + 2];
+    }
     const at = vertices[i] * 3;
     const weight = weights[i];
-    positions[at] = from[at] + (sway ? x * sway[i * 3] : x) * weight;
-    positions[at + 1] = from[at + 1] + (sway ? y * sway[i * 3 + 1] : y) * weight;
-    positions[at + 2] = from[at + 2] + (sway ? z * sway[i * 3 + 2] : z) * weight;
+    positions[at] = from[at] + shiftX * weight;
+    positions[at + 1] = from[at + 1] + shiftY * weight;
+    positions[at + 2] = from[at + 2] + shiftZ * weight;
   }
 }
 

@@ -25,8 +25,8 @@ export class Footprint {
   }
 }
 
-/** The runs that may have a vertex in the ball or next to one, in order. */
-export function runsNear(tree: Tree, { center, radius, stretch }: Ball): Int32Array {
+/** The runs that may have a vertex in the ball or next to one. */
+export function runsNear(tree: Tree, { center, radius, stretch }: Ball): number[] {
   const runs: number[] = [];
   const limit = radius * radius;
   const visit = (run: number): number => {
@@ -34,15 +34,14 @@ export function runsNear(tree: Tree, { center, radius, stretch }: Ball): Int32Ar
     return limit;
   };
   searchTree(tree, gapFromPoint(tree, center, stretch), visit, limit);
-  return new Int32Array(runs).sort();
+  return runs;
 }
 
 /**
  * Appends a run's vertices that are in the ball. Their weights fall from 1 to 0 with no slope at either end.
  * Returns a bit for each vertex of the run that is in the ball or could be next to one that is.
- * With a stride, it looks only at the vertices whose numbers are multiples of it.
  */
-export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footprint, stride = 1): number {
+export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footprint): number {
   const { positions } = tree.mesh;
   const { vertices, weights } = footprint;
   const { 0: x, 1: y, 2: z } = ball.center;
@@ -51,26 +50,25 @@ export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footpri
   const perZ = ball.stretch[2] / ball.radius;
   const most = perX > perY ? (perX > perZ ? perX : perZ) : perY > perZ ? perY : perZ;
   const rim = 1 + tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6] * most;
-  const squaredRim = rim * rim;
+  const beyondRim = 1 - rim * rim;
   const start = run << RUN_SHIFT;
   const end = start + RUN_SIZE < tree.count ? start + RUN_SIZE : tree.count;
   let { count } = footprint;
-  let near = 0;
-  for (let vertex = start + stride - 1 - ((start + stride - 1) % stride); vertex < end; vertex += stride) {
+  let far = end - start < RUN_SIZE ? -1 << end : 0;
+  for (let vertex = start; vertex < end; vertex += 1) {
     const at = vertex * 3;
     const dx = (positions[at] - x) * perX;
     const dy = (positions[at + 1] - y) * perY;
     const dz = (positions[at + 2] - z) * perZ;
-    const squared = dx * dx + dy * dy + dz * dz;
-    if (squared > squaredRim) continue;
-    near |= 1 << vertex;
-    if (squared >= 1) continue;
-    vertices[count] = vertex;
-    weights[count] = (1 - squared) * (1 - squared);
-    count += 1;
+    const inside = 1 - dx * dx - dy * dy - dz * dz;
+    if (inside > 0) {
+      vertices[count] = vertex;
+      weights[count] = inside * inside;
+      count += 1;
+    } else if (inside < beyondRim) far |= 1 << vertex;
   }
   footprint.count = count;
-  return near;
+  return ~far;
 }
 
 /** The weight that `weighRun` gives at a squared distance, in radii. */

@@ -8,8 +8,8 @@ import { mirrorsOf, times, type Dab, type Tool, type Workpiece } from './dab';
 import { Footprint, runsNear, weighRun } from './footprint';
 import type { Ink } from './inks';
 
-/** Paint is solid where the falloff is above this: out to about half of the radius. */
-const SOLID_FROM = 0.55;
+/** Paint is solid where the falloff is above this: out to about 0.6 of the radius. */
+const SOLID_FROM = 0.42;
 
 export interface Canvas {
   readonly values: Uint8Array;
@@ -27,6 +27,8 @@ interface PaintedRun {
   readonly before: Uint8Array;
   /** Per vertex, from 0 to 255. */
   readonly coverage: Uint8Array;
+  /** No vertex has less, so a dab no stronger has nothing to add. */
+  least: number;
 }
 
 /**
@@ -57,6 +59,7 @@ export class Painter implements Tool {
     const { tree, raised, changed } = this;
     const { values, medium, visibilityFrom } = this.canvas;
     const ink = 'ink' in medium ? medium.ink : null;
+    const full = levelOf(dab.strength);
     for (const mirror of this.mirrors) {
       const ball = { center: times(dab.center, mirror), radius: dab.radius, stretch: this.work.stretch };
       const runs = runsNear(tree, ball);
@@ -64,14 +67,16 @@ export class Painter implements Tool {
       visibility?.lookAt(ball.center, dab.radius);
       for (let i = 0, size = runs.length; i < size; i++) {
         const run = runs[i];
+        const known = this.runs.get(run);
+        if (known && known.least >= full) continue;
         raised.count = 0;
         weighRun(tree, run, ball, raised);
         if (raised.count === 0) continue;
-        const { before, coverage } = this.runs.get(run) ?? this.remember(run);
-        const members = raiseCoverage(raised, coverage, dab.strength, visibility);
+        const painted = known ?? this.remember(run);
+        const members = raiseCoverage(raised, painted, full, visibility);
         if (members === 0) continue;
         changed.add(run, members);
-        if (ink) ink(values, before, raised);
+        if (ink) ink(values, painted.before, raised);
         else this.inThisDab.add(run, members);
       }
     }
@@ -105,6 +110,7 @@ export class Painter implements Tool {
     const painted = {
       before: values.slice(start * stride, end * stride),
       coverage: new Uint8Array(RUN_SIZE),
+      least: 0,
     };
     this.runs.set(run, painted);
     this.work.preserve(start, end);
@@ -112,34 +118,43 @@ export class Painter implements Tool {
   }
 }
 
-/** Keeps the vertices whose coverage rises, with that coverage as their weight. Returns a bit for each. */
+/** A strength as a coverage byte. The faintest still leaves a mark. */
+export const levelOf = (strength: number): number =>
+  strength > 0 ? Math.max(1, Math.round(strength * 255)) : 0;
+
+/** Keeps the run's vertices whose coverage rises, with that coverage as their weight. Returns a bit for each. */
 function raiseCoverage(
   footprint: Footprint,
-  coverage: Uint8Array,
-  strength: number,
+  painted: PaintedRun,
+  full: number,
   visibility: Visibility | null,
 ): number {
   const { vertices, weights, count } = footprint;
-  const full = strength > 0 && strength * 255 < 1 ? 1 : strength * 255;
+  const { coverage } = painted;
+  const start = vertices[0] & -RUN_SIZE;
   let kept = 0;
   let members = 0;
-  for (let i = 0, within = RUN_SIZE - 1, solid = SOLID_FROM; i < count; i++) {
+  let least = count < RUN_SIZE ? 0 : full;
+  const seen = visibility ? visibility.seenAmong(vertices, count) : -1;
+  for (let i = 0, perWeight = 1 / SOLID_FROM, isAllSeen = seen === -1; i < count; i += 1) {
     const vertex = vertices[i];
-    const share = weights[i] / solid;
-    const level = ((share < 1 ? share * (2 - share) * full : full) + 0.5) | 0;
-    if (level <= coverage[vertex & within]) continue;
-    if (visibility !== null && !visibility.sees(vertex)) continue;
-    coverage[vertex & within] = level;
+    const share = weights[i] * perWeight;
+    const level = share < 1 ? share * (2 - share) * full + 0.5 : full;
+    if (level < least) least = 0;
+    if (level < coverage[vertex - start] + 1 || (!isAllSeen && !(seen & (1 << vertex)))) continue;
+    coverage[vertex - start] = level;
     members |= 1 << vertex;
     vertices[kept] = vertex;
-    weights[kept] = level / 255;
+    weights[kept] = coverage[vertex - start] / 255;
     kept += 1;
   }
+  if (least > painted.least && seen === -1) painted.least = least;
   footprint.count = kept;
   return members;
 }
 
-function spendCoverage(run: number, { coverage }: PaintedRun, footprint: Footprint): void {
+function spendCoverage(run: number, painted: PaintedRun, footprint: Footprint): void {
+  const { coverage } = painted;
   const { vertices, weights } = footprint;
   let { count } = footprint;
   for (let i = 0, start = run << RUN_SHIFT, size = RUN_SIZE; i < size; i++) {
@@ -149,4 +164,5 @@ function spendCoverage(run: number, { coverage }: PaintedRun, footprint: Footpri
   }
   footprint.count = count;
   coverage.fill(0);
+  painted.least = 0;
 }

@@ -5,13 +5,13 @@ import { revisionOf } from '../mesh/revision';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import { treeOf, type Tree } from '../spatial/tree';
 import type { Dab, Workpiece } from './dab';
-import { Footprint, weighRun, type Ball } from './footprint';
+import { falloff, type Ball, type Footprint } from './footprint';
 
 /** A vertex takes all of a dab while the cosine between their normals is above the first, and none below the second. */
 const FACING = 0.1;
 const AVERTED = -0.5;
 /** About how many vertices a dab's plane is averaged from. */
-const PLANE_SAMPLES = 96;
+const PLANE_SAMPLES = 64;
 
 export interface Plane {
   readonly point: Vec3;
@@ -25,6 +25,11 @@ interface RunAtRest {
   /** How far any of them is from the first. */
   readonly spread: number;
   readonly isMasked: boolean;
+}
+
+function facingShare(cosine: number): number {
+  const share = cosine >= FACING ? 1 : cosine > AVERTED ? (cosine - AVERTED) / (FACING - AVERTED) : 0;
+  return share * share * (3 - 2 * share);
 }
 
 /** The copy of the positions that was sculpted last, and no others. */
@@ -63,7 +68,6 @@ export class RestSurface {
   private readonly mask: Uint8Array;
   private readonly liveNormals: Float32Array;
   private readonly runs = new Map<number, RunAtRest>();
-  private readonly samples = new Footprint();
 
   constructor(work: Workpiece, tree: Tree, mask: Uint8Array) {
     this.work = work;
@@ -93,30 +97,35 @@ export class RestSurface {
     for (let i = from, within = RUN_SIZE - 1; i < count; i++) {
       const at = (vertices[i] & within) * 3;
       const cosine = normals[at] * x + normals[at + 1] * y + normals[at + 2] * z;
-      if (cosine >= facing) continue;
-      const share = cosine > AVERTED ? (cosine - AVERTED) / (facing - AVERTED) : 0;
-      weights[i] *= share * share * (3 - 2 * share);
+      if (cosine < facing) weights[i] *= facingShare(cosine);
     }
   }
 
   /** The plane that the near side of the surface under a dab lies along. */
-  planeUnder(dab: Dab, ball: Ball, runs: Int32Array): Plane {
-    const { samples, tree } = this;
-    const { positions } = tree.mesh;
+  planeUnder(dab: Dab, ball: Ball, runs: readonly number[]): Plane {
+    const { count, mesh } = this.tree;
+    const { positions } = mesh;
     const { 0: towardX, 1: towardY, 2: towardZ } = scale(dab.normal, dab.side);
+    const { 0: centerX, 1: centerY, 2: centerZ } = ball.center;
+    const { 0: perX, 1: perY, 2: perZ } = scale(ball.stretch, 1 / ball.radius);
+    // About half of the runs' vertices are in the ball. An odd stride does not fall in step with their order.
     const stride = Math.ceil((runs.length * RUN_SIZE) / 2 / PLANE_SAMPLES) | 1;
-    let [total, x, y, z, nx, ny, nz] = [0, 0, 0, 0, 0, 0, 0];
-    for (let index = 0, size = runs.length; index < size; index++) {
-      samples.count = 0;
-      weighRun(tree, runs[index], ball, samples, stride);
-      if (samples.count === 0) continue;
-      const { normals } = this.touch(runs[index]);
-      for (let i = 0, { vertices, weights, count } = samples; i < count; i++) {
-        const from = (vertices[i] & (RUN_SIZE - 1)) * 3;
-        const cosine = normals[from] * towardX + normals[from + 1] * towardY + normals[from + 2] * towardZ;
-        if (cosine <= AVERTED) continue;
-        const weight = weights[i] * (cosine < FACING ? (cosine - AVERTED) / (FACING - AVERTED) : 1);
-        const at = vertices[i] * 3;
+    let { 0: total, 1: x, 2: y, 3: z, 4: nx, 5: ny, 6: nz } = [0, 0, 0, 0, 0, 0, 0];
+    for (let i = 0, size = runs.length; i < size; i++) {
+      const start = runs[i] << RUN_SHIFT;
+      const end = start + RUN_SIZE < count ? start + RUN_SIZE : count;
+      for (let vertex = start + stride - 1 - (start % stride); vertex < end; vertex += stride) {
+        const at = vertex * 3;
+        const dx = (positions[at] - centerX) * perX;
+        const dy = (positions[at + 1] - centerY) * perY;
+        const dz = (positions[at + 2] - centerZ) * perZ;
+        let weight = falloff(dx * dx + dy * dy + dz * dz);
+        if (weight === 0) continue;
+        const { normals } = this.touch(runs[i]);
+        const from = (vertex - start) * 3;
+        weight *= facingShare(
+          normals[from] * towardX + normals[from + 1] * towardY + normals[from + 2] * towardZ,
+        );
         total += weight;
         x += positions[at] * weight;
         y += positions[at + 1] * weight;

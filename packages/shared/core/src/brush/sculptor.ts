@@ -16,13 +16,13 @@ export type ShapingBrush = Exclude<SculptBrush, 'mask'>;
 /** At full strength, how far one dab moves its middle, in radii. About seven dabs' worth pass over each point. */
 const PULL_HEIGHT = 0.08;
 const INFLATE_HEIGHT = 0.06;
-const CREASE_DEPTH = 0.11;
+const CREASE_DEPTH = 0.1;
 /** At full strength, how thick a layer one stroke of Clay lays, in radii. */
 const CLAY_THICKNESS = 0.32;
 /** At full strength, the share of the way that one dab goes. */
 const CLAY_RATE = 0.45;
 const FLATTEN_RATE = 0.6;
-const PINCH_RATE = 0.3;
+const PINCH_RATE = 0.2;
 const SMOOTH_RATE = 2;
 
 /** Moves vertices. */
@@ -62,7 +62,7 @@ export class Sculptor implements Tool {
 
   flush(): VertexRanges {
     const { stale, touched } = this;
-    updateNormals(this.work.mesh, stale);
+    updateNormals(this.work.mesh, stale.toSpans());
     const ranges = stale.toRanges();
     stale.runs.forEach((run) => touched.add(run, 1));
     stale.clear();

@@ -76,7 +76,7 @@ export const BRUSH_DEFAULTS: Readonly<
   smooth: { radius: 40, strength: 0.7 },
   grab: { radius: 70, strength: 1 },
   clay: { radius: 36, strength: 0.5 },
-  crease: { radius: 24, strength: 0.5 },
+  crease: { radius: 32, strength: 0.5 },
   flatten: { radius: 40, strength: 0.5 },
   inflate: { radius: 40, strength: 0.5 },
   mask: { radius: 30, strength: 1 },

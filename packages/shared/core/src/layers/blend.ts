@@ -1,35 +1,18 @@
-import type { BlendMode, PaintLayer } from './layer';
+import type { PaintLayer } from './layer';
+
+/** The modes whose result is not a straight line in the colour below. `accumulate` works out the others itself. */
+type BentMode = 'overlay' | 'add';
 
 /** One channel of `color` blended over `below`; all three are from 0 to 255. */
-export function blendChannel(mode: BlendMode, below: number, color: number): number {
-  switch (mode) {
-    case 'normal':
-      return color;
-    case 'multiply':
-      return (below * color) / 255;
-    case 'screen':
-      return below + color - (below * color) / 255;
-    case 'overlay':
-      return below < 127.5 ? (2 * below * color) / 255 : 255 - (2 * (255 - below) * (255 - color)) / 255;
-    case 'add':
-      return below + color < 255 ? below + color : 255;
-  }
+export function blendChannel(mode: BentMode, below: number, color: number): number {
+  if (mode === 'add') return below + color < 255 ? below + color : 255;
+  return below < 127.5 ? (2 * below * color) / 255 : 255 - (2 * (255 - below) * (255 - color)) / 255;
 }
 
 /** How fast `blendChannel` rises with `below`, which is how much of a texture's detail shows through. */
-export function blendSlope(mode: BlendMode, below: number, color: number): number {
-  switch (mode) {
-    case 'normal':
-      return 0;
-    case 'multiply':
-      return color / 255;
-    case 'screen':
-      return 1 - color / 255;
-    case 'overlay':
-      return (2 * (below < 127.5 ? color : 255 - color)) / 255;
-    case 'add':
-      return below + color < 255 ? 1 : 0;
-  }
+export function blendSlope(mode: BentMode, below: number, color: number): number {
+  if (mode === 'add') return below + color < 255 ? 1 : 0;
+  return (2 * (below < 127.5 ? color : 255 - color)) / 255;
 }
 
 export function isShown(layer: PaintLayer): boolean {

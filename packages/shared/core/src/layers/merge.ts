@@ -1,7 +1,7 @@
 import { notAllowed } from '../errors/refusal';
 import { inChunks, type Job } from '../jobs/job';
-import { coverageAt, isShown } from './blend';
-import { accumulate, createAccumulator, loadBackdrop, RUN_LENGTH, type Backdrop } from './composite';
+import { accumulate, BATCH_SIZE, batchOf, createAccumulator, type Backdrop } from './accumulate';
+import { coverageAt } from './blend';
 import type { BlendMode, PaintLayer } from './layer';
 
 export interface Merged {
@@ -41,21 +41,20 @@ function* merge(
   const [lowest] = group;
   const sharedMode = group.every(({ blend }) => blend === lowest.blend) ? lowest.blend : null;
   const neutral = sharedMode && NEUTRAL[sharedMode];
-  const under = neutral ? [] : layers.slice(0, layers.indexOf(lowest)).filter(isShown);
+  const under = neutral ? [] : layers.slice(0, layers.indexOf(lowest));
   const mayFlatten = backdrop.varies && !neutral;
   const sums = createAccumulator(mayFlatten);
   const colors = new Uint8Array(lowest.colors.length);
   let flattensDetail = false;
 
-  yield* inChunks(colors.length / 4, RUN_LENGTH, (start, end) => {
-    loadBackdrop(sums, neutral || backdrop, start, end);
-    for (const layer of under) accumulate(sums, layer, start, end);
+  yield* inChunks(colors.length / 4, BATCH_SIZE, (start, end) => {
+    accumulate(sums, neutral || backdrop, under, batchOf(start, end));
     const below = sums.colors.slice();
     const uncovered = new Float32Array(end - start).fill(1);
     for (const layer of group) {
       if (sums.gains && layer.blend !== 'normal')
         flattensDetail ||= coversDetail(layer, sums.gains, start, end);
-      accumulate(sums, layer, start, end);
+      accumulate(sums, null, [layer], batchOf(start, end));
       uncover(uncovered, layer, start, end);
     }
     solveColors(colors.subarray(start * 4, end * 4), below, sums.colors, uncovered);

@@ -1,4 +1,5 @@
-const SIDE_BITS = 7;
+/** In cells; a power of two. */
+const SIDE = 128;
 /** A face that covers more cells than this is kept in one list that every question reads. */
 const MOST_CELLS = 256;
 /** Faces overlap by this share of their size, so that no point shows between two of them. */
@@ -16,9 +17,10 @@ function grown<Values extends Float64Array | Int32Array>(values: Values, needed:
  */
 export class DepthGrid {
   points = new Float64Array(3 * 4096);
-  private pointsEnd = 0;
+  /** Points start at 1, 4, 7 and so on, which leaves 0 and every multiple of 3 free to mean none. */
+  private pointsEnd = 1;
   /** Per cell, where its newest entry starts, or 0. The cell after the last is for wide faces. */
-  private readonly heads = new Int32Array((1 << (2 * SIDE_BITS)) + 1);
+  private readonly heads = new Int32Array(SIDE * SIDE + 1);
   /** An entry is where a face starts in `faces`, then where the cell's next entry starts. */
   private entries = new Int32Array(2 * 16_384);
   private entriesEnd = 2;
@@ -40,46 +42,57 @@ export class DepthGrid {
       this.faces = grown(this.faces, this.facesEnd + count * 4);
     this.faces.set(corners.subarray(0, count * 4), this.facesEnd);
     const { points, heads, faces } = this;
-    const bits = SIDE_BITS;
-    const wrap = (1 << bits) - 1;
+    const side = SIDE;
+    const wrap = side - 1;
     const most = MOST_CELLS;
     let { entries, entriesEnd } = this;
     let room = entries.length - 2 * most;
     const end = this.facesEnd + count * 4;
     for (let face = this.facesEnd; face < end; face += 4) {
-      let left = points[faces[face]];
-      let top = points[faces[face] + 1];
+      const a = faces[face];
+      const b = faces[face + 1];
+      const c = faces[face + 2];
+      const d = faces[face + 3];
+      let left = points[a];
       let right = left;
+      let next = points[b];
+      if (next < left) left = next;
+      else right = next;
+      if ((next = points[c]) < left) left = next;
+      else if (next > right) right = next;
+      if ((next = points[d]) < left) left = next;
+      else if (next > right) right = next;
+      let top = points[a + 1];
       let bottom = top;
-      for (let corner = face + 1; corner < face + 4; corner++) {
-        const at = faces[corner];
-        const x = points[at];
-        const y = points[at + 1];
-        if (x < left) left = x;
-        else if (x > right) right = x;
-        if (y < top) top = y;
-        else if (y > bottom) bottom = y;
-      }
+      if ((next = points[b + 1]) < top) top = next;
+      else bottom = next;
+      if ((next = points[c + 1]) < top) top = next;
+      else if (next > bottom) bottom = next;
+      if ((next = points[d + 1]) < top) top = next;
+      else if (next > bottom) bottom = next;
       if (entriesEnd > room) {
         entries = this.entries = grown(entries, entries.length);
         room = entries.length - 2 * most;
       }
-      if (!((right - left + 2) * (bottom - top + 2) <= most)) {
-        entries[entriesEnd] = face;
-        entries[entriesEnd + 1] = heads[1 << (2 * bits)];
-        heads[1 << (2 * bits)] = entriesEnd;
-        entriesEnd += 2;
-        continue;
-      }
-      for (let row = top | 0, lastRow = bottom | 0, lastColumn = right | 0; row <= lastRow; row++) {
-        for (let column = left | 0, line = (row & wrap) << bits; column <= lastColumn; column++) {
-          const cell = line | (column & wrap);
+      const isWide = !((right - left + 2) * (bottom - top + 2) <= most);
+      // A wide face goes in the one cell of a row past the last.
+      const firstColumn = isWide ? 0 : left | 0;
+      const lastColumn = isWide ? 0 : right | 0;
+      const lastRow = isWide ? 0 : bottom | 0;
+      let row = isWide ? 0 : top | 0;
+      do {
+        const line = (isWide ? side : row & wrap) * side;
+        let column = firstColumn;
+        do {
+          const cell = line + (column & wrap);
           entries[entriesEnd] = face;
           entries[entriesEnd + 1] = heads[cell];
           heads[cell] = entriesEnd;
           entriesEnd += 2;
-        }
-      }
+          column += 1;
+        } while (column <= lastColumn);
+        row += 1;
+      } while (row <= lastRow);
     }
     this.entriesEnd = entriesEnd;
     this.facesEnd = end;
@@ -90,10 +103,10 @@ export class DepthGrid {
     const { points, heads, entries, faces } = this;
     const x = points[point];
     const y = points[point + 1];
-    const wrap = (1 << SIDE_BITS) - 1;
-    let entry = heads[((y & wrap) << SIDE_BITS) | (x & wrap)];
-    for (let wide = heads[1 << (2 * SIDE_BITS)]; entry !== 0 || wide !== 0; entry = entries[entry + 1]) {
-      if (entry === 0) {
+    const side = SIDE;
+    let entry = heads[(y & (side - 1)) * side + (x & (side - 1))];
+    for (let wide = heads[side * side]; entry + wide > 0; entry = entries[entry + 1]) {
+      if (entry < 1) {
         entry = wide;
         wide = 0;
       }
@@ -102,38 +115,40 @@ export class DepthGrid {
       const b = faces[face + 1];
       const c = faces[face + 2];
       const d = faces[face + 3];
-      if (a === point || b === point || c === point || d === point) continue;
-      const ax = points[a] - x;
-      const bx = points[b] - x;
-      const cx = points[c] - x;
-      const dx = points[d] - x;
-      if (ax > 0 ? bx > 0 && cx > 0 && dx > 0 : ax < 0 && bx < 0 && cx < 0 && dx < 0) continue;
-      const ay = points[a + 1] - y;
-      const by = points[b + 1] - y;
-      const cy = points[c + 1] - y;
-      const dy = points[d + 1] - y;
-      if (ay > 0 ? by > 0 && cy > 0 && dy > 0 : ay < 0 && by < 0 && cy < 0 && dy < 0) continue;
-      if (nearnessAt(points, a, b, c, bx * cy - by * cx, cx * ay - cy * ax, ax * by - ay * bx) > nearness)
-        return true;
-      if (nearnessAt(points, a, c, d, cx * dy - cy * dx, dx * ay - dy * ax, ax * cy - ay * cx) > nearness)
+      // Most faces have the point as a corner, or lie wholly to one side of it.
+      if ((a - point) * (b - point) * (c - point) * (d - point) === 0) continue;
+      if (
+        points[a] > x
+          ? points[b] > x && points[c] > x && points[d] > x
+          : points[a] < x && points[b] < x && points[c] < x && points[d] < x
+      )
+        continue;
+      if (
+        points[a + 1] > y
+          ? points[b + 1] > y && points[c + 1] > y && points[d + 1] > y
+          : points[a + 1] < y && points[b + 1] < y && points[c + 1] < y && points[d + 1] < y
+      )
+        continue;
+      if (nearnessAt(points, a, b, c, x, y) > nearness || nearnessAt(points, a, c, d, x, y) > nearness)
         return true;
     }
     return false;
   }
 }
 
-/** A triangle's nearness where its corners have these weights, or NaN when that is outside it. */
-function nearnessAt(
-  points: Float64Array,
-  a: number,
-  b: number,
-  c: number,
-  u: number,
-  v: number,
-  w: number,
-): number {
+/** A triangle's nearness at x, y, or NaN when that is outside it. */
+function nearnessAt(points: Float64Array, a: number, b: number, c: number, x: number, y: number): number {
+  const ax = points[a] - x;
+  const ay = points[a + 1] - y;
+  const bx = points[b] - x;
+  const by = points[b + 1] - y;
+  const cx = points[c] - x;
+  const cy = points[c + 1] - y;
+  const u = bx * cy - by * cx;
+  const v = cx * ay - cy * ax;
+  const w = ax * by - ay * bx;
   const area = u + v + w;
-  const least = -OVERLAP;
-  if (!(u / area >= least && v / area >= least && w / area >= least) || area * area < 1e-18) return NaN;
+  const least = -OVERLAP * area * area;
+  if (u * area < least || v * area < least || w * area < least || area * area < 1e-18) return NaN;
   return (points[a + 2] * u + points[b + 2] * v + points[c + 2] * w) / area;
 }

@@ -11,13 +11,13 @@ export function gapAlongRay(
   { origin, direction }: Ray,
   margins: Vec3 = [0, 0, 0],
 ): (at: number) => number {
-  const [x, y, z] = origin;
-  const [marginX, marginY, marginZ] = margins;
-  const [perX, perY, perZ] = direction.map((step) => 1 / (step || HAIR));
+  const { 0: x, 1: y, 2: z } = origin;
+  const { 0: marginX, 1: marginY, 2: marginZ } = margins;
+  const { 0: perX, 1: perY, 2: perZ } = direction.map((step) => 1 / (step || HAIR));
+  const { 0: slackX, 1: slackY, 2: slackZ } = [Math.abs(perX), Math.abs(perY), Math.abs(perZ)];
   // The side of the box that the ray meets first, and last, on each axis.
-  const [inX, inY, inZ] = [perX > 0 ? 0 : 3, perY > 0 ? 1 : 4, perZ > 0 ? 2 : 5];
-  const [outX, outY, outZ] = [3 - inX, 5 - inY, 7 - inZ];
-  const [slackX, slackY, slackZ] = [perX, perY, perZ].map(Math.abs);
+  const { 0: inX, 1: inY, 2: inZ } = [perX > 0 ? 0 : 3, perY > 0 ? 1 : 4, perZ > 0 ? 2 : 5];
+  const { 0: outX, 1: outY, 2: outZ } = [3 - inX, 5 - inY, 7 - inZ];
   return (at) => {
     const boxes = nodes;
     const reach = boxes[at + 6];

@@ -27,11 +27,11 @@ export class Occluder {
   private readonly toCamera: Matrix;
   private readonly toLocal: Matrix;
   private readonly screen: Screen;
-  /** Per run, where its points start on the grid, plus 1. It is 0 until they are there. */
-  private readonly pointStarts: Int32Array;
-  /** A byte per node and a bit per face, set once all of it is on the grid. */
+  /** Per run, its `offsetOf`, or 0 until its points are on the grid. */
+  private readonly offsets: Int32Array;
+  /** Per node and per face, 1 once all of it is on the grid. */
   private readonly doneNodes: Uint8Array;
-  private readonly doneFaces: Int32Array;
+  private readonly doneFaces: Uint8Array;
   private hasPointsTooNear = false;
 
   constructor(mesh: MeshGeometry, toCamera: Matrix, toLocal: Matrix, screen: Screen) {
@@ -40,9 +40,9 @@ export class Occluder {
     this.toCamera = toCamera;
     this.toLocal = toLocal;
     this.screen = screen;
-    this.pointStarts = new Int32Array(this.tree.firstLeaf);
+    this.offsets = new Int32Array(this.tree.firstLeaf);
     this.doneNodes = new Uint8Array(2 * this.tree.firstLeaf);
-    this.doneFaces = new Int32Array((faceCount(mesh) >> 5) + 1);
+    this.doneFaces = new Uint8Array(faceCount(mesh));
   }
 
   /** Adds the faces within `radius` of a line of sight in camera space, up to one length of its direction. */
@@ -63,43 +63,39 @@ export class Occluder {
     searchTree(tree, (at) => (doneNodes[at / NODE_SIZE] === 1 ? Infinity : gapTo(at)), visit, 1);
   }
 
-  /** Where a vertex starts in the grid's points. Its nearness is NaN if it is too near to be drawn. */
-  pointOf(vertex: number): number {
-    const run = vertex >> RUN_SHIFT;
-    return (this.pointStarts[run] || this.project(run)) - 1 + (vertex & (RUN_SIZE - 1)) * 3;
+  /** A vertex of the run starts this far beyond three times its number in the grid's points. */
+  offsetOf(run: number): number {
+    return this.offsets[run] || this.project(run);
   }
 
   private addRun(run: number): void {
-    const { tree, triangles, doneFaces, pointStarts } = this;
+    const { tree, triangles, doneFaces, offsets } = this;
     const { faceStarts, corners } = tree.mesh;
     const { fanStarts, fans } = tree.topology;
     const shift = RUN_SHIFT;
-    const within = RUN_SIZE - 1;
     const end = fanStarts[Math.min(tree.count, (run + 1) << shift)];
     let slot = fanStarts[run << shift];
     if (quads.length < (end - slot) * 4) quads = new Int32Array((end - slot) * 8);
     const found = quads;
     let filled = 0;
     const awkward: number[] = [];
-    for (; slot < end; slot++) {
+    for (; slot < end; slot += 1) {
       const face = fans[slot];
-      const done = doneFaces[face >> 5];
-      if ((done & (1 << face)) !== 0) continue;
-      doneFaces[face >> 5] = done | (1 << face);
+      if (doneFaces[face] > 0) continue;
+      doneFaces[face] = 1;
       const first = faceStarts[face];
       const sides = faceStarts[face + 1] - first;
-      if (sides > 4) {
-        awkward.push(face);
-        continue;
-      }
       // A quad starts at an end of its diagonal, and a triangle ends where it began.
-      const turned = sides === 4 && triangles[(first - 2 * face) * 3 + 2] !== first + 2 ? 1 : 0;
-      for (let side = 0; side < 4; side++) {
-        const vertex = corners[first + (side + turned === sides ? 0 : side + turned)];
-        const start = pointStarts[vertex >> shift] || this.project(vertex >> shift);
-        found[filled + side] = start - 1 + (vertex & within) * 3;
-      }
-      if (this.hasPointsTooNear && this.isCut(found, filled)) awkward.push(face);
+      const isTurned = sides > 3 && triangles[(first - 2 * face) * 3 + 2] > first + 2;
+      const a = corners[isTurned ? first + 1 : first];
+      const b = corners[isTurned ? first + 2 : first + 1];
+      const c = corners[isTurned ? first + 3 : first + 2];
+      const d = corners[isTurned || sides < 4 ? first : first + 3];
+      found[filled] = (offsets[a >> shift] || this.project(a >> shift)) + a * 3;
+      found[filled + 1] = (offsets[b >> shift] || this.project(b >> shift)) + b * 3;
+      found[filled + 2] = (offsets[c >> shift] || this.project(c >> shift)) + c * 3;
+      found[filled + 3] = (offsets[d >> shift] || this.project(d >> shift)) + d * 3;
+      if (sides > 4 || (this.hasPointsTooNear && this.isCut(found, filled))) awkward.push(face);
       else filled += 4;
     }
     this.screen.grid.addFaces(found, filled / 4);
@@ -141,7 +137,7 @@ export class Occluder {
     let sum = 0;
     for (let at = start + 2, end = start + count * 3; at < end; at += 3) sum += points[at];
     if (Number.isNaN(sum)) this.hasPointsTooNear = true;
-    return (this.pointStarts[run] = start + 1);
+    return (this.offsets[run] = start - first * 3);
   }
 }
 

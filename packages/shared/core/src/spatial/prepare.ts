@@ -34,7 +34,8 @@ export function refreshMesh(mesh: MeshGeometry, moved: VertexRanges): VertexRang
       }
     }
   }
-  updateNormals(mesh, around);
+  const ranges = around.toRanges();
+  updateNormals(mesh, ranges);
   updateTree(mesh, around.runs);
-  return around.toRanges();
+  return ranges;
 }

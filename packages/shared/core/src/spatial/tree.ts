@@ -124,7 +124,7 @@ function fitRuns(tree: Tree, runs: readonly number[]): void {
 function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): void {
   const { nodes, firstLeaf } = tree;
   const { positions } = tree.mesh;
-  const { neighbourStarts, neighbours, fanStarts, fans, kinds } = tree.topology;
+  const { neighbourStarts, neighbours, kinds } = tree.topology;
   const regular = REGULAR;
   const start = run << RUN_SHIFT;
   const end = Math.min(tree.count, start + RUN_SIZE);
@@ -145,19 +145,17 @@ function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): voi
     if (y > highY) highY = y;
     if (z < lowZ) lowZ = z;
     if (z > highZ) highZ = z;
-    for (const last = neighbourStarts[vertex + 1]; slot < last; slot++) {
+    const last = neighbourStarts[vertex + 1];
+    for (; slot < last; slot += 1) {
       const other = neighbours[slot];
       if (other < vertex && other >= start) continue;
       const at = other * 3;
       const dx = positions[at] - x;
       const dy = positions[at + 1] - y;
       const dz = positions[at + 2] - z;
-      const squared = dx * dx + dy * dy + dz * dz;
-      if (squared > longest) longest = squared;
+      if (dx * dx + dy * dy + dz * dz > longest) longest = dx * dx + dy * dy + dz * dz;
     }
-    if (kinds[vertex] === regular) continue;
-    for (let fan = fanStarts[vertex]; fan < fanStarts[vertex + 1]; fan++)
-      longest = Math.max(longest, spanOf(fans[fan]) ** 2);
+    if (kinds[vertex] > regular) longest = Math.max(longest, widestFace(tree.topology, vertex, spanOf) ** 2);
   }
   const at = (firstLeaf + run) * NODE_SIZE;
   nodes[at] = lowX;
@@ -167,6 +165,13 @@ function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): voi
   nodes[at + 4] = highY;
   nodes[at + 5] = highZ;
   nodes[at + 6] = Math.sqrt(longest) * ROUNDING_MARGIN;
+}
+
+function widestFace({ fanStarts, fans }: Topology, vertex: number, spanOf: (face: number) => number): number {
+  let widest = 0;
+  for (let slot = fanStarts[vertex]; slot < fanStarts[vertex + 1]; slot++)
+    widest = Math.max(widest, spanOf(fans[slot]));
+  return widest;
 }
 
 function fitBranch(nodes: Float32Array, node: number): void {

@@ -73,25 +73,36 @@ export class Visibility {
     }
   }
 
-  sees(vertex: number): boolean {
-    const run = vertex >> RUN_SHIFT;
-    const bit = 1 << vertex;
-    if ((this.tested[run] & bit) !== 0) return (this.seen[run] & bit) !== 0;
-    this.tested[run] |= bit;
-    const { positions, normals, eye, screen, isPerspective: hasEye } = this;
-    const at = vertex * 3;
-    const x = hasEye ? eye[0] - positions[at] : eye[0];
-    const y = hasEye ? eye[1] - positions[at + 1] : eye[1];
-    const z = hasEye ? eye[2] - positions[at + 2] : eye[2];
+  /** Tests the first `count` of some vertices of one run. Returns a bit for each of the run's that is known to be seen. */
+  seenAmong(vertices: Int32Array, count: number): number {
+    const run = vertices[0] >> RUN_SHIFT;
+    const tested = this.tested[run];
+    let seen = this.seen[run];
+    if (tested === -1) return seen;
     const { occluder } = this.candidates[0];
-    if (!screen || !occluder || normals[at] * x + normals[at + 1] * y + normals[at + 2] * z <= 0)
-      return false;
-    const point = occluder.pointOf(vertex);
-    const nearness = screen.grid.points[point + 2];
-    const margin = hasEye ? this.touching * nearness * nearness : this.touching;
-    if (nearness !== nearness || screen.grid.covers(point, nearness + margin)) return false;
-    this.seen[run] |= bit;
-    return true;
+    if (!occluder || !this.screen) return seen;
+    const { positions, normals, touching, isPerspective: hasEye } = this;
+    const { 0: eyeX, 1: eyeY, 2: eyeZ } = this.eye;
+    const offset = occluder.offsetOf(run);
+    const { grid } = this.screen;
+    const { points } = grid;
+    const toward = hasEye ? 1 : 0;
+    let asked = tested;
+    for (let i = 0; i < count; i += 1) {
+      const bit = 1 << vertices[i];
+      if (tested & bit) continue;
+      asked |= bit;
+      const at = vertices[i] * 3;
+      const facing =
+        normals[at] * (eyeX - positions[at] * toward) +
+        normals[at + 1] * (eyeY - positions[at + 1] * toward) +
+        normals[at + 2] * (eyeZ - positions[at + 2] * toward);
+      const nearness = points[offset + at + 2];
+      const limit = nearness + (hasEye ? touching * nearness * nearness : touching);
+      if (facing > 0 && limit >= nearness && !grid.covers(offset + at, limit)) seen |= bit;
+    }
+    this.tested[run] = asked;
+    return (this.seen[run] = seen);
   }
 
   /** Cells are about as large as the faces under the first ball. */

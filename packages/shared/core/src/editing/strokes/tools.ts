@@ -4,7 +4,7 @@ import { Painter, type Canvas } from '../../brush/painter';
 import { RestSurface, restTreeOf } from '../../brush/rest-surface';
 import { Sculptor } from '../../brush/sculptor';
 import { BRUSH_NAMES, INVERTED_NAMES, type BrushSettings, type PaintSettings } from '../../brush/settings';
-import { recompositeSet } from '../../layers/composite';
+import { recompositeSpans } from '../../layers/composite';
 import { IDENTITY_TRANSFORM, matrixOf, multiply } from '../../math/transform';
 import { getById, meshObjects } from '../../project/access';
 import { evaluatedSurface } from '../../project/evaluate';
@@ -62,7 +62,8 @@ function planPaint(
     stride: VALUES_PER_VERTEX[target.array],
     medium,
     visibilityFrom: settings.visibleOnly ? viewpointsOf(project, aim, frame) : null,
-    refresh: (changed) => recompositeSet(compositeOf(project, surface, readImage), surface.layers, changed),
+    refresh: (changed) =>
+      recompositeSpans(compositeOf(project, surface, readImage), surface.layers, changed.toSpans()),
   };
   const label = mask ? 'Paint mask' : brush === 'brush' ? 'Paint' : BRUSH_NAMES[brush];
   return { label, target, tree: treeOf(surface.mesh), createTool: (work) => new Painter(work, canvas) };

@@ -1,5 +1,6 @@
 import { Footprint } from '../../brush/footprint';
 import type { Ink } from '../../brush/inks';
+import { levelOf } from '../../brush/painter';
 import type { PaintSettings } from '../../brush/settings';
 import { clamp } from '../../math/vector';
 import { RUN_SIZE } from '../../mesh/vertex-set';
@@ -30,7 +31,7 @@ function inked(before: Uint8Array, stride: number, ink: Ink, strength: number): 
   const count = before.length / stride;
   const run = new Footprint();
   run.vertices.forEach((_, index) => (run.vertices[index] = index));
-  run.weights.fill(Math.max(1, Math.round(strength * 255)) / 255);
+  run.weights.fill(levelOf(strength) / 255);
   for (let start = 0; start < count; start += RUN_SIZE) {
     run.count = Math.min(RUN_SIZE, count - start);
     const part = values.subarray(start * stride, (start + run.count) * stride);

@@ -1,0 +1,122 @@
+import { countingUp } from '../mesh/rebuild';
+import { blendChannel, blendSlope, isShown } from './blend';
+import type { PaintLayer } from './layer';
+
+/** What lies under Base, as sRGB r, g, b, a bytes: one colour for the whole mesh, or one per vertex. */
+export interface Backdrop {
+  readonly colors: Uint8Array;
+  readonly varies: boolean;
+}
+
+/** Unrounded colours and gains of a batch of vertices: r, g, b each, colours from 0 to 255. */
+export interface Accumulator {
+  readonly colors: Float32Array;
+  readonly gains: Float32Array | null;
+}
+
+export const BATCH_SIZE = 1024;
+
+/** At most `BATCH_SIZE` vertices: `base` plus each of the first `count` picks. */
+export interface Batch {
+  readonly base: number;
+  readonly picks: Uint32Array;
+  readonly count: number;
+}
+
+const CONSECUTIVE = countingUp(BATCH_SIZE);
+
+export const batchOf = (start: number, end: number): Batch => ({
+  base: start,
+  picks: CONSECUTIVE,
+  count: end - start,
+});
+
+export function createAccumulator(withGains: boolean): Accumulator {
+  const size = BATCH_SIZE * 3;
+  return { colors: new Float32Array(size), gains: withGains ? new Float32Array(size) : null };
+}
+
+/** Lays layers over a backdrop or, without one, over what the accumulator already holds. */
+export function accumulate(
+  { colors, gains }: Accumulator,
+  backdrop: Backdrop | null,
+  layers: readonly PaintLayer[],
+  { base, picks, count }: Batch,
+): void {
+  const shown = layers.filter(isShown);
+  const paints = shown.map((layer) => layer.colors);
+  const masks = shown.map(({ mask }) => (mask?.enabled ? mask.values : null));
+  const perAlphas = shown.map(({ opacity }) => opacity / 25_500);
+  const modes = shown.map(({ blend }) => blend);
+  const hasMasks = masks.some((mask) => mask !== null);
+  const under = backdrop ? backdrop.colors : colors;
+  const step = backdrop?.varies ? 4 : 0;
+  const depth = shown.length;
+  for (let pick = 0, to = 0; pick < count; pick += 1, to += 3) {
+    const vertex = base + picks[pick];
+    const at = vertex * 4;
+    const from = backdrop ? vertex * step : to;
+    let r = under[from];
+    let g = under[from + 1];
+    let b = under[from + 2];
+    let gainR = 1;
+    let gainG = 1;
+    let gainB = 1;
+    for (let layer = 0; layer < depth; layer += 1) {
+      const paint = paints[layer];
+      const mode = modes[layer];
+      const coverage =
+        paint[at + 3] *
+        (hasMasks ? (perAlphas[layer] * (masks[layer]?.[vertex] ?? 255)) / 255 : perAlphas[layer]);
+      if (coverage <= 0) continue;
+      // Each branch names its own values: Hermes copies shared ones around on every turn of the loop.
+      if (mode === 'normal') {
+        const kept = 1 - coverage;
+        r = r * kept + paint[at] * coverage;
+        g = g * kept + paint[at + 1] * coverage;
+        b = b * kept + paint[at + 2] * coverage;
+        gainR *= kept;
+        gainG *= kept;
+        gainB *= kept;
+      } else if (mode === 'multiply') {
+        const share = coverage / 255;
+        const keptR = 1 - coverage + paint[at] * share;
+        const keptG = 1 - coverage + paint[at + 1] * share;
+        const keptB = 1 - coverage + paint[at + 2] * share;
+        r *= keptR;
+        g *= keptG;
+        b *= keptB;
+        gainR *= keptR;
+        gainG *= keptG;
+        gainB *= keptB;
+      } else if (mode === 'screen') {
+        const share = coverage / 255;
+        const keptR = 1 - paint[at] * share;
+        const keptG = 1 - paint[at + 1] * share;
+        const keptB = 1 - paint[at + 2] * share;
+        r = 255 - (255 - r) * keptR;
+        g = 255 - (255 - g) * keptG;
+        b = 255 - (255 - b) * keptB;
+        gainR *= keptR;
+        gainG *= keptG;
+        gainB *= keptB;
+      } else {
+        if (gains) {
+          gainR *= 1 + (blendSlope(mode, r, paint[at]) - 1) * coverage;
+          gainG *= 1 + (blendSlope(mode, g, paint[at + 1]) - 1) * coverage;
+          gainB *= 1 + (blendSlope(mode, b, paint[at + 2]) - 1) * coverage;
+        }
+        r += (blendChannel(mode, r, paint[at]) - r) * coverage;
+        g += (blendChannel(mode, g, paint[at + 1]) - g) * coverage;
+        b += (blendChannel(mode, b, paint[at + 2]) - b) * coverage;
+      }
+    }
+    colors[to] = r;
+    colors[to + 1] = g;
+    colors[to + 2] = b;
+    if (!gains) continue;
+    gains[to] = backdrop ? gainR : gains[to] * gainR;
+    gains[to + 1] = backdrop ? gainG : gains[to + 1] * gainG;
+    gains[to + 2] = backdrop ? gainB : gains[to + 2] * gainB;
+  }
+}
