@@ -2,6 +2,7 @@ import { PROJECT_EXTENSION, PROJECT_MIME_TYPE } from '@sculpt/core/formats/proje
 import { FORMAT_VERSION } from '@sculpt/core/project/format-version';
 import tokens from '@sculpt/tailwind-config/tokens.json';
 import type { ExpoConfig } from 'expo/config';
+import { withAppDelegate } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -108,4 +109,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+const OPEN_URL = 'return super.application(app, open: url';
+
+// iOS lends a file from another app's folder through its URL object, of which JavaScript gets only the text.
+export default withAppDelegate(config, (mod) => {
+  const { contents } = mod.modResults;
+  if (!contents.includes(OPEN_URL)) throw new Error('AppDelegate no longer opens URLs as expected.');
+  if (!contents.includes('startAccessingSecurityScopedResource'))
+    mod.modResults.contents = contents.replace(
+      OPEN_URL,
+      '_ = url.startAccessingSecurityScopedResource()\n    $&',
+    );
+  return mod;
+});

@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 
 import { expect, test } from '@jest/globals';
 import { FORMAT_VERSION } from '@sculpt/core/project/format-version';
+import type { ExportedConfig } from 'expo/config-plugins';
+
+import appConfig from '../../packages/expo/app.config';
 
 const config = JSON.parse(
   execFileSync(
@@ -42,6 +45,19 @@ test('other apps can hand over a project file', () => {
   expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(declared.UTTypeIdentifier);
   expect(JSON.stringify(manifest.application[0].activity[0]['intent-filter'])).toMatch(
     /action\.VIEW.*application\/octet-stream/,
+  );
+});
+
+test("iOS lets the app read a file that stays in another app's folder", async () => {
+  const contents = execFileSync(
+    'tar',
+    ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'],
+    { encoding: 'utf8' },
+  );
+  const { mods } = appConfig as ExportedConfig;
+  const edited = await mods!.ios!.appDelegate!({ modResults: { contents }, modRequest: {} } as never);
+  expect(edited.modResults.contents).toMatch(
+    /open url: URL,[^{]+\{\s+_ = url\.startAccessingSecurityScopedResource\(\)\n\s+return super/,
   );
 });
 

@@ -72,7 +72,14 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
 
   // A closed sheet's children may read state that is gone, so it slides away empty.
   const body = leaving ? null : (
-    <View ref={focusRef} role="dialog" aria-label={title} aria-modal={!live} className="shrink">
+    <View
+      ref={focusRef}
+      collapsable={false}
+      role="dialog"
+      aria-label={title}
+      aria-modal={!live}
+      className="shrink"
+    >
       <View className="flex-row items-center pr-3">
         <GestureDetector gesture={pullDown}>
           <View collapsable={false} className="min-h-14 flex-1 justify-center pl-gutter pt-2">

@@ -62,13 +62,18 @@ const vec3 KEY = vec3(-0.440, 0.620, 0.650);
 const vec3 FILL = vec3(0.850, -0.050, 0.524);
 const vec3 RIM = vec3(0.640, 0.560, -0.526);
 
+// Rounding can take it past one, and a phone's GPU draws the power of a negative number black.
+float facingOf(vec3 n, vec3 toEye) {
+  return clamp(dot(n, toEye), 0.0, 1.0);
+}
+
 float wrapped(vec3 n, vec3 light, float wrap) {
   return max((dot(n, light) + wrap) / (1.0 + wrap), 0.0);
 }
 
 // A raking key and a broad sheen change quickly with the normal, which is what shows shallow form.
 vec3 clay(vec3 n, vec3 toEye) {
-  float facing = max(dot(n, toEye), 0.0);
+  float facing = facingOf(n, toEye);
   vec3 light = mix(vec3(0.115, 0.085, 0.072), vec3(0.135, 0.130, 0.135), n.y * 0.5 + 0.5);
   light += vec3(1.00, 0.98, 0.95) * pow(wrapped(n, KEY, 0.22), 1.75);
   light += vec3(0.130, 0.130, 0.150) * pow(wrapped(n, FILL, 0.1), 2.0);
@@ -86,7 +91,7 @@ float softBox(vec3 ray, vec3 light, float size, float blur) {
 
 // White lights, whose sum is about one where the surface faces the viewer, so that paint keeps its colour.
 vec3 studio(vec3 n, vec3 toEye, vec3 albedo) {
-  float facing = max(dot(n, toEye), 0.0);
+  float facing = facingOf(n, toEye);
   float diffuse = 0.16 + 0.05 * n.y + 0.64 * pow(wrapped(n, KEY, 0.25), 1.3);
   diffuse += 0.11 * wrapped(n, FILL, 0.2) + 0.23 * facing * facing;
 

@@ -13,6 +13,8 @@ import { viewport } from './viewport';
 const LABEL = 'Viewport';
 /** More pixels than this to a point heat a phone and show no more. */
 const MOST_PIXELS_PER_POINT = 2;
+/** A phone resizes its surface later and without a word, and Android shows the new size from the second frame on. */
+const REDRAWS_MS = Platform.OS === 'web' ? [] : [100, 300, 800];
 const WEB_PROPS = Platform.OS === 'web' ? { onContextLost: () => viewport.detach() } : {};
 
 export function ViewportView(): ReactElement {
@@ -31,7 +33,11 @@ export function ViewportView(): ReactElement {
     if (size && isShown) viewport.resize(size, pixelRatio);
   }, [size, pixelRatio, isShown]);
   // A surface is cleared when it is resized, which a browser's does in an effect that runs just before this one.
-  useEffect(() => viewport.requestDraw(), [surface]);
+  useEffect(() => {
+    viewport.requestDraw();
+    const timers = REDRAWS_MS.map((ms) => setTimeout(() => viewport.requestDraw(), ms));
+    return () => timers.forEach(clearTimeout);
+  }, [surface]);
   if (failure) throw failure.error;
 
   // A surface has the screen's own density, so a denser screen gets a smaller one, stretched.

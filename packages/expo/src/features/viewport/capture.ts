@@ -3,6 +3,7 @@ import { encodePng } from '@sculpt/core/formats/png';
 import { runJob } from '@sculpt/core/jobs/run-job';
 import type { ImageAsset, ImagePixels } from '@sculpt/core/project/material';
 
+import { glIsPaused, glResumed } from '../../lib/app-state';
 import { jobClock } from '../../store/jobs';
 import { useOpenProject } from '../../store/open-project';
 import { useView } from '../../store/view';
@@ -37,6 +38,7 @@ export async function renderPixels(request: RenderRequest): Promise<ImagePixels>
   await viewport.prepared;
   scenery.update(presentation);
   await scenery.textures.settled();
+  await glResumed();
   scenery.update(presentation);
   return expose(liveStage(), request);
 }
@@ -49,6 +51,7 @@ export async function captureThumbnail(): Promise<Uint8Array | null> {
   if (!viewport.stage || !editor) return null;
   scenery.update();
   await scenery.textures.settled();
+  if (glIsPaused()) return null;
   if (!viewport.stage || editor.hasDraft || editor !== useOpenProject.getState().editor) return null;
   scenery.update();
   const { shown } = scenery.model;
@@ -67,6 +70,7 @@ export async function captureThumbnail(): Promise<Uint8Array | null> {
 export async function imagePixels(image: ImageAsset, { width, height }: Size): Promise<ImagePixels> {
   const texture = await viewport.scenery.textures.load(image);
   if (!texture) throw notAllowed("An image in this project couldn't be read.");
+  await glResumed();
   return { width, height, rgba: liveStage().readImage(texture, { width, height }) };
 }
 

@@ -7,7 +7,7 @@ import { poseAt } from '@sculpt/core/project/pose';
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { Object3D } from 'three';
 
-import { onAppState } from '../../lib/app-state';
+import { glIsPaused, onAppState } from '../../lib/app-state';
 import { getProject, useOpenProject } from '../../store/open-project';
 import { showToast } from '../../store/toasts';
 import { setThroughCamera, useView } from '../../store/view';
@@ -199,7 +199,8 @@ class Viewport {
   }
 
   private decodeImages(): void {
-    if (this.stage) decodeNextImage(this.stage, this.scenery.textures, () => this.noteImages());
+    if (this.stage && !glIsPaused())
+      decodeNextImage(this.stage, this.scenery.textures, () => this.noteImages());
   }
 
   /** What changes while a frame is being made is in that frame, and needs no other. */
@@ -209,6 +210,7 @@ class Viewport {
 
   private drawFrame(): void {
     this.isDrawRequested = false;
+    if (glIsPaused()) return;
     if (!this.stage || !this.size || this.phase === 'preparing' || !useOpenProject.getState().editor) return;
     this.isDrawing = true;
     try {
