@@ -33,7 +33,6 @@ const listeners = new Set<(state: AppStateStatus) => void>();
 
 beforeEach(() => {
   jest.useFakeTimers();
-  globalThis.requestIdleCallback = (callback) => Number(setTimeout(callback));
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
