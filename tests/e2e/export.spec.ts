@@ -85,7 +85,11 @@ test('the project, OBJ, SDS and STL are free downloads', async ({ page }) => {
   expect(strFromU8(sds.content)).toContain('o Mesh\n# subdivision-surface levels=1\n');
 
   await choose(page, 'STL');
-  await page.getByRole('textbox', { name: 'Longest side' }).fill('42');
+  const size = page.getByRole('textbox', { name: 'Longest side' });
+  await size.fill('0');
+  await button(page, 'Export STL').tap();
+  await expect(button(page, 'Export STL')).toBeDisabled();
+  await size.fill('42');
   const stl = await confirm(page, 'STL');
   expect(stl.name).toBe('Test.stl');
   expect(boundsOf(stlPoints(stl.content)).max[2]).toBeCloseTo(42, 3);

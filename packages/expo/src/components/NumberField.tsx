@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import { formatNumber, type NumberRules, readNumber } from './number-text';
@@ -8,6 +8,8 @@ import { useTypedValue } from './use-typed-value';
 interface NumberFieldProps extends FieldProps, NumberRules {
   value: number;
   onCommit: (value: number) => void;
+  /** Told while the field shows text that it refused, for a form that must not go on with the old value. */
+  onRefusal?: (isRefused: boolean) => void;
 }
 
 function keypadFor({ min = -Infinity, integer }: NumberRules): KeyboardTypeOptions {
@@ -19,6 +21,7 @@ function keypadFor({ min = -Infinity, integer }: NumberRules): KeyboardTypeOptio
 export function NumberField({
   value,
   onCommit,
+  onRefusal,
   min,
   max,
   integer,
@@ -26,5 +29,11 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const rules = { min, max, integer, unit: field.unit };
   const typed = useTypedValue(formatNumber(value), (text) => readNumber(text, rules), onCommit);
+  const isRefused = typed.error !== undefined;
+  useEffect(() => {
+    if (!isRefused) return;
+    onRefusal?.(true);
+    return () => onRefusal?.(false);
+  }, [isRefused, onRefusal]);
   return <TextField {...field} {...typed} keyboardType={keypadFor(rules)} />;
 }

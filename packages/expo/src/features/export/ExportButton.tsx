@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { requirePro, useProBadge } from '../purchase/gate';
+import { StaleNotice } from '../results/StaleNotice';
 import { EXPORT_FORMATS, type ExportFormat } from './formats';
 
 export function ExportButton(): ReactElement {
@@ -33,6 +34,7 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
     <chosen.Options onClose={() => setChosen(null)} onStart={follow} />
   ) : (
     <Sheet title="Export" onClose={onClose}>
+      <StaleNotice />
       <View className="gap-1.5">
         {EXPORT_FORMATS.map((format) => (
           <Row

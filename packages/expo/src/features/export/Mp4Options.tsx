@@ -1,5 +1,5 @@
 import { LAST_FRAME } from '@sculpt/core/editing/key-edits';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { NumberField } from '../../components/NumberField';
@@ -23,19 +23,17 @@ export function Mp4Options(props: OptionsProps): ReactElement {
   );
   const [size, sizeControls] = usePictureSize('videoResolution');
   const [viewpoint, viewpointControl] = useViewpoint('camera');
-  const [range, setRange] = useState({ first: frameStart, last: frameEnd });
-  // A typed number is committed by the same press that exports, before the next render.
-  const latestRange = useRef(range);
-  const changeRange = (change: Partial<typeof range>): void =>
-    setRange((latestRange.current = { ...latestRange.current, ...change }));
+  const [first, setFirst] = useState(frameStart);
+  const [last, setLast] = useState(frameEnd);
+  const [isFirstRefused, setFirstRefused] = useState(false);
+  const [isLastRefused, setLastRefused] = useState(false);
 
-  const { first, last } = range;
   const seconds = kind === 'turntable' ? TURNTABLE_SECONDS : Number(((last - first + 1) / fps).toFixed(2));
   const start = (): Promise<boolean> =>
-    exportMp4(size, kind === 'turntable' ? { kind } : { kind, viewpoint, ...latestRange.current });
+    exportMp4(size, kind === 'turntable' ? { kind } : { kind, viewpoint, first, last });
   const field = { integer: true, className: 'flex-1' };
   return (
-    <OptionsSheet {...props} format="MP4" start={start}>
+    <OptionsSheet {...props} format="MP4" start={start} disabled={isFirstRefused || isLastRefused}>
       <Segmented label="Motion" options={MOTIONS} value={kind} onChange={setKind} />
       {kind === 'animation' ? (
         <>
@@ -46,7 +44,7 @@ export function Mp4Options(props: OptionsProps): ReactElement {
               value={first}
               min={0}
               max={last}
-              onCommit={(next) => changeRange({ first: next })}
+              onCommit={setFirst} onRefusal={setFirstRefused}
             />
             <NumberField
               {...field}
@@ -54,7 +52,7 @@ export function Mp4Options(props: OptionsProps): ReactElement {
               value={last}
               min={first}
               max={LAST_FRAME}
-              onCommit={(next) => changeRange({ last: next })}
+              onCommit={setLast} onRefusal={setLastRefused}
             />
           </View>
           {viewpointControl}

@@ -13,12 +13,13 @@ export interface OptionsProps {
 interface OptionsSheetProps extends OptionsProps {
   format: string;
   start: () => Promise<boolean>;
+  disabled?: boolean;
   children: ReactNode;
 }
 
-export function OptionsSheet({ format, start, onStart, onClose, children }: OptionsSheetProps): ReactElement {
+export function OptionsSheet({ format, start, disabled, onStart, onClose, children }: OptionsSheetProps): ReactElement {
   const footer = (
-    <Button kind="main" icon={Share} label={`Export ${format}`} onPress={() => onStart(start())} />
+    <Button kind="main" disabled={disabled} icon={Share} label={`Export ${format}`} onPress={() => onStart(start())} />
   );
   return (
     <Sheet title={`${format} options`} onClose={onClose} footer={footer}>

@@ -1,5 +1,5 @@
 import { STL_SIZE } from '@sculpt/core/formats/stl/write-stl';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { NumberField } from '../../components/NumberField';
 import { Text } from '../../components/Text';
@@ -9,15 +9,16 @@ import { type OptionsProps, OptionsSheet } from './OptionsSheet';
 
 export function StlOptions(props: OptionsProps): ReactElement {
   const size = useExportChoices(({ stlSize }) => stlSize);
+  const [isRefused, setRefused] = useState(false);
   return (
-    <OptionsSheet {...props} format="STL" start={() => exportStl(useExportChoices.getState().stlSize)}>
+    <OptionsSheet {...props} format="STL" start={() => exportStl(size)} disabled={isRefused}>
       <NumberField
         label="Longest side"
         unit="mm"
         value={size}
         min={STL_SIZE.min}
         max={STL_SIZE.max}
-        onCommit={(stlSize) => choose({ stlSize })}
+        onRefusal={setRefused} onCommit={(stlSize) => choose({ stlSize })}
       />
       <Text tone="muted">The model stands upright on the print bed. STL has no colour.</Text>
     </OptionsSheet>

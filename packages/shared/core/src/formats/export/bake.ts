@@ -6,13 +6,13 @@ import type { Indexed } from '../../mesh/weld/loose-mesh';
 import type { ImagePixels } from '../../project/material';
 import { layOutAtlas, marginOf, type Atlas, type Patches } from './atlas';
 import type { CornerColor } from './corner-paint';
-import { PIXEL_X, PIXEL_Y, plainPainter, texturedPainter } from './patch-painters';
+import { detailOf, plainPainter, texturedPainter } from './patch-painters';
 import type { PatchPainter, TexturedLook } from './patch-painters';
 
 const CHUNK = 4096;
 const PIXELS_PER_SLICE = 8192;
 /** Vertex colours need two pixels a side. A light mesh gets more, which follow its triangles more closely. */
-const PLAIN = { side: 8, budget: 256 * 256 };
+const PLAIN_BUDGET = 256 * 256;
 /** A textured atlas may have this many pixels for each of its texture's, within a range. */
 const TEXTURED = { waste: 4, least: 1024 * 1024, most: 4096 * 2048 };
 /** A smaller texture is baked magnified, or resampling would blur it. */
@@ -28,8 +28,8 @@ export interface Baked {
 
 /** Bakes colours that are known at the corners. */
 export function bakeColors(mesh: Mesh, patches: Patches, colorAt: CornerColor): Job<Baked> {
-  const wanted = new Float32Array(patches.length / 4).fill(patches.length > PLAIN.budget ? 0 : PLAIN.side);
-  return bake(mesh, patches, plainPainter(colorAt), wanted, PLAIN.budget);
+  const wanted = new Float32Array(patches.length / 4).fill(plainSide(patches.length / 4));
+  return bake(mesh, patches, plainPainter(colorAt), wanted, PLAIN_BUDGET);
 }
 
 /** Bakes paint over a texture, at about the texture's own detail. */
@@ -44,23 +44,20 @@ export function* bakeTextured(
   const zoom = clamp(SMALL_TEXTURE / Math.max(width, height), 1, look.texture.pixelated ? 32 : 4);
   const wanted = new Float32Array(patches.length / 4);
   const values = new Float64Array(painter.width * 4);
+  const least = plainSide(wanted.length);
   const measure = inChunks(wanted.length, CHUNK / 2, (start, end) => {
     for (let patch = start; patch < end; patch++) {
       readPatch(painter, patches, patch, values);
-      let longest = 0;
-      for (let side = 0; side < 4; side++) {
-        const from = side * painter.width;
-        const to = ((side + 1) & 3) * painter.width;
-        const across = values[to + PIXEL_X] - values[from + PIXEL_X];
-        const down = values[to + PIXEL_Y] - values[from + PIXEL_Y];
-        longest = Math.max(longest, across * across + down * down);
-      }
-      wanted[patch] = Math.min(Math.sqrt(longest) * zoom + 3, 1e6);
+      wanted[patch] = clamp(detailOf(values, look.keepsAlpha) * zoom + 1, least, 1e6);
     }
   });
   yield* stage(0, 0.05, measure);
   const budget = clamp(width * height * TEXTURED.waste, TEXTURED.least, TEXTURED.most);
   return yield* stage(0.05, 1, bake(mesh, patches, painter, wanted, budget));
+}
+
+function plainSide(count: number): number {
+  return count <= PLAIN_BUDGET / 64 ? 8 : count <= PLAIN_BUDGET / 16 ? 4 : 2;
 }
 
 function* bake(

@@ -43,8 +43,21 @@ export interface TexturedLook {
 }
 
 /** Places among a textured corner's values: offset r, g, b; gain r, g, b; light r, g, b, a; the pixel's x, y. */
-const [GAIN, LIGHT, ALPHA] = [3, 6, 9];
-export const [PIXEL_X, PIXEL_Y] = [10, 11];
+const [GAIN, LIGHT, ALPHA, PIXEL_X, PIXEL_Y] = [3, 6, 9, 10, 11];
+const TEXTURED_WIDTH = 12;
+
+/** How many of the texture's pixels show along a patch's longest edge, given its four corners' values. */
+export function detailOf(values: Float64Array, keepsAlpha: boolean): number {
+  let [longest, gain] = [0, 0];
+  for (let from = 0; from < 4 * TEXTURED_WIDTH; from += TEXTURED_WIDTH) {
+    const to = (from + TEXTURED_WIDTH) % (4 * TEXTURED_WIDTH);
+    const across = values[to + PIXEL_X] - values[from + PIXEL_X];
+    const down = values[to + PIXEL_Y] - values[from + PIXEL_Y];
+    longest = Math.max(longest, across * across + down * down);
+    gain = Math.max(gain, values[from + GAIN], values[from + GAIN + 1], values[from + GAIN + 2]);
+  }
+  return gain > 0 || keepsAlpha ? Math.sqrt(longest) : 0;
+}
 
 /** Does per pixel what the viewport's shader does: offset + gain x sRGB(colour x tint x texture). */
 export function texturedPainter(mesh: Mesh, { offset, gain }: Composite, look: TexturedLook): PatchPainter {
@@ -58,7 +71,7 @@ export function texturedPainter(mesh: Mesh, { offset, gain }: Composite, look: T
     byteOfLinear(step / LIGHT_STEPS),
   ));
   return {
-    width: 12,
+    width: TEXTURED_WIDTH,
     colorAt: null,
     readValues(corner, values, at) {
       const vertex = corners[corner] * 4;

@@ -1,28 +1,23 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
 import { isMirroring } from '../../math/transform';
-import { clamp, type Vec3 } from '../../math/vector';
-import { faceCount, vertexCount, type Mesh } from '../../mesh/mesh';
+import { clamp } from '../../math/vector';
+import { vertexCount } from '../../mesh/mesh';
 import { pickRows } from '../../mesh/weld/loose-mesh';
 import { isColored } from '../../project/coloring';
 import { evaluatePart } from '../../project/evaluate';
 import { compositeOf } from '../../project/paint';
 import { writeVertexColors } from '../export/corner-paint';
+import { MOST_DECIMALS } from '../export/digits';
 import { aroundOrigin, forEachPart, gatherParts, longestSideOf } from '../export/scene';
 import type { ExportSource, Part } from '../export/scene';
-import { codeOf, MOST_DECIMALS, NUMBER_ROOM, putDecimal, putWhole, TextWriter } from '../export/text-writer';
+import { TextWriter } from '../export/text-writer';
 import { itemsByKey, splitMesh, splitNormals } from '../export/vertices';
 import type { ByteSink } from '../project/bytes';
 import { cageOf } from './cage';
+import { writeFaces, writePoints } from './write-records';
 
-const [SPACE, LINE_FEED, SLASH, V, F] = [...' \n/vf'].map(codeOf);
 /** Of an object's size. That is about all that its positions hold. */
 const SIGNIFICANT_DIGITS = 7;
-/** Each byte as a space and a fraction with three decimals, which read back as the same byte. */
-const FRACTION_SIZE = 6;
-const FRACTIONS = Uint8Array.from(
-  Array.from({ length: 256 }, (_, byte) => ` ${(byte / 255).toFixed(3)}`).join(''),
-  codeOf,
-);
 
 /** The visible objects in world space, as polygons with UVs and sRGB vertex colours. */
 export function* writeObj(source: ExportSource, sink: ByteSink): Job<void> {
@@ -53,15 +48,6 @@ function oneLine(name: string): string {
   return spaced.join('').trim().replace(/\\$/, '\\_') || 'Object';
 }
 
-/** The lists that faces point into. `splitCorners` is each corner's row among its object's UVs and normals. */
-interface FaceLists {
-  readonly splitCorners: Uint32Array;
-  readonly firstPoint: number;
-  /** 0 for none. */
-  readonly firstUv: number;
-  readonly firstNormal: number;
-}
-
 class ObjWriter {
   private readonly source: ExportSource;
   private readonly text: TextWriter;
@@ -87,10 +73,11 @@ class ObjWriter {
     const { positions, origin, bounds } = yield* stage(0, 0.05, aroundOrigin(part));
     const magnitude = Math.ceil(Math.log10(longestSideOf(bounds) || 1));
     const colors = this.hasColors ? yield* stage(0.05, 0.05, this.colorsOf(part)) : null;
-    text.add(`o ${oneLine(part.object.name)}\n`);
-    if (levels > 0) text.add(`# subdivision-surface levels=${levels}\n`);
+    text.add(`o ${oneLine(part.object.name)}`);
+    if (levels > 0) text.add(`\n# subdivision-surface levels=${levels}`);
     const decimals = clamp(SIGNIFICANT_DIGITS - magnitude, 0, MOST_DECIMALS);
     yield* stage(0.05, 0.5, writePoints(text, positions, origin, decimals, colors));
+    text.add('\n');
 
     // A smoothing group says that all edges are smooth, or all hard. A mix needs normals.
     const isFlat = mesh.hardEdges !== null && !mesh.hardEdges.includes(0);
@@ -115,8 +102,9 @@ class ObjWriter {
       yield* stage(0.6, 0.65, text.addTuples(normals, 3, 4, ['vn ', ' ', '\n']));
       next.normal += split.count;
     }
-    text.add(isFlat ? 's off\n' : 's 1\n');
+    text.add(isFlat ? 's off' : 's 1');
     yield* stage(0.65, 1, writeFaces(text, mesh, lists, isMirrored));
+    text.add('\n');
   }
 
   private *colorsOf({ surface }: Part): Job<Uint8ClampedArray> {
@@ -127,61 +115,4 @@ class ObjWriter {
     );
     return colors;
   }
-}
-
-function writePoints(
-  text: TextWriter,
-  positions: Float32Array,
-  origin: Vec3,
-  decimals: number,
-  colors: Uint8ClampedArray | null,
-): Job<void> {
-  return text.addRows(
-    positions.length / 3,
-    (start, end) => (end - start) * 4 * NUMBER_ROOM,
-    (bytes, at, start, end) => {
-      const fractions = FRACTIONS;
-      for (let vertex = start; vertex < end; vertex++) {
-        bytes[at++] = V;
-        for (let axis = 0; axis < 3; axis++) {
-          bytes[at] = SPACE;
-          at = putDecimal(bytes, at + 1, positions[vertex * 3 + axis] + origin[axis], decimals);
-        }
-        for (let channel = 0; colors !== null && channel < 3; channel++) {
-          let from = colors[vertex * 4 + channel] * FRACTION_SIZE;
-          for (const last = from + FRACTION_SIZE; from < last;) bytes[at++] = fractions[from++];
-        }
-        bytes[at++] = LINE_FEED;
-      }
-      return at;
-    },
-  );
-}
-
-function writeFaces(text: TextWriter, mesh: Mesh, lists: FaceLists, isMirrored: boolean): Job<void> {
-  const { faceStarts, corners } = mesh;
-  const { splitCorners, firstPoint, firstUv, firstNormal } = lists;
-  return text.addRows(
-    faceCount(mesh),
-    (start, end) => (faceStarts[end] - faceStarts[start]) * NUMBER_ROOM,
-    (bytes, at, start, end) => {
-      for (let face = start; face < end; face++) {
-        bytes[at++] = F;
-        const first = faceStarts[face];
-        for (let side = 0, sides = faceStarts[face + 1] - first; side < sides; side++) {
-          const corner = first + (isMirrored && side > 0 ? sides - side : side);
-          bytes[at] = SPACE;
-          at = putWhole(bytes, at + 1, firstPoint + corners[corner]);
-          if (firstUv + firstNormal === 0) continue;
-          bytes[at++] = SLASH;
-          if (firstUv > 0) at = putWhole(bytes, at, firstUv + splitCorners[corner]);
-          if (firstNormal === 0) continue;
-          bytes[at] = SLASH;
-          at = putWhole(bytes, at + 1, firstNormal + splitCorners[corner]);
-        }
-        bytes[at++] = LINE_FEED;
-      }
-      return at;
-    },
-  );
 }

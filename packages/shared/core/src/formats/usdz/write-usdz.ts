@@ -6,7 +6,8 @@ import { placeUv } from '../../project/texture-sampling';
 import { forEach, forEachPart, gatherParts, measure, placedPositions, standUp } from '../export/scene';
 import type { ExportSource, Part } from '../export/scene';
 import { SectionMaker, type ImageFile, type Section } from '../export/sections';
-import { codeOf, putWhole, TextWriter } from '../export/text-writer';
+import { NUMBER_ROOM, putWhole, wordOf } from '../export/digits';
+import { TextWriter } from '../export/text-writer';
 import { indexTriangles, splitMesh, splitNormals, vectorsAt, type SplitMesh } from '../export/vertices';
 import type { ByteSink } from '../project/bytes';
 import { ZipWriter } from '../project/zip/zip-writer';
@@ -16,7 +17,7 @@ import { materialText } from './material';
 export const AR_SIZE = 0.3;
 
 const ALIGNMENT = 64;
-const COMMA = codeOf(',');
+const COMMA = wordOf(',');
 const TUPLE = ['(', ',', '),'] as const;
 const OPENING = `#usda 1.0
 (
@@ -148,29 +149,18 @@ function placeUvs(uvs: Float32Array, texture: Texture | null): Job<void> {
 }
 
 function addThrees(text: TextWriter, count: number): Job<void> {
-  const three = codeOf('3');
-  return text.addRows(
-    count,
-    (start, end) => (end - start) * 2,
-    (bytes, at, start, end) => {
-      for (let i = start; i < end; i++) {
-        bytes[at++] = three;
-        bytes[at++] = COMMA;
-      }
-      return at;
-    },
-  );
+  return inChunks(count, 16_384, (start, end) => text.add('3,'.repeat(end - start)));
 }
 
 function addTriangles(text: TextWriter, indices: Uint32Array, isMirrored: boolean): Job<void> {
   return text.addRows(
     indices.length / 3,
-    (start, end) => (end - start) * 33,
-    (bytes, at, start, end) => {
+    (start, end) => (end - start) * NUMBER_ROOM,
+    (view, at, start, end) => {
       for (let first = start * 3; first < end * 3; first += 3) {
         for (let side = 0; side < 3; side++) {
-          at = putWhole(bytes, at, indices[first + (isMirrored ? 2 - side : side)]);
-          bytes[at++] = COMMA;
+          at = putWhole(view, at, indices[first + (isMirrored ? 2 - side : side)]);
+          view.setUint8(at++, COMMA);
         }
       }
       return at;
