@@ -12,13 +12,22 @@ import { assertEqual, check } from './support/check';
 
 async function exported({ write }: ModelFormat) {
   const pixels = pixelsOf(16, () => [255, 128, 0, 255]);
-  const source = { project: texturedSheet(), frame: 0, readImage: () => pixels, decodeImage: async () => pixels };
+  const source = {
+    project: texturedSheet(),
+    frame: 0,
+    readImage: () => pixels,
+    decodeImage: async () => pixels,
+  };
   const pieces: Uint8Array[] = [];
   await runJob(write(source, (piece) => void pieces.push(piece)));
   return joinBytes(pieces);
 }
 
-for (const [name, images] of [['OBJ', 0], ['SDS', 0], ['GLB', 2]] as const) {
+for (const [name, images] of [
+  ['OBJ', 0],
+  ['SDS', 0],
+  ['GLB', 2],
+] as const) {
   check(`writes ${name} that reads back`, async () => {
     const options = { newId: countingIds(), createdAt: '2027-01-01T00:00:00.000Z' };
     const { project } = await runJob(readModel(await exported(MODEL_FORMATS[name]), 'sheet', options));

@@ -44,8 +44,18 @@ test('flat tints stay flat', async () => {
 });
 
 test('an unpainted texture and its material are passed on as they are', async () => {
-  const changes = { offset: [0.5, 0], rotation: 0.25, scale: [2, 3], wrapU: 'mirror', pixelated: true } as const;
-  const project = withTexture(sceneOf(sheetMesh()), pixelsOf(4, (x) => [x, 0, 0, 255]), changes);
+  const changes = {
+    offset: [0.5, 0],
+    rotation: 0.25,
+    scale: [2, 3],
+    wrapU: 'mirror',
+    pixelated: true,
+  } as const;
+  const project = withTexture(
+    sceneOf(sheetMesh()),
+    pixelsOf(4, (x) => [x, 0, 0, 255]),
+    changes,
+  );
   const back = (await imported(await validGlb(project))).project;
   expect(back.images.map(({ bytes }) => bytes)).toEqual([project.images[0].bytes]);
   expect(back.materials).toMatchObject([{ name: 'Mesh', roughness: 0.6, metallic: 0, texture: changes }]);

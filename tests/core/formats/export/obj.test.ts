@@ -91,9 +91,14 @@ test.each([
   expect([objects.map((object) => object.name), mesh.positions.length]).toEqual([[written], 24]);
 });
 
-test.each(Object.keys(MODEL_FORMATS) as (keyof typeof MODEL_FORMATS)[])('%s refuses an empty scene', async (format) => {
-  await expect(exported(format, { ...richProject(), objects: [] })).rejects.toThrow('There is nothing to export.');
-});
+test.each(Object.keys(MODEL_FORMATS) as (keyof typeof MODEL_FORMATS)[])(
+  '%s refuses an empty scene',
+  async (format) => {
+    await expect(exported(format, { ...richProject(), objects: [] })).rejects.toThrow(
+      'There is nothing to export.',
+    );
+  },
+);
 
 test.skipIf(lacks('assimp'))('assimp finds the quads and the paint', async () => {
   const project = sceneOf(createShape('cube'), { layers: [filledWith(8, [255, 51, 0, 255])] });

@@ -14,11 +14,17 @@ import { meshFrom } from '../../support/surfaces';
 import { exported, randomScene, SEEDS } from './support';
 
 const scaled = (x: number, y: number, z: number) =>
-  sceneOf(createShape('cube'), {}, { transform: { ...IDENTITY_TRANSFORM, position: [7, 8, 9], scale: [x, y, z] } });
+  sceneOf(
+    createShape('cube'),
+    {},
+    { transform: { ...IDENTITY_TRANSFORM, position: [7, 8, 9], scale: [x, y, z] } },
+  );
 
 test('it stands on the bed, Z up, at 100 mm', async () => {
   const { min, max } = boundsOf(stlPoints(await exported('STL', scaled(1, 4, 2))));
-  expect([...min, ...max].map((value) => Math.round(value * 100) / 100 + 0)).toEqual([-12.5, -25, 0, 12.5, 25, 100]);
+  expect([...min, ...max].map((value) => Math.round(value * 100) / 100 + 0)).toEqual([
+    -12.5, -25, 0, 12.5, 25, 100,
+  ]);
 });
 
 test('a model with no size is refused', async () => {
@@ -28,7 +34,11 @@ test('a model with no size is refused', async () => {
 test('holes and flipped faces are leaks', () => {
   const cube = createShape('cube');
   const [first, ...others] = facesOf(cube);
-  const meshes = [cube, meshFrom(pointsOf(cube), others), meshFrom(pointsOf(cube), [first.reverse(), ...others])];
+  const meshes = [
+    cube,
+    meshFrom(pointsOf(cube), others),
+    meshFrom(pointsOf(cube), [first.reverse(), ...others]),
+  ];
   const leaks = meshes.map((mesh) => finish(leakingObjects({ project: sceneOf(mesh), frame: 0 })));
   expect(leaks).toEqual([[], ['Mesh'], ['Mesh']]);
 });
@@ -38,7 +48,14 @@ test.skipIf(lacks('admesh')).each(SEEDS)('admesh finds nothing to repair (seed %
   const file = await exportModel({ write: (source, sink) => writeStl(source, sink, 42) }, project);
   const { text } = runJudge('admesh', [temporaryFile('model.stl', file)]);
   const figure = (label: string) => Number(new RegExp(`${label}\\s*[:=]\\s*(\\S+?),?\\s`).exec(text)?.[1]);
-  const repairs = ['Total disconnected facets', 'Edges fixed', 'Facets added', 'Facets reversed', 'Backwards edges', 'Normals fixed'];
+  const repairs = [
+    'Total disconnected facets',
+    'Edges fixed',
+    'Facets added',
+    'Facets reversed',
+    'Backwards edges',
+    'Normals fixed',
+  ];
   expect(repairs.map(figure)).toEqual(repairs.map(() => 0));
   const corner = (end: string) => [figure(`${end} X`), figure(`${end} Y`), figure(`${end} Z`)] as const;
   expect(Math.max(...subtract(corner('Max'), corner('Min')))).toBeCloseTo(42, 3);

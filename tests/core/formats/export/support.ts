@@ -46,7 +46,10 @@ export function shown(project: Project, frame = 0) {
   return {
     mesh: surface.mesh,
     points: pointsOf(surface.mesh).map((point) => transformPoint(matrix, point)),
-    colors: flatten(surface.layers, backdropOf(project, surface, () => null)),
+    colors: flatten(
+      surface.layers,
+      backdropOf(project, surface, () => null),
+    ),
     volume: volumeOf(surface.mesh) * pose.scale.reduce((a, b) => a * b) * (isMirroring(matrix) ? -1 : 1),
   };
 }

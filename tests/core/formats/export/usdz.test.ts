@@ -50,9 +50,19 @@ test.each([1, 2])('it stands on the floor, 30 cm long, facing outward (seed %i)'
 
 test("each corner's texture coordinate finds its paint", async () => {
   const mesh = createShape('sphere');
-  const layer = layerOf(mesh.positions.length / 3, (vertex) => [0, 127.5 + 127 * mesh.positions[vertex * 3], 0, 255]);
+  const layer = layerOf(mesh.positions.length / 3, (vertex) => [
+    0,
+    127.5 + 127 * mesh.positions[vertex * 3],
+    0,
+    255,
+  ]);
   const { files, list } = opened(await exported('USDZ', sceneOf(mesh, { layers: [layer] })));
-  const [points, indices, st, rows] = ['points', 'faceVertexIndices', 'primvars:st', 'primvars:st:indices'].map(list);
+  const [points, indices, st, rows] = [
+    'points',
+    'faceVertexIndices',
+    'primvars:st',
+    'primvars:st:indices',
+  ].map(list);
   const { width, height, data } = PNG.sync.read(Buffer.from(files['textures/1.png']));
   const errors = rows.map((row, i) => {
     const pixel = Math.floor((1 - st[row * 2 + 1]) * height) * width + Math.floor(st[row * 2] * width);

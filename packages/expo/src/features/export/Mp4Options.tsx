@@ -44,7 +44,8 @@ export function Mp4Options(props: OptionsProps): ReactElement {
               value={first}
               min={0}
               max={last}
-              onCommit={setFirst} onRefusal={setFirstRefused}
+              onCommit={setFirst}
+              onRefusal={setFirstRefused}
             />
             <NumberField
               {...field}
@@ -52,7 +53,8 @@ export function Mp4Options(props: OptionsProps): ReactElement {
               value={last}
               min={first}
               max={LAST_FRAME}
-              onCommit={setLast} onRefusal={setLastRefused}
+              onCommit={setLast}
+              onRefusal={setLastRefused}
             />
           </View>
           {viewpointControl}

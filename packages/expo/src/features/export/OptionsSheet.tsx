@@ -17,9 +17,22 @@ interface OptionsSheetProps extends OptionsProps {
   children: ReactNode;
 }
 
-export function OptionsSheet({ format, start, disabled, onStart, onClose, children }: OptionsSheetProps): ReactElement {
+export function OptionsSheet({
+  format,
+  start,
+  disabled,
+  onStart,
+  onClose,
+  children,
+}: OptionsSheetProps): ReactElement {
   const footer = (
-    <Button kind="main" disabled={disabled} icon={Share} label={`Export ${format}`} onPress={() => onStart(start())} />
+    <Button
+      kind="main"
+      disabled={disabled}
+      icon={Share}
+      label={`Export ${format}`}
+      onPress={() => onStart(start())}
+    />
   );
   return (
     <Sheet title={`${format} options`} onClose={onClose} footer={footer}>

@@ -18,7 +18,8 @@ export function StlOptions(props: OptionsProps): ReactElement {
         value={size}
         min={STL_SIZE.min}
         max={STL_SIZE.max}
-        onRefusal={setRefused} onCommit={(stlSize) => choose({ stlSize })}
+        onRefusal={setRefused}
+        onCommit={(stlSize) => choose({ stlSize })}
       />
       <Text tone="muted">The model stands upright on the print bed. STL has no colour.</Text>
     </OptionsSheet>

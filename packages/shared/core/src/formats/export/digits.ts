@@ -4,12 +4,12 @@
 export const NUMBER_ROOM = 56;
 export const MOST_DECIMALS = 20;
 const POWERS = Array.from({ length: MOST_DECIMALS + 1 }, (_, exponent) => 10 ** exponent);
-const [MINUS, POINT, ZERO] = [45, 46, 48];
+const [SPACE, MINUS, POINT, ZERO] = [32, 45, 46, 48];
 
-/** The four digits of each number below 10,000, with the first in the low byte. */
-const QUADS = new Int32Array(10_000);
+/** The four digits of each number below 10,000, with the first in the low byte. Hermes reads a plain array faster. */
+const QUADS: number[] = [];
 for (let i = 0; i < 10_000; i++)
-  QUADS[i] = 0x30303030 | (i / 1000) | (((i / 100) % 10) << 8) | (((i / 10) % 10) << 16) | ((i % 10) << 24);
+  QUADS.push(0x30303030 | (i / 1000) | (((i / 100) % 10) << 8) | (((i / 10) % 10) << 16) | ((i % 10) << 24));
 
 /** Up to four ASCII characters as the word that spells them. */
 export function wordOf(text: string): number {
@@ -32,7 +32,13 @@ export function putWhole(view: DataView, at: number, value: number): number {
 }
 
 /** Writes the character `before`, then a number with `decimals` places, and returns the place after it. */
-export function putDecimal(view: DataView, at: number, before: number, value: number, decimals: number): number {
+export function putDecimal(
+  view: DataView,
+  at: number,
+  before: number,
+  value: number,
+  decimals: number,
+): number {
   const unit = POWERS[decimals];
   const scaled = (value < 0 ? -value : value) * unit + 0.5;
   if (!(scaled < 2e9) || decimals > 8) return putText(view, at, before, value.toFixed(decimals));
@@ -80,7 +86,7 @@ export class Labels {
     const bytes = new Uint8Array(this.texts.buffer);
     const view = new DataView(bytes.buffer);
     for (let i = start; i < end; i++) {
-      bytes[i * 8] = 32;
+      bytes[i * 8] = SPACE;
       sizes[i] = putWhole(view, i * 8 + 1, first + i) - i * 8;
     }
   };

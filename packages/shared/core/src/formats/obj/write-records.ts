@@ -76,7 +76,12 @@ export function* writeFaces(text: TextWriter, mesh: Mesh, lists: FaceLists, isMi
   yield* stage(0.2, 1, rows);
 }
 
-function putRows(view: DataView, at: number, { splitCorners, firstUv, firstNormal }: FaceLists, corner: number): number {
+function putRows(
+  view: DataView,
+  at: number,
+  { splitCorners, firstUv, firstNormal }: FaceLists,
+  corner: number,
+): number {
   view.setUint8(at++, SLASH);
   if (firstUv > 0) at = putWhole(view, at, firstUv + splitCorners[corner]);
   if (firstNormal === 0) return at;
