@@ -1,10 +1,13 @@
 import type { PaintBrush, PaintSettings } from '@sculpt/core/brush/settings';
 import { addLayer, addMask, setLayer } from '@sculpt/core/editing/layer-edits';
+import type { Ring } from '@sculpt/core/editing/strokes/aim';
+import { beginStroke } from '@sculpt/core/editing/strokes/stroke';
 import { sampleColor } from '@sculpt/core/editing/strokes/sample-color';
 import { fill } from '@sculpt/core/editing/strokes/whole-surface';
 import { IDENTITY_MATRIX } from '@sculpt/core/math/transform';
 import {
   add,
+  distance,
   dot,
   normalize,
   scale,
@@ -28,7 +31,7 @@ import { pointsOf } from '../support/mesh-checks';
 import { asTriangles, bumpy, joined, messy, moved, sheet, thinSlab } from '../support/meshes-to-brush';
 import { editorWith } from '../support/projects';
 import { seededRandom } from '../support/random';
-import { MIDDLE, painting, stroke, viewFrom } from '../support/strokes';
+import { MIDDLE, painting, samplesAlong, stroke, viewFrom } from '../support/strokes';
 
 const ACROSS: Vec2[] = [
   [150, 200],
@@ -66,6 +69,34 @@ describe('a stroke', () => {
     const { paint, all } = canvasOf(sheet(40));
     paint('brush', { strength: 0.25, symmetry: [true, true, false] }, [...ACROSS, ...ACROSS, ...ACROSS]);
     expect(Math.max(...all().map(([, , , alpha]) => alpha))).toBe(64);
+  });
+
+  it('covers each vertex by the most that any one dab gives it, as the pressure rises and falls', () => {
+    const settings = painting('top', 'brush', { radius: 50, pressureSize: true });
+    const whole = canvasOf(quadSphere(40));
+    const [first, ...rest] = samplesAlong(
+      [
+        [130, 150],
+        [260, 190],
+        [200, 270],
+      ],
+      1,
+      [0.5, 1, 0.3],
+    );
+    const scene = { objectId: whole.objectId, view: viewFrom(), frame: 0 };
+    const open = beginStroke(whole.editor, scene, settings, first)!;
+    rest.forEach((sample) => open.extend(sample));
+    const rings: Ring[] = [];
+    for (let hasMore = true; hasMore; rings.push(open.rings[0])) hasMore = open.advance(() => true);
+    const points = pointsOf(quadSphere(40));
+    const wrong = whole.all().filter(([, , , alpha], vertex) => {
+      const nearest = Math.min(
+        ...rings.map(({ center, radius }) => distance(center, points[vertex]) / radius),
+      );
+      const share = Math.min(1, Math.max(0, 1 - nearest ** 2) ** 2 / 0.42);
+      return Math.abs(alpha - 255 * share * (2 - share)) > 1;
+    });
+    expect(wrong).toEqual([]);
   });
 
   it('builds up to the full colour from faint strokes, and erases to nothing', () => {

@@ -2,12 +2,17 @@ import type { Vec3 } from '../math/vector';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import { gapFromPoint } from '../spatial/node-gaps';
 import { NODE_SIZE, searchTree, type Tree } from '../spatial/tree';
+import { times, type Dab } from './dab';
 
 /** Where a dab reaches. */
 export interface Ball {
   readonly center: Vec3;
   readonly radius: number;
   readonly stretch: Vec3;
+}
+
+export function ballOf({ center, radius }: Dab, mirror: Vec3, stretch: Vec3): Ball {
+  return { center: times(center, mirror), radius, stretch };
 }
 
 /** A list of vertices, each with how much of a dab it takes. */
@@ -69,6 +74,26 @@ export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footpri
   }
   footprint.count = count;
   return ~far;
+}
+
+/** Whether every vertex of a run is at least as deep in `earlier` as it is in `ball`. */
+export function isBehind({ nodes, firstLeaf }: Tree, run: number, ball: Ball, earlier: Ball): boolean {
+  const at = (firstLeaf + run) * NODE_SIZE;
+  const { center, stretch } = ball;
+  const now = 1 / (ball.radius * ball.radius);
+  const then = 1 / (earlier.radius * earlier.radius);
+  let leastLead = 0;
+  // The difference of the two squared distances is a parabola on each axis, nearly straight across one box.
+  for (let axis = 0; axis < 3; axis += 1) {
+    const low = nodes[at + axis] - center[axis];
+    const high = nodes[at + axis + 3] - center[axis];
+    const step = center[axis] - earlier.center[axis];
+    const atLow = low * low * now - (low + step) * (low + step) * then;
+    const atHigh = high * high * now - (high + step) * (high + step) * then;
+    const sag = now > then ? ((now - then) * (high - low) * (high - low)) / 4 : 0;
+    leastLead += ((atLow < atHigh ? atLow : atHigh) - sag) * stretch[axis] * stretch[axis];
+  }
+  return leastLead >= 0;
 }
 
 /** The weight that `weighRun` gives at a squared distance, in radii. */

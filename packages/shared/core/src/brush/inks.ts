@@ -4,12 +4,10 @@ import type { Footprint } from './footprint';
 
 /**
  * Writes vertices of one run as `before`, that run's values when the stroke began, with ink laid over them.
- * The footprint's weights are the ink's coverage, from 0 to 1.
+ * The footprint's weights are the ink's coverage, above 0 and up to 1. Bytes are rounded toward the ink, so that
+ * faint strokes still build up to it.
  */
 export type Ink = (values: Uint8Array, before: Uint8Array, footprint: Footprint) => void;
-
-/** Rounds toward the ink, so that faint strokes still build up to it. */
-const bias = (from: number, to: number): number => (to > from ? 0.999 : 0.001);
 
 /** Under Alpha Lock it recolours what is there, and leaves alpha alone. */
 export function colorInk([red, green, blue]: Rgb, isAlphaLocked: boolean): Ink {
@@ -17,22 +15,20 @@ export function colorInk([red, green, blue]: Rgb, isAlphaLocked: boolean): Ink {
     const r = red;
     const g = green;
     const b = blue;
-    for (let i = 0, within = RUN_SIZE - 1, locked = isAlphaLocked; i < count; i++) {
-      const from = (vertices[i] & within) * 4;
+    for (let i = 0, first = (vertices[0] & -RUN_SIZE) * 4, locked = isAlphaLocked; i < count; i++) {
       const at = vertices[i] * 4;
+      const from = at - first;
       const oldAlpha = before[from + 3];
-      let share = weights[i];
-      if (!locked) {
-        const alpha = oldAlpha + (255 - oldAlpha) * share;
-        values[at + 3] = alpha + 0.999;
-        share *= 255 / alpha;
-      } else if (oldAlpha === 0) continue;
-      const oldR = before[from];
-      const oldG = before[from + 1];
-      const oldB = before[from + 2];
-      values[at] = oldR + (r - oldR) * share + (r > oldR ? 0.999 : 0.001);
-      values[at + 1] = oldG + (g - oldG) * share + (g > oldG ? 0.999 : 0.001);
-      values[at + 2] = oldB + (b - oldB) * share + (b > oldB ? 0.999 : 0.001);
+      const coverage = weights[i];
+      const alpha = oldAlpha + (255 - oldAlpha) * coverage;
+      const share = locked ? (oldAlpha > 0 ? coverage : 0) : (255 * coverage) / alpha;
+      const toR = (r - before[from]) * share;
+      const toG = (g - before[from + 1]) * share;
+      const toB = (b - before[from + 2]) * share;
+      values[at] = before[from] + toR + (toR > 0 ? 0.999 : 0.001);
+      values[at + 1] = before[from + 1] + toG + (toG > 0 ? 0.999 : 0.001);
+      values[at + 2] = before[from + 2] + toB + (toB > 0 ? 0.999 : 0.001);
+      if (!locked) values[at + 3] = alpha + 0.999;
     }
   };
 }
@@ -42,7 +38,7 @@ export function levelInk(level: number, stride: number): Ink {
   return (values, before, { vertices, weights, count }) => {
     for (let i = 0, within = RUN_SIZE - 1, last = stride - 1; i < count; i++) {
       const old = before[(vertices[i] & within) * stride + last];
-      values[vertices[i] * stride + last] = old + (level - old) * weights[i] + bias(old, level);
+      values[vertices[i] * stride + last] = old + (level - old) * weights[i] + (level > old ? 0.999 : 0.001);
     }
   };
 }

@@ -4,8 +4,8 @@ import { RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
 import { treeOf, type Tree } from '../spatial/tree';
 import type { Visibility } from '../spatial/visibility';
 import type { Blur } from './blur';
-import { mirrorsOf, times, type Dab, type Tool, type Workpiece } from './dab';
-import { Footprint, runsNear, weighRun } from './footprint';
+import { mirrorsOf, type Dab, type Tool, type Workpiece } from './dab';
+import { ballOf, Footprint, isBehind, runsNear, weighRun } from './footprint';
 import type { Ink } from './inks';
 
 /** Paint is solid where the falloff is above this: out to about 0.6 of the radius. */
@@ -27,8 +27,6 @@ interface PaintedRun {
   readonly before: Uint8Array;
   /** Per vertex, from 0 to 255. */
   readonly coverage: Uint8Array;
-  /** No vertex has less, so a dab no stronger has nothing to add. */
-  least: number;
 }
 
 /**
@@ -45,6 +43,7 @@ export class Painter implements Tool {
   private readonly blurred = new Footprint();
   private readonly changed: VertexSet;
   private readonly inThisDab: VertexSet;
+  private last: Dab | null = null;
 
   constructor(work: Workpiece, canvas: Canvas) {
     this.work = work;
@@ -59,21 +58,26 @@ export class Painter implements Tool {
     const { tree, raised, changed } = this;
     const { values, medium, visibilityFrom } = this.canvas;
     const ink = 'ink' in medium ? medium.ink : null;
+    const { stretch } = this.work;
     const full = levelOf(dab.strength);
+    // Where the last dab gave as much, this one has nothing to add: about half of it.
+    const last =
+      ink && this.last?.copy === dab.copy && levelOf(this.last.strength) >= full ? this.last : null;
+    this.last = dab;
     for (const mirror of this.mirrors) {
-      const ball = { center: times(dab.center, mirror), radius: dab.radius, stretch: this.work.stretch };
+      const ball = ballOf(dab, mirror, stretch);
+      const earlier = last && ballOf(last, mirror, stretch);
       const runs = runsNear(tree, ball);
       const visibility = runs.length > 0 && visibilityFrom ? visibilityFrom(dab.copy, mirror) : null;
       visibility?.lookAt(ball.center, dab.radius);
       for (let i = 0, size = runs.length; i < size; i++) {
         const run = runs[i];
-        const known = this.runs.get(run);
-        if (known && known.least >= full) continue;
+        if (earlier && isBehind(tree, run, ball, earlier)) continue;
         raised.count = 0;
         weighRun(tree, run, ball, raised);
         if (raised.count === 0) continue;
-        const painted = known ?? this.remember(run);
-        const members = raiseCoverage(raised, painted, full, visibility);
+        const painted = this.runs.get(run) ?? this.remember(run);
+        const members = raiseCoverage(raised, painted.coverage, full, visibility);
         if (members === 0) continue;
         changed.add(run, members);
         if (ink) ink(values, painted.before, raised);
@@ -110,7 +114,6 @@ export class Painter implements Tool {
     const painted = {
       before: values.slice(start * stride, end * stride),
       coverage: new Uint8Array(RUN_SIZE),
-      least: 0,
     };
     this.runs.set(run, painted);
     this.work.preserve(start, end);
@@ -125,22 +128,19 @@ export const levelOf = (strength: number): number =>
 /** Keeps the run's vertices whose coverage rises, with that coverage as their weight. Returns a bit for each. */
 function raiseCoverage(
   footprint: Footprint,
-  painted: PaintedRun,
+  coverage: Uint8Array,
   full: number,
   visibility: Visibility | null,
 ): number {
   const { vertices, weights, count } = footprint;
-  const { coverage } = painted;
   const start = vertices[0] & -RUN_SIZE;
   let kept = 0;
   let members = 0;
-  let least = count < RUN_SIZE ? 0 : full;
   const seen = visibility ? visibility.seenAmong(vertices, count) : -1;
   for (let i = 0, perWeight = 1 / SOLID_FROM, isAllSeen = seen === -1; i < count; i += 1) {
     const vertex = vertices[i];
     const share = weights[i] * perWeight;
     const level = share < 1 ? share * (2 - share) * full + 0.5 : full;
-    if (level < least) least = 0;
     if (level < coverage[vertex - start] + 1 || (!isAllSeen && !(seen & (1 << vertex)))) continue;
     coverage[vertex - start] = level;
     members |= 1 << vertex;
@@ -148,13 +148,11 @@ function raiseCoverage(
     weights[kept] = coverage[vertex - start] / 255;
     kept += 1;
   }
-  if (least > painted.least && seen === -1) painted.least = least;
   footprint.count = kept;
   return members;
 }
 
-function spendCoverage(run: number, painted: PaintedRun, footprint: Footprint): void {
-  const { coverage } = painted;
+function spendCoverage(run: number, { coverage }: PaintedRun, footprint: Footprint): void {
   const { vertices, weights } = footprint;
   let { count } = footprint;
   for (let i = 0, start = run << RUN_SHIFT, size = RUN_SIZE; i < size; i++) {
@@ -164,5 +162,4 @@ function spendCoverage(run: number, painted: PaintedRun, footprint: Footprint): 
   }
   footprint.count = count;
   coverage.fill(0);
-  painted.least = 0;
 }

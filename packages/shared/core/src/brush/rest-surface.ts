@@ -1,9 +1,7 @@
 import { add, length, normalize, scale, type Vec3 } from '../math/vector';
-import type { MeshGeometry, VertexRanges } from '../mesh/mesh';
 import { normalsOf } from '../mesh/normals';
-import { revisionOf } from '../mesh/revision';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
-import { treeOf, type Tree } from '../spatial/tree';
+import type { Tree } from '../spatial/tree';
 import type { Dab, Workpiece } from './dab';
 import { falloff, type Ball, type Footprint } from './footprint';
 
@@ -30,32 +28,6 @@ interface RunAtRest {
 function facingShare(cosine: number): number {
   const share = cosine >= FACING ? 1 : cosine > AVERTED ? (cosine - AVERTED) / (FACING - AVERTED) : 0;
   return share * share * (3 - 2 * share);
-}
-
-/** The copy of the positions that was sculpted last, and no others. */
-let copies = new WeakMap<Float32Array, { values: Float32Array; revision: number }>();
-
-/** The mesh's tree over a copy of its positions, which a stroke leaves alone until it ends. */
-export function restTreeOf(mesh: MeshGeometry): Tree {
-  const { positions } = mesh;
-  let copy = copies.get(positions);
-  if (!copy) {
-    copy = { values: new Float32Array(positions.length), revision: -1 };
-    copies = new WeakMap([[positions, copy]]);
-  }
-  if (copy.revision !== revisionOf(positions)) copy.values.set(positions);
-  copy.revision = revisionOf(positions);
-  const tree = treeOf(mesh);
-  return { ...tree, mesh: { ...tree.mesh, positions: copy.values } };
-}
-
-/** Spares the next stroke from copying the whole mesh. */
-export function updateRestCopy({ positions }: MeshGeometry, moved: VertexRanges): void {
-  const copy = copies.get(positions);
-  if (!copy) return;
-  for (let i = 0; i < moved.length; i += 2)
-    copy.values.set(positions.subarray(moved[i] * 3, moved[i + 1] * 3), moved[i] * 3);
-  copy.revision = revisionOf(positions);
 }
 
 /**

@@ -1,15 +1,16 @@
-import { add, scale, type Axis, type Vec3 } from '../math/vector';
+import { add, scale, type Axis } from '../math/vector';
 import type { VertexRanges } from '../mesh/mesh';
 import { updateNormals } from '../mesh/normals';
 import { VertexSet } from '../mesh/vertex-set';
 import { updateTree } from '../spatial/tree';
+import { snapshotOf, updateRestCopy } from './copies';
 import { mirrorsOf, over, times, type Dab, type Tool, type Workpiece } from './dab';
 import { inflate, pinch, sharpen, translate, weighByDepth } from './deform';
-import { runsNear, weighRun, type Ball } from './footprint';
+import { ballOf, runsNear, weighRun } from './footprint';
 import { crossedAxes, holdPlane, shareWithTwins, Stamp } from './overlap';
-import { updateRestCopy, type Plane, type RestSurface } from './rest-surface';
+import type { Plane, RestSurface } from './rest-surface';
 import type { SculptBrush } from './settings';
-import { moveTo, relaxed, type Seams } from './smooth';
+import { relax, type Seams } from './smooth';
 
 export type ShapingBrush = Exclude<SculptBrush, 'mask'>;
 
@@ -91,9 +92,9 @@ export class Sculptor implements Tool {
     const { positions } = this.work.mesh;
     const rate = dab.strength * SMOOTH_RATE;
     this.gather(dab, 'near side');
-    this.stamps
-      .map((stamp) => relaxed(stamp, positions, this.rest.tree.topology, this.seams, rate))
-      .forEach((places, twin) => moveTo(this.stamps[twin], positions, places));
+    const from = snapshotOf(this.work.mesh, this.stale.toRanges());
+    const { topology } = this.rest.tree;
+    for (const stamp of this.stamps) relax(stamp, positions, from, { topology, seams: this.seams, rate });
   }
 
   private inflate(dab: Dab): void {
@@ -139,13 +140,13 @@ export class Sculptor implements Tool {
   private gather(dab: Dab, only: 'near side' | null): Plane {
     const { rest, stale } = this;
     const { tree } = rest;
-    const ballAt = (center: Vec3): Ball => ({ center, radius: dab.radius, stretch: this.work.stretch });
-    const ownBall = ballAt(dab.center);
+    const { stretch } = this.work;
+    const ownBall = ballOf(dab, this.stamps[0].mirror, stretch);
     const ownRuns = runsNear(tree, ownBall);
     const plane = only ? rest.planeUnder(dab, ownBall, ownRuns) : { point: dab.center, normal: dab.normal };
     const crossed = (this.crossed = crossedAxes(ownBall, this.work.symmetry));
     for (const stamp of this.stamps) {
-      const ball = ballAt(times(dab.center, stamp.mirror));
+      const ball = ballOf(dab, stamp.mirror, stretch);
       const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball);
       const outward = times(scale(plane.normal, dab.side), stamp.mirror);
       stamp.reset(runs.length);

@@ -1,4 +1,4 @@
-import { add, scale, vectorAt, type Axis, type Vec3 } from '../math/vector';
+import { add, lerp, scale, vectorAt, type Axis, type Vec3 } from '../math/vector';
 import { BORDER, neighboursOf, type Topology } from '../mesh/topology';
 import type { Footprint } from './footprint';
 
@@ -10,53 +10,65 @@ export interface Seams {
   readonly tolerance: number;
 }
 
-/** Where each vertex goes: its share of the way to its neighbours' mean. Open borders stay, so they cannot shrink. */
-export function relaxed(
+/**
+ * Moves each vertex its share of the way to its neighbours' mean, as `from` has them. Open borders stay, so they
+ * cannot shrink.
+ */
+export function relax(
   { vertices, weights, count }: Footprint,
   positions: Float32Array,
-  topology: Topology,
-  seams: Seams,
-  rate: number,
-): Float32Array {
+  from: Float32Array,
+  { topology, seams, rate }: { readonly topology: Topology; readonly seams: Seams; readonly rate: number },
+): void {
   const { neighbourStarts, neighbours, kinds } = topology;
-  const places = new Float32Array(count * 3);
-  for (let i = 0, to = 0, border = BORDER, largest = LARGEST_SHARE; i < count; i++, to += 3) {
+  const borders: number[] = [];
+  for (let i = 0, border = BORDER, largest = LARGEST_SHARE; i < count; i += 1) {
     const vertex = vertices[i];
+    const first = neighbourStarts[vertex];
+    const end = neighbourStarts[vertex + 1];
+    let slot = first;
     let x = 0;
     let y = 0;
     let z = 0;
-    let slot = neighbourStarts[vertex];
-    const end = neighbourStarts[vertex + 1];
-    let size = end - slot;
-    if (kinds[vertex] === border || size === 0) {
-      [x, y, z] = meanAtSeam(vertex, positions, topology, seams) ?? vectorAt(positions, vertex);
-      size = 1;
-    } else {
-      for (; slot < end; slot++) {
-        const other = neighbours[slot] * 3;
-        x += positions[other];
-        y += positions[other + 1];
-        z += positions[other + 2];
-      }
+    // Two at a time, since the loop costs as much as the sums.
+    for (; slot + 1 < end; slot += 2) {
+      const a = neighbours[slot] * 3;
+      const b = neighbours[slot + 1] * 3;
+      x += from[a] + from[b];
+      y += from[a + 1] + from[b + 1];
+      z += from[a + 2] + from[b + 2];
     }
-    let share = weights[i] * rate;
-    if (share > largest) share = largest;
-    const kept = 1 - share;
-    const each = share / size;
-    const at = vertex * 3;
-    places[to] = positions[at] * kept + x * each;
-    places[to + 1] = positions[at + 1] * kept + y * each;
-    places[to + 2] = positions[at + 2] * kept + z * each;
+    if (slot < end) {
+      const last = neighbours[slot] * 3;
+      x += from[last];
+      y += from[last + 1];
+      z += from[last + 2];
+    }
+    const wanted = weights[i] * rate;
+    const share = wanted < largest ? wanted : largest;
+    if (kinds[vertex] < border && first < end) {
+      const each = share / (end - first);
+      const kept = 1 - share;
+      const at = vertex * 3;
+      positions[at] = from[at] * kept + x * each;
+      positions[at + 1] = from[at + 1] * kept + y * each;
+      positions[at + 2] = from[at + 2] * kept + z * each;
+    } else borders.push(vertex, share);
   }
-  return places;
+  if (seams.axes.length > 0) relaxSeams(borders, positions, from, topology, seams);
 }
 
-export function moveTo({ vertices, count }: Footprint, positions: Float32Array, places: Float32Array): void {
-  for (let i = 0, from = 0; i < count; i++, from += 3) {
-    const at = vertices[i] * 3;
-    positions[at] = places[from];
-    positions[at + 1] = places[from + 1];
-    positions[at + 2] = places[from + 2];
+/** `borders` pairs each vertex with its share. */
+function relaxSeams(
+  borders: readonly number[],
+  positions: Float32Array,
+  from: Float32Array,
+  topology: Topology,
+  seams: Seams,
+): void {
+  for (let i = 0; i < borders.length; i += 2) {
+    const mean = meanAtSeam(borders[i], from, topology, seams);
+    if (mean) positions.set(lerp(vectorAt(from, borders[i]), mean, borders[i + 1]), borders[i] * 3);
   }
 }
 

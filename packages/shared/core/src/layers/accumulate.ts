@@ -1,6 +1,6 @@
 import { countingUp } from '../mesh/rebuild';
 import { blendChannel, blendSlope, isShown } from './blend';
-import type { PaintLayer } from './layer';
+import { BLEND_MODES, type PaintLayer } from './layer';
 
 /** What lies under Base, as sRGB r, g, b, a bytes: one colour for the whole mesh, or one per vertex. */
 export interface Backdrop {
@@ -47,11 +47,16 @@ export function accumulate(
   const paints = shown.map((layer) => layer.colors);
   const masks = shown.map(({ mask }) => (mask?.enabled ? mask.values : null));
   const perAlphas = shown.map(({ opacity }) => opacity / 25_500);
-  const modes = shown.map(({ blend }) => blend);
+  const modes = shown.map(({ blend }) => BLEND_MODES.indexOf(blend));
   const hasMasks = masks.some((mask) => mask !== null);
   const under = backdrop ? backdrop.colors : colors;
   const step = backdrop?.varies ? 4 : 0;
   const depth = shown.length;
+  // Their places in `BLEND_MODES`: numbers compare far faster than names.
+  const normal = 0;
+  const multiply = 1;
+  const screen = 2;
+  const overlay = 3;
   for (let pick = 0, to = 0; pick < count; pick += 1, to += 3) {
     const vertex = base + picks[pick];
     const at = vertex * 4;
@@ -70,7 +75,7 @@ export function accumulate(
         (hasMasks ? (perAlphas[layer] * (masks[layer]?.[vertex] ?? 255)) / 255 : perAlphas[layer]);
       if (coverage <= 0) continue;
       // Each branch names its own values: Hermes copies shared ones around on every turn of the loop.
-      if (mode === 'normal') {
+      if (mode <= normal) {
         const kept = 1 - coverage;
         r = r * kept + paint[at] * coverage;
         g = g * kept + paint[at + 1] * coverage;
@@ -78,7 +83,7 @@ export function accumulate(
         gainR *= kept;
         gainG *= kept;
         gainB *= kept;
-      } else if (mode === 'multiply') {
+      } else if (mode <= multiply) {
         const share = coverage / 255;
         const keptR = 1 - coverage + paint[at] * share;
         const keptG = 1 - coverage + paint[at + 1] * share;
@@ -89,7 +94,7 @@ export function accumulate(
         gainR *= keptR;
         gainG *= keptG;
         gainB *= keptB;
-      } else if (mode === 'screen') {
+      } else if (mode <= screen) {
         const share = coverage / 255;
         const keptR = 1 - paint[at] * share;
         const keptG = 1 - paint[at + 1] * share;
@@ -102,13 +107,13 @@ export function accumulate(
         gainB *= keptB;
       } else {
         if (gains) {
-          gainR *= 1 + (blendSlope(mode, r, paint[at]) - 1) * coverage;
-          gainG *= 1 + (blendSlope(mode, g, paint[at + 1]) - 1) * coverage;
-          gainB *= 1 + (blendSlope(mode, b, paint[at + 2]) - 1) * coverage;
+          gainR *= 1 + (blendSlope(mode > overlay, r, paint[at]) - 1) * coverage;
+          gainG *= 1 + (blendSlope(mode > overlay, g, paint[at + 1]) - 1) * coverage;
+          gainB *= 1 + (blendSlope(mode > overlay, b, paint[at + 2]) - 1) * coverage;
         }
-        r += (blendChannel(mode, r, paint[at]) - r) * coverage;
-        g += (blendChannel(mode, g, paint[at + 1]) - g) * coverage;
-        b += (blendChannel(mode, b, paint[at + 2]) - b) * coverage;
+        r += (blendChannel(mode > overlay, r, paint[at]) - r) * coverage;
+        g += (blendChannel(mode > overlay, g, paint[at + 1]) - g) * coverage;
+        b += (blendChannel(mode > overlay, b, paint[at + 2]) - b) * coverage;
       }
     }
     colors[to] = r;

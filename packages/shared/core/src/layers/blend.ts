@@ -1,17 +1,14 @@
 import type { PaintLayer } from './layer';
 
-/** The modes whose result is not a straight line in the colour below. `accumulate` works out the others itself. */
-type BentMode = 'overlay' | 'add';
-
-/** One channel of `color` blended over `below`; all three are from 0 to 255. */
-export function blendChannel(mode: BentMode, below: number, color: number): number {
-  if (mode === 'add') return below + color < 255 ? below + color : 255;
+/** One channel of `color` over `below` in Add, or else in Overlay; all three are from 0 to 255. `accumulate` has the other modes. */
+export function blendChannel(isAdd: boolean, below: number, color: number): number {
+  if (isAdd) return below + color < 255 ? below + color : 255;
   return below < 127.5 ? (2 * below * color) / 255 : 255 - (2 * (255 - below) * (255 - color)) / 255;
 }
 
 /** How fast `blendChannel` rises with `below`, which is how much of a texture's detail shows through. */
-export function blendSlope(mode: BentMode, below: number, color: number): number {
-  if (mode === 'add') return below + color < 255 ? 1 : 0;
+export function blendSlope(isAdd: boolean, below: number, color: number): number {
+  if (isAdd) return below + color < 255 ? 1 : 0;
   return (2 * (below < 127.5 ? color : 255 - color)) / 255;
 }
 

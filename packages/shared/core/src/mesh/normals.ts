@@ -46,51 +46,101 @@ function writeNormals(
   ranges: VertexRanges,
   normals: Float32Array,
 ): void {
-  const { positions } = mesh;
-  const { neighbourStarts, neighbours, kinds } = topology;
+  const larger = writeQuadNormals(mesh.positions, topology, ranges, normals);
+  const irregular = writeRingNormals(mesh.positions, topology, larger, normals);
+  if (irregular.length > 0) writeMeanNormals(mesh, topology, irregular, normals);
+}
+
+/** For rings of four, which take one cross product of their diagonals. Returns the other vertices. */
+function writeQuadNormals(
+  positions: Float32Array,
+  { neighbourStarts, neighbours, kinds }: Topology,
+  ranges: VertexRanges,
+  normals: Float32Array,
+): number[] {
   const { sqrt } = Math;
-  const regular = REGULAR;
   const others: number[] = [];
-  for (let i = 0, size = ranges.length; i < size; i += 2) {
+  for (let i = 0, size = ranges.length, regular = REGULAR, filled = 0; i < size; i += 2) {
     let vertex = ranges[i];
+    const stop = ranges[i + 1];
+    if (vertex >= stop) continue;
     let first = neighbourStarts[vertex];
-    for (const stop = ranges[i + 1]; vertex < stop;) {
-      // The ring is cut into a fan of quads, each of which takes one cross product of its diagonals.
+    do {
       const end = neighbourStarts[vertex + 1];
-      const a = neighbours[first] * 3;
-      const ax = positions[a];
-      const ay = positions[a + 1];
-      const az = positions[a + 2];
-      let slot = first + 1;
-      let x = 0;
-      let y = 0;
-      let z = 0;
-      do {
-        const d = slot + 2 < end ? neighbours[slot + 2] * 3 : a;
-        const b = neighbours[slot] * 3;
-        const c = neighbours[slot + 1] * 3;
-        const ux = positions[c] - ax;
-        const uy = positions[c + 1] - ay;
-        const uz = positions[c + 2] - az;
+      let squared = 0;
+      if (end - first === 4 && kinds[vertex] <= regular) {
+        const a = neighbours[first] * 3;
+        const b = neighbours[first + 1] * 3;
+        const c = neighbours[first + 2] * 3;
+        const d = neighbours[first + 3] * 3;
+        const ux = positions[c] - positions[a];
+        const uy = positions[c + 1] - positions[a + 1];
+        const uz = positions[c + 2] - positions[a + 2];
         const vx = positions[d] - positions[b];
         const vy = positions[d + 1] - positions[b + 1];
         const vz = positions[d + 2] - positions[b + 2];
-        x += uy * vz - uz * vy;
-        y += uz * vx - ux * vz;
-        z += ux * vy - uy * vx;
-        slot += 2;
-      } while (slot + 1 < end);
-      const perLength = 1 / sqrt(x * x + y * y + z * z);
-      const at = vertex * 3;
-      normals[at] = x * perLength;
-      normals[at + 1] = y * perLength;
-      normals[at + 2] = z * perLength;
-      if (kinds[vertex] > regular || perLength > 1e300) others.push(vertex);
+        const x = uy * vz - uz * vy;
+        const y = uz * vx - ux * vz;
+        const z = ux * vy - uy * vx;
+        squared = x * x + y * y + z * z;
+        const perLength = 1 / sqrt(squared);
+        const at = vertex * 3;
+        normals[at] = x * perLength;
+        normals[at + 1] = y * perLength;
+        normals[at + 2] = z * perLength;
+      }
+      if (squared <= 0) others[filled++] = vertex;
       first = end;
       vertex += 1;
-    }
+    } while (vertex < stop);
   }
-  if (others.length > 0) writeMeanNormals(mesh, topology, others, normals);
+  return others;
+}
+
+/** The same for rings of any size. Returns the vertices that have no ring, or one of no area. */
+function writeRingNormals(
+  positions: Float32Array,
+  { neighbourStarts, neighbours, kinds }: Topology,
+  vertices: readonly number[],
+  normals: Float32Array,
+): number[] {
+  const { sqrt } = Math;
+  const others: number[] = [];
+  for (let i = 0, size = vertices.length, regular = REGULAR; i < size; i += 1) {
+    const vertex = vertices[i];
+    const end = neighbourStarts[vertex + 1];
+    let slot = neighbourStarts[vertex];
+    const a = neighbours[slot] * 3;
+    const ax = positions[a];
+    const ay = positions[a + 1];
+    const az = positions[a + 2];
+    let x = 0;
+    let y = 0;
+    let z = 0;
+    // The ring is cut into a fan of quads.
+    do {
+      const d = slot + 3 < end ? neighbours[slot + 3] * 3 : a;
+      const b = neighbours[slot + 1] * 3;
+      const c = neighbours[slot + 2] * 3;
+      const ux = positions[c] - ax;
+      const uy = positions[c + 1] - ay;
+      const uz = positions[c + 2] - az;
+      const vx = positions[d] - positions[b];
+      const vy = positions[d + 1] - positions[b + 1];
+      const vz = positions[d + 2] - positions[b + 2];
+      x += uy * vz - uz * vy;
+      y += uz * vx - ux * vz;
+      z += ux * vy - uy * vx;
+      slot += 2;
+    } while (slot + 2 < end);
+    const perLength = 1 / sqrt(x * x + y * y + z * z);
+    const at = vertex * 3;
+    normals[at] = x * perLength;
+    normals[at + 1] = y * perLength;
+    normals[at + 2] = z * perLength;
+    if (kinds[vertex] > regular || perLength >= Infinity) others.push(vertex);
+  }
+  return others;
 }
 
 function writeMeanNormals(

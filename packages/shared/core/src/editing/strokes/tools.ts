@@ -1,7 +1,8 @@
+import { restTreeOf } from '../../brush/copies';
 import type { Tool, Workpiece } from '../../brush/dab';
 import { levelInk } from '../../brush/inks';
 import { Painter, type Canvas } from '../../brush/painter';
-import { RestSurface, restTreeOf } from '../../brush/rest-surface';
+import { RestSurface } from '../../brush/rest-surface';
 import { Sculptor } from '../../brush/sculptor';
 import { BRUSH_NAMES, INVERTED_NAMES, type BrushSettings, type PaintSettings } from '../../brush/settings';
 import { recompositeSpans } from '../../layers/composite';
