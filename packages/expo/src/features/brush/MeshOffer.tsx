@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Surface } from '../../components/Surface';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../components/use-layout';
 import { chooseForMesh, useMeshChoices } from '../../store/mesh-choices';
 import { applyDownTo, needsProToApply } from '../modifiers/apply';
 import { useProBadge } from '../purchase/gate';
@@ -55,9 +56,10 @@ function Offer({
   accept: Choice;
   decline: Choice;
 }): ReactElement {
+  const { landscape } = useLayout();
   return (
-    <Surface fill="custard" className="mb-1 w-full max-w-md gap-2 self-center p-3">
-      <Text role="status">{message}</Text>
+    <Surface fill="custard" className={`w-full gap-2 self-center p-3 ${landscape ? 'max-w-2xl flex-row items-center py-2' : 'max-w-md'}`}>
+      <Text role="status" className={landscape ? 'flex-1' : ''}>{message}</Text>
       <View className="flex-row justify-end gap-2">
         <Button label={decline[0]} onPress={decline[1]} />
         <Button kind="main" label={accept[0]} onPress={accept[1]} badge={accept[2]} />

@@ -31,7 +31,7 @@ export function GestureList(): ReactElement {
         ))}
       </View>
       <Text tone="muted">
-        With a mouse, drag as with one finger, drag with the right button to pan, and scroll to zoom.
+        With a mouse, drag as with one finger, orbit with the right button, pan with the middle one, and scroll to zoom.
       </Text>
     </Section>
   );
