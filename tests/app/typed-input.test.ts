@@ -52,6 +52,10 @@ test('chords follow the letter on the key, and the place of a digit', () => {
   expect(chordOf({ code: 'BracketLeft', character: 'ü' })).toBe('[');
 });
 
+test("Android's back button, key 4, is not the digit", () => {
+  expect(chordOf({ code: '4', character: '' })).toBe('Unidentified');
+});
+
 test('no two shortcuts share a chord', () => {
   const chords = Object.values(SHORTCUTS).flatMap(({ keys }) => keys);
   expect(chords).toEqual([...new Set(chords)]);

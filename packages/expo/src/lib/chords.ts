@@ -19,6 +19,8 @@ const BRACKETS: Record<string, string> = { BracketLeft: '[', BracketRight: ']' }
  * key marked Z; digits follow their place, since some layouts need Shift to type them.
  */
 export function chordOf({ code, character, ctrlKey, metaKey, altKey, shiftKey }: KeyPress): string {
+  // A phone gives a key that it has no name for as a number, such as 4 for Android's back button.
+  if (/^\d+$/.test(code)) return 'Unidentified';
   const key =
     character && /^[a-z]$/i.test(character)
       ? character.toUpperCase()
