@@ -1,16 +1,18 @@
-// Rebuilds the bundled examples: node tools/run.mjs tools/examples/main.ts
 import { projectToBytes } from '@sculpt/core/formats/project/write-project';
 import { writeFileSync } from 'node:fs';
 
-import { apple } from './apple';
+import { animatedScene } from './animated-scene';
+import { paintedCreature } from './painted-creature';
 import { pictureOf } from './picture';
+import { robot } from './robot';
+import { spacecraft } from './spacecraft';
+import { speaker } from './speaker';
+import { DATE } from './studio';
 
-/** Fixed, like the ids, so that an unchanged example rebuilds to the same bytes. */
-const DATE = '2027-01-01T00:00:00.000Z';
-
-for (const [name, build] of Object.entries({ apple })) {
-  let count = 0;
-  const project = build(() => `${name}-${++count}`, DATE);
+for (const build of [robot, spacecraft, paintedCreature, speaker, animatedScene]) {
+  const project = build();
   const bytes = projectToBytes({ project, modifiedAt: DATE, thumbnail: pictureOf(project) });
-  writeFileSync(new URL(`../../assets/examples/${name}.sculpt`, import.meta.url), bytes);
+  const path = `assets/examples/${project.name.toLowerCase().replaceAll(' ', '-')}.sculpt`;
+  writeFileSync(new URL(`../../${path}`, import.meta.url), bytes);
+  console.log(`${path}: ${Math.round(bytes.length / 1000)} kB`);
 }

@@ -13,6 +13,7 @@ import { newId } from '../../lib/ids';
 import { goToTab } from '../../lib/navigation';
 import { askToKeepStorage } from '../../lib/storage-claim';
 import { runWithProgress } from '../../store/jobs';
+import { setMode } from '../../store/workspace';
 import { library, now, refreshListings } from '../saving/library';
 import { beginSession, endSession, useSaving } from '../saving/session';
 import type { Example } from './examples';
@@ -65,9 +66,9 @@ export async function openStored(fileName: string): Promise<boolean> {
   return true;
 }
 
-export function startShape(shape: Shape): Promise<boolean> {
+export function startShape(shape: Shape, stem = SHAPE_NAMES[shape]): Promise<boolean> {
   function* make(): Job<StoredProject> {
-    const name = unusedName(yield* stage(0, 0, library.list()), SHAPE_NAMES[shape]);
+    const name = unusedName(yield* stage(0, 0, library.list()), stem);
     const project = createProject(newId(), name, now());
     return yield* library.add(withMesh(project, SHAPE_NAMES[shape], createShape(shape), newId));
   }
@@ -75,9 +76,11 @@ export function startShape(shape: Shape): Promise<boolean> {
 }
 
 /** Opens a fresh copy, so that the example itself never changes. */
-export function startExample({ file }: Example): Promise<boolean> {
+export async function startExample({ file, mode }: Example): Promise<boolean> {
   function* copy(): Job<StoredProject> {
     return yield* library.import(sourceOf(yield* wait(readBundled(file))));
   }
-  return open('Opening the example', copy());
+  const isOpen = await open('Opening the example', copy());
+  if (isOpen) setMode(mode);
+  return isOpen;
 }
