@@ -8,6 +8,7 @@ import { GestureList } from '../src/features/help/GestureList';
 import { Handedness } from '../src/features/help/Handedness';
 import { ShortcutList } from '../src/features/help/ShortcutList';
 import { ProSection } from '../src/features/purchase/ProSection';
+import { TourList } from '../src/features/tours/TourList';
 
 export function HelpScreen(): ReactElement {
   const { insets } = useLayout();
@@ -21,6 +22,7 @@ export function HelpScreen(): ReactElement {
         <Text variant="title" role="heading" aria-level={1}>
           Help
         </Text>
+        <TourList />
         <Handedness />
         <ProSection />
         <GestureList />

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+
+import { Scroller } from './Scroller';
 
 interface ChipRowProps {
   /** How far the row reaches past its parent's padding, so that chips scroll to the very edge. */
@@ -11,7 +13,7 @@ interface ChipRowProps {
 export function ChipRow({ bleed = 0, className, children }: ChipRowProps): ReactElement {
   return (
     <View className={className} style={{ marginHorizontal: -bleed }}>
-      <ScrollView
+      <Scroller
         horizontal
         className="grow-0"
         showsHorizontalScrollIndicator={false}
@@ -26,7 +28,7 @@ export function ChipRow({ bleed = 0, className, children }: ChipRowProps): React
         }}
       >
         {children}
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }

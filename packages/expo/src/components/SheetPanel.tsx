@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { useOverlay } from './overlay-stack';
+import { Scroller } from './Scroller';
 import { type DockSide, placeSheet } from './sheet-placement';
 import { forgetSheet, measureSheet, type ShownSheet } from './sheet-store';
 import { Text } from './Text';
@@ -92,13 +93,13 @@ export function SheetPanel({ sheet, dockSide, hidden }: SheetPanelProps): ReactE
         {docked ? null : <View style={styles.handle} />}
       </View>
       <ErrorBoundary action="Close" onRecover={onClose}>
-        <ScrollView
+        <Scroller
           className="shrink grow-0"
           contentContainerClassName={`gap-row px-gutter pt-1 ${footer ? 'pb-row' : 'pb-gutter'}`}
           keyboardShouldPersistTaps="handled"
         >
           {children}
-        </ScrollView>
+        </Scroller>
         {footer ? (
           <View className="gap-row border-t border-hairline px-gutter pb-3.5 pt-row">{footer}</View>
         ) : null}

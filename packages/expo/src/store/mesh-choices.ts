@@ -47,9 +47,17 @@ export function startSymmetry({ id, surface }: MeshObject): void {
     chooseForMesh(id, { symmetry: [looksSymmetric(surface.mesh), false, false] });
 }
 
+export function usePaintTarget(object: MeshObject): PaintTarget {
+  return paintTargetOf(object, useMeshChoices(object.id));
+}
+
+export function getPaintTarget(object: MeshObject): PaintTarget {
+  return paintTargetOf(object, useAllChoices.getState()[object.id] ?? NONE);
+}
+
 /** The top layer stands in for one that was never chosen, or is gone. */
-export function usePaintTarget({ id, surface: { layers } }: MeshObject): PaintTarget {
-  const { layerId = null, maskPaint = null } = useMeshChoices(id);
+function paintTargetOf({ surface: { layers } }: MeshObject, choices: MeshChoices): PaintTarget {
+  const { layerId = null, maskPaint = null } = choices;
   const chosen = findById(layers, layerId);
   return { layer: chosen ?? layers[layers.length - 1], maskPaint: chosen?.mask ? maskPaint : null };
 }

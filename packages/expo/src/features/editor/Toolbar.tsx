@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Scroller } from '../../components/Scroller';
 import { useSettings } from '../../store/settings';
 import { floating } from './floating';
 
@@ -9,7 +10,7 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
   const leftHanded = useSettings((settings) => settings.leftHanded);
   return (
     <View style={floating.area} className={`shrink ${leftHanded ? 'self-start' : 'self-end'}`}>
-      <ScrollView
+      <Scroller
         role="toolbar"
         aria-label="Toolbar"
         showsVerticalScrollIndicator={false}
@@ -17,7 +18,7 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
         contentContainerClassName="items-center gap-2 px-row pb-row"
       >
         {children}
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useTabShown } from '../../lib/navigation';
 import { colors } from '../../lib/theme';
 import { openIncoming } from '../import/import-flow';
 import { useListings } from '../saving/library';
+import { TourOffer } from '../tours/TourOffer';
 import { EmptyPicture } from './EmptyPicture';
 import { FolderCopyRow } from './FolderCopyRow';
 import { refreshGallery } from './project-actions';
@@ -54,6 +55,7 @@ export function Gallery(): ReactElement {
         message="Start from a shape, bring in a model, or take an example apart."
       >
         <StartButtons />
+        <TourOffer />
         <FolderCopyRow />
       </EmptyState>
     );

@@ -7,6 +7,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { ControlGroup } from '../../components/control-registry';
 import type { PaintTarget } from '../../store/mesh-choices';
 import { applyEdit } from '../../store/open-project';
 import { useWorkspace } from '../../store/workspace';
@@ -42,7 +43,9 @@ export function LayerList({ object, target }: { object: MeshObject; target: Pain
           }
         >
           {(handle) => (
-            <LayerRow objectId={object.id} layer={layer} target={target} seen={seen} handle={handle} />
+            <ControlGroup value={layer.id}>
+              <LayerRow objectId={object.id} layer={layer} target={target} seen={seen} handle={handle} />
+            </ControlGroup>
           )}
         </DraggableRow>
       ))}

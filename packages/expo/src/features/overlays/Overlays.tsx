@@ -6,6 +6,7 @@ import { useKeys } from '../../lib/keys';
 import { useSettings } from '../../store/settings';
 import { PurchaseSheet } from '../purchase/PurchaseSheet';
 import { runShortcut } from '../shortcuts/use-shortcut';
+import { TourGuide } from '../tours/TourGuide';
 import { Dialogs } from './Dialogs';
 import { JobProgress } from './JobProgress';
 import { Toasts } from './Toasts';
@@ -20,6 +21,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
       <PurchaseSheet />
       {/* Opposite the toolbar, which stays in reach. */}
       <SheetHost dockSide={leftHanded ? 'right' : 'left'} />
+      <TourGuide />
       <JobProgress />
       <Dialogs />
       <Toasts />
