@@ -13,11 +13,16 @@ type Encoder = (opened: OpenedFile) => Uint8Array | Promise<Uint8Array>;
 
 const decoded = new WeakMap<Uint8Array, ImagePixels>();
 
+/** pngjs refuses the padding that some GLB files leave after an image's last chunk. */
+function decodePng(file: Buffer): PNG {
+  return PNG.sync.read(file.subarray(0, file.lastIndexOf('IEND') + 8));
+}
+
 function readImage({ mimeType, bytes }: ImageAsset): ImagePixels {
   let pixels = decoded.get(bytes);
   if (!pixels) {
     const { width, height, data } =
-      mimeType === 'image/png' ? PNG.sync.read(Buffer.from(bytes)) : decodeJpeg(bytes);
+      mimeType === 'image/png' ? decodePng(Buffer.from(bytes)) : decodeJpeg(bytes);
     decoded.set(bytes, (pixels = { width, height, rgba: data }));
   }
   return pixels;

@@ -1,10 +1,13 @@
 // Numbers as text, four characters to a write. A write may spill up to seven bytes past the text's end.
+import { inChunks, type Job } from '../../jobs/job';
 
 /** Room for any number, a separator and the spill. */
 export const NUMBER_ROOM = 56;
 export const MOST_DECIMALS = 20;
-const POWERS = Array.from({ length: MOST_DECIMALS + 1 }, (_, exponent) => 10 ** exponent);
-const [SPACE, MINUS, POINT, ZERO] = [32, 45, 46, 48];
+const HALF_STEPS = Array.from({ length: MOST_DECIMALS + 1 }, (_, decimals) => 0.5 / 10 ** decimals);
+/** How a number below 1 starts, after a gap for the character before it. */
+const [PLUS_ZERO, MINUS_ZERO] = ['0.', '-0.'].map((text) => wordOf(text) << 8);
+const POINT = wordOf('.');
 
 /** The four digits of each number below 10,000, with the first in the low byte. Hermes reads a plain array faster. */
 const QUADS: number[] = [];
@@ -31,7 +34,7 @@ export function putWhole(view: DataView, at: number, value: number): number {
   return at + 4;
 }
 
-/** Writes the character `before`, then a number with `decimals` places, and returns the place after it. */
+/** Writes the character `before`, then a number with `decimals` places (at least one), and returns the place after it. */
 export function putDecimal(
   view: DataView,
   at: number,
@@ -39,27 +42,23 @@ export function putDecimal(
   value: number,
   decimals: number,
 ): number {
-  const unit = POWERS[decimals];
-  const scaled = (value < 0 ? -value : value) * unit + 0.5;
-  if (!(scaled < 2e9) || decimals > 8) return putText(view, at, before, value.toFixed(decimals));
-  const digits = scaled | 0;
-  const whole = (digits / unit) | 0;
-  const isNegative = value < 0 && digits > 0;
+  // Eight decimals are always worked out, and those that are not wanted are left as spill.
+  const size = (value < 0 ? -value : value) + HALF_STEPS[decimals];
+  if (!(size < 2e9) || decimals > 8) return putText(view, at, before, value.toFixed(decimals));
+  const whole = size | 0;
   if (whole < 10) {
-    const rest = (ZERO + whole) | (POINT << 8);
-    view.setInt32(at, before | ((isNegative ? MINUS | (rest << 8) : rest) << 8), true);
-    at += isNegative ? 3 : 2;
+    view.setInt32(at, before | (value < 0 ? MINUS_ZERO + (whole << 16) : PLUS_ZERO + (whole << 8)), true);
+    at += value < 0 ? 4 : 3;
   } else {
-    view.setInt32(at, before | (MINUS << 8), true);
-    at = putWhole(view, at + (isNegative ? 2 : 1), whole);
-    view.setUint8(at, POINT);
+    view.setInt32(at, before | MINUS_ZERO, true);
+    at = putWhole(view, at + (value < 0 ? 2 : 1), whole);
+    view.setUint8(at++, POINT);
   }
-  const fraction = (digits - whole * unit) * POWERS[8 - decimals];
-  if (fraction === 0) return at;
-  const high = (fraction / 10_000) | 0;
-  view.setInt32(at + 1, QUADS[high], true);
-  if (decimals > 4) view.setInt32(at + 5, QUADS[fraction - high * 10_000], true);
-  return at + 1 + decimals;
+  const shifted = (size - whole) * 10_000;
+  const high = shifted | 0;
+  view.setInt32(at, QUADS[high], true);
+  if (decimals > 4) view.setInt32(at + 4, QUADS[((shifted - high) * 10_000) | 0], true);
+  return at + decimals;
 }
 
 function putText(view: DataView, at: number, before: number, text: string): number {
@@ -68,26 +67,20 @@ function putText(view: DataView, at: number, before: number, text: string): numb
   return at;
 }
 
-/** A space and a number below ten million, for each of a run of numbers. Each label takes one write. */
-export class Labels {
-  /** Eight characters each. ASCII never spells a NaN, whose bits a copy might change. */
+/** Texts of up to eight characters, which take one write each. ASCII never spells a NaN, whose bits might change. */
+export interface Labels {
   readonly texts: Float64Array;
   readonly sizes: Uint8Array;
-  private readonly first: number;
+}
 
-  constructor(first: number, count: number) {
-    this.first = first;
-    this.texts = new Float64Array(count + 1);
-    this.sizes = new Uint8Array(count);
-  }
-
-  readonly fill = (start: number, end: number): void => {
-    const { first, sizes } = this;
-    const bytes = new Uint8Array(this.texts.buffer);
-    const view = new DataView(bytes.buffer);
-    for (let i = start; i < end; i++) {
-      bytes[i * 8] = SPACE;
-      sizes[i] = putWhole(view, i * 8 + 1, first + i) - i * 8;
-    }
-  };
+/** A label for each of `count` numbers from `first` on. `before` is one character, or none. */
+export function* labelsOf(first: number, count: number, before: string): Job<Labels> {
+  const bytes = new Uint8Array((count + 1) * 8).fill(wordOf(before));
+  const view = new DataView(bytes.buffer);
+  const sizes = new Uint8Array(count);
+  const indent = before.length;
+  yield* inChunks(count, 32_768, (start, end) => {
+    for (let i = start; i < end; i++) sizes[i] = putWhole(view, i * 8 + indent, first + i) - i * 8;
+  });
+  return { texts: new Float64Array(bytes.buffer), sizes };
 }

@@ -52,7 +52,7 @@ export class SectionMaker {
   *sectionsOf(surface: Surface): Job<Section[]> {
     const { project, readImage } = this.source;
     const { mesh } = surface;
-    const looks = slotLooks(project, surface, readImage);
+    const looks = slotLooks(project, surface, () => null);
     const painted = isPainted(surface);
     const mayBake = painted || (mesh.tints !== null && !this.hasVertexColors);
     const composite = mayBake ? compositeOf(project, surface, readImage) : null;

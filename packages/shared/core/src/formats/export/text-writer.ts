@@ -26,13 +26,19 @@ export class TextWriter {
     this.filled += encoded.length;
   }
 
+  /** Puts `text` in place of the separator that the last row ended with. */
+  endRows(text: string): void {
+    this.filled--;
+    this.add(text);
+  }
+
   /** `roomFor` says how many bytes a run of rows can take at most. */
   *addRows(count: number, roomFor: (start: number, end: number) => number, put: PutRows): Job<void> {
     for (let start = 0; start < count; start += 2048) {
       const end = Math.min(count, start + 2048);
+      if (this.filled >= PIECE) yield* this.flush();
       this.makeRoom(roomFor(start, end));
       this.filled = put(viewOf(this.bytes), this.filled, start, end);
-      if (this.filled >= PIECE) yield* this.flush();
       yield end / count;
     }
   }

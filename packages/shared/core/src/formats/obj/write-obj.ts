@@ -2,7 +2,6 @@ import { inChunks, stage, type Job } from '../../jobs/job';
 import { isMirroring } from '../../math/transform';
 import { clamp } from '../../math/vector';
 import { vertexCount } from '../../mesh/mesh';
-import { pickRows } from '../../mesh/weld/loose-mesh';
 import { isColored } from '../../project/coloring';
 import { evaluatePart } from '../../project/evaluate';
 import { compositeOf } from '../../project/paint';
@@ -11,10 +10,11 @@ import { MOST_DECIMALS } from '../export/digits';
 import { aroundOrigin, forEachPart, gatherParts, longestSideOf } from '../export/scene';
 import type { ExportSource, Part } from '../export/scene';
 import { TextWriter } from '../export/text-writer';
-import { itemsByKey, splitMesh, splitNormals } from '../export/vertices';
+import { splitMesh, splitNormals } from '../export/vertices';
 import type { ByteSink } from '../project/bytes';
 import { cageOf } from './cage';
-import { writeFaces, writePoints } from './write-records';
+import { uvListOf } from './uv-list';
+import { writeFaces, writePoints, type FaceLists } from './write-records';
 
 /** Of an object's size. That is about all that its positions hold. */
 const SIGNIFICANT_DIGITS = 7;
@@ -75,31 +75,26 @@ class ObjWriter {
     const colors = this.hasColors ? yield* stage(0.05, 0.05, this.colorsOf(part)) : null;
     text.add(`o ${oneLine(part.object.name)}`);
     if (levels > 0) text.add(`\n# subdivision-surface levels=${levels}`);
-    const decimals = clamp(SIGNIFICANT_DIGITS - magnitude, 0, MOST_DECIMALS);
-    yield* stage(0.05, 0.5, writePoints(text, positions, origin, decimals, colors));
+    const decimals = clamp(SIGNIFICANT_DIGITS - magnitude, 1, MOST_DECIMALS);
+    yield* stage(0.05, 0.4, writePoints(text, positions, origin, decimals, colors));
     text.add('\n');
 
     // A smoothing group says that all edges are smooth, or all hard. A mix needs normals.
     const isFlat = mesh.hardEdges !== null && !mesh.hardEdges.includes(0);
-    const hardEdges = !isFlat && mesh.hardEdges?.includes(1) ? mesh.hardEdges : null;
-    const split = yield* stage(0.5, 0.55, splitMesh({ ...mesh, positions, tints: null, hardEdges }));
-    const lists = {
-      splitCorners: split.drawnCorners,
-      firstPoint: next.point,
-      firstUv: mesh.uvs ? next.uv : 0,
-      firstNormal: hardEdges ? next.normal : 0,
-    };
+    const isMixed = !isFlat && mesh.hardEdges?.includes(1);
+    const lists: FaceLists = { points: { first: next.point, count: vertexCount(mesh), rows: mesh.corners } };
     next.point += vertexCount(mesh);
     if (mesh.uvs) {
-      const corners = yield* stage(0.55, 0.55, itemsByKey(split.count, split.drawnCorners, null));
-      const uvs = yield* stage(0.55, 0.55, pickRows(mesh.uvs, 2, corners));
-      for (let i = 1, size = uvs.length; i < size; i += 2) uvs[i] = 1 - uvs[i];
-      yield* stage(0.55, 0.6, text.addTuples(uvs, 2, 6, ['vt ', ' ', '\n']));
-      next.uv += split.count;
+      const { values, rows } = yield* stage(0.4, 0.45, uvListOf(mesh, mesh.uvs));
+      yield* stage(0.45, 0.55, text.addTuples(values, 2, 6, ['vt ', ' ', '\n']));
+      lists.uvs = { first: next.uv, count: values.length / 2, rows };
+      next.uv += values.length / 2;
     }
-    if (hardEdges) {
+    if (isMixed) {
+      const split = yield* stage(0.55, 0.6, splitMesh({ ...mesh, positions, uvs: null, tints: null }));
       const normals = yield* stage(0.6, 0.6, splitNormals(split, isMirrored));
       yield* stage(0.6, 0.65, text.addTuples(normals, 3, 4, ['vn ', ' ', '\n']));
+      lists.normals = { first: next.normal, count: split.count, rows: split.drawnCorners };
       next.normal += split.count;
     }
     text.add(isFlat ? 's off' : 's 1');

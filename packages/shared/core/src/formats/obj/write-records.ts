@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate';
-import { inChunks, stage, type Job } from '../../jobs/job';
+import { stage, type Job } from '../../jobs/job';
 import type { Vec3 } from '../../math/vector';
-import { faceCount, vertexCount, type Mesh } from '../../mesh/mesh';
-import { Labels, NUMBER_ROOM, putDecimal, putWhole, wordOf } from '../export/digits';
+import { faceCount, type Mesh } from '../../mesh/mesh';
+import { labelsOf, NUMBER_ROOM, putDecimal, putWhole, wordOf } from '../export/digits';
 import type { TextWriter } from '../export/text-writer';
 
 const [SPACE, SLASH, POINT_LINE, FACE_LINE] = [' ', '/', '\nv', '\nf'].map(wordOf);
@@ -12,14 +12,19 @@ const FRACTIONS = new Float64Array(256);
 for (let byte = 0; byte < 256; byte++)
   new Uint8Array(FRACTIONS.buffer).set(strToU8(` ${(byte / 255).toFixed(3)}`), byte * 8);
 
-/** The lists that faces point into. */
+/** One object's stretch of a list that faces point into. */
+interface RowList {
+  /** The number of its first row in the file. */
+  readonly first: number;
+  readonly count: number;
+  /** Each corner's row. */
+  readonly rows: Uint32Array;
+}
+
 export interface FaceLists {
-  /** Each corner's row among its object's UVs and normals. */
-  readonly splitCorners: Uint32Array;
-  readonly firstPoint: number;
-  /** 0 for none. */
-  readonly firstUv: number;
-  readonly firstNormal: number;
+  points: RowList;
+  uvs?: RowList;
+  normals?: RowList;
 }
 
 /** Here and in `writeFaces`, each line starts with its line break. */
@@ -49,42 +54,43 @@ export function writePoints(
 }
 
 export function* writeFaces(text: TextWriter, mesh: Mesh, lists: FaceLists, isMirrored: boolean): Job<void> {
-  const labels = new Labels(lists.firstPoint, vertexCount(mesh));
-  yield* stage(0, 0.2, inChunks(vertexCount(mesh), 32_768, labels.fill));
-  const rows = text.addRows(
+  const { points, uvs, normals } = lists;
+  const pointLabels = yield* stage(0, 0.1, labelsOf(points.first, points.count, ' '));
+  const uvLabels = uvs && (yield* stage(0.1, 0.2, labelsOf(uvs.first, uvs.count, '')));
+  const writing = text.addRows(
     faceCount(mesh),
     (start, end) => (mesh.faceStarts[end] - mesh.faceStarts[start]) * NUMBER_ROOM,
     (view, at, start, end) => {
-      const { faceStarts, corners } = mesh;
-      const { texts, sizes } = labels;
-      const hasLists = lists.firstUv + lists.firstNormal > 0;
-      for (let face = start; face < end; face++) {
+      const { faceStarts } = mesh;
+      const bytes = new Uint8Array(view.buffer);
+      const { rows } = points;
+      const { texts, sizes } = pointLabels;
+      const [uvRows, uvTexts, uvSizes] = [uvs?.rows, uvLabels?.texts, uvLabels?.sizes];
+      const isBare = !uvs && !normals;
+      for (let face = start, last = faceStarts[start]; face < end; face++) {
         view.setInt32(at, FACE_LINE, true);
         at += 2;
-        const first = faceStarts[face];
-        for (let place = first, last = faceStarts[face + 1]; place < last; place++) {
+        const first = last;
+        last = faceStarts[face + 1];
+        for (let place = first; place < last; place++) {
           const corner = isMirrored && place > first ? first + last - place : place;
-          const vertex = corners[corner];
-          view.setFloat64(at, texts[vertex], true);
-          at += sizes[vertex];
-          if (hasLists) at = putRows(view, at, lists, corner);
+          const point = rows[corner];
+          view.setFloat64(at, texts[point], true);
+          at += sizes[point];
+          if (isBare) continue;
+          bytes[at++] = SLASH;
+          if (uvRows && uvTexts && uvSizes) {
+            const row = uvRows[corner];
+            view.setFloat64(at, uvTexts[row], true);
+            at += uvSizes[row];
+          }
+          if (!normals) continue;
+          bytes[at] = SLASH;
+          at = putWhole(view, at + 1, normals.first + normals.rows[corner]);
         }
       }
       return at;
     },
   );
-  yield* stage(0.2, 1, rows);
-}
-
-function putRows(
-  view: DataView,
-  at: number,
-  { splitCorners, firstUv, firstNormal }: FaceLists,
-  corner: number,
-): number {
-  view.setUint8(at++, SLASH);
-  if (firstUv > 0) at = putWhole(view, at, firstUv + splitCorners[corner]);
-  if (firstNormal === 0) return at;
-  view.setUint8(at, SLASH);
-  return putWhole(view, at + 1, firstNormal + splitCorners[corner]);
+  yield* stage(0.2, 1, writing);
 }

@@ -25,7 +25,9 @@ defaultPrim = "Model"
 metersPerUnit = 1
 upAxis = "Y"
 )
-def Xform "Model" (kind = "component")
+def Xform "Model" (
+kind = "component"
+)
 {
 `;
 
@@ -98,7 +100,9 @@ class UsdzWriter {
     text.add(
       `def Xform "${name}"\n{\n${materialText(`/Model/${name}`, material, image && this.nameImage(image))}`,
     );
-    text.add(`def Mesh "Shape" (prepend apiSchemas = ["MaterialBindingAPI"])
+    text.add(`def Mesh "Shape" (
+prepend apiSchemas = ["MaterialBindingAPI"]
+)
 {
 rel material:binding = </Model/${name}/Look>
 uniform token subdivisionScheme = "none"
@@ -106,25 +110,25 @@ uniform bool doubleSided = 1
 float3[] extent = [(${min}), (${max})]
 int[] faceVertexCounts = [`);
     yield* stage(0.1, 0.15, addThrees(text, indices.length / 3));
-    text.add(']\nint[] faceVertexIndices = [');
+    text.endRows(']\nint[] faceVertexIndices = [');
     yield* stage(0.15, 0.35, addTriangles(text, indices, isMirrored));
-    text.add(']\npoint3f[] points = [');
+    text.endRows(']\npoint3f[] points = [');
     yield* stage(0.35, 0.45, text.addTuples(points, 3, 6, TUPLE));
-    text.add(']\nnormal3f[] normals = [');
+    text.endRows(']\nnormal3f[] normals = [');
     yield* stage(0.45, 0.55, text.addTuples(normals, 3, 3, TUPLE));
-    text.add('] (interpolation = "vertex")\n');
+    text.endRows('] (\ninterpolation = "vertex"\n)\n');
     const uvs =
       material.texture && (bakedUvs?.values ?? (mesh.uvs && (yield* pickRows(mesh.uvs, 2, corners))));
     if (material.texture && uvs) {
       text.add('texCoord2f[] primvars:st = [');
       yield* stage(0.55, 0.6, placeUvs(uvs, bakedUvs ? null : material.texture));
       yield* stage(0.6, 0.8, text.addTuples(uvs, 2, 5, TUPLE));
-      text.add(`] (interpolation = "${bakedUvs ? 'faceVarying' : 'vertex'}")\n`);
+      text.endRows(`] (\ninterpolation = "${bakedUvs ? 'faceVarying' : 'vertex'}"\n)\n`);
     }
     if (bakedUvs) {
       text.add('int[] primvars:st:indices = [');
       yield* stage(0.8, 1, addTriangles(text, bakedUvs.rows, isMirrored));
-      text.add(']\n');
+      text.endRows(']\n');
     }
     text.add('}\n}\n');
   }
