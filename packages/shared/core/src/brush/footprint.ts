@@ -30,15 +30,15 @@ export class Footprint {
   }
 }
 
-/** The runs that may have a vertex in the ball or next to one. */
-export function runsNear(tree: Tree, { center, radius, stretch }: Ball): number[] {
+/** The runs that may have a vertex in the ball or, `withRim`, next to one that is. */
+export function runsNear(tree: Tree, { center, radius, stretch }: Ball, withRim: boolean): number[] {
   const runs: number[] = [];
   const limit = radius * radius;
   const visit = (run: number): number => {
     runs.push(run);
     return limit;
   };
-  searchTree(tree, gapFromPoint(tree, center, stretch), visit, limit);
+  searchTree(tree, gapFromPoint(tree, center, stretch, withRim), visit, limit);
   return runs;
 }
 

@@ -67,7 +67,7 @@ export class Painter implements Tool {
     for (const mirror of this.mirrors) {
       const ball = ballOf(dab, mirror, stretch);
       const earlier = last && ballOf(last, mirror, stretch);
-      const runs = runsNear(tree, ball);
+      const runs = runsNear(tree, ball, false);
       const visibility = runs.length > 0 && visibilityFrom ? visibilityFrom(dab.copy, mirror) : null;
       visibility?.lookAt(ball.center, dab.radius);
       for (let i = 0, size = runs.length; i < size; i++) {

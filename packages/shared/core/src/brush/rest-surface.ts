@@ -54,8 +54,7 @@ export class RestSurface {
   }
 
   /** Lightens the footprint's vertices from `from` on, all of one run, by the sculpt mask. */
-  applyMask({ isMasked }: RunAtRest, { vertices, weights, count }: Footprint, from: number): void {
-    if (!isMasked) return;
+  applyMask({ vertices, weights, count }: Footprint, from: number): void {
     const { mask } = this;
     for (let i = from; i < count; i++) weights[i] *= 1 - mask[vertices[i]] / 255;
   }

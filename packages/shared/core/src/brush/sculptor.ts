@@ -142,12 +142,12 @@ export class Sculptor implements Tool {
     const { tree } = rest;
     const { stretch } = this.work;
     const ownBall = ballOf(dab, this.stamps[0].mirror, stretch);
-    const ownRuns = runsNear(tree, ownBall);
+    const ownRuns = runsNear(tree, ownBall, true);
     const plane = only ? rest.planeUnder(dab, ownBall, ownRuns) : { point: dab.center, normal: dab.normal };
     const crossed = (this.crossed = crossedAxes(ownBall, this.work.symmetry));
     for (const stamp of this.stamps) {
       const ball = ballOf(dab, stamp.mirror, stretch);
-      const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball);
+      const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball, true);
       const outward = times(scale(plane.normal, dab.side), stamp.mirror);
       stamp.reset(runs.length);
       stamp.sway = null;
@@ -158,7 +158,7 @@ export class Sculptor implements Tool {
         const run = rest.touch(runs[i]);
         stale.add(runs[i], near);
         if (crossed.length > 0) shareWithTwins(stamp, from, ball, crossed, tree.mesh.positions);
-        rest.applyMask(run, stamp, from);
+        if (run.isMasked) rest.applyMask(stamp, from);
         if (only) rest.spareFarSide(run, stamp, from, outward);
       }
     }

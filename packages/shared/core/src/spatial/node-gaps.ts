@@ -38,12 +38,18 @@ export function gapAlongRay(
   };
 }
 
-/** For `searchTree`: the squared distance from a point to a node's faces, with each axis stretched. */
-export function gapFromPoint({ nodes }: Tree, [x, y, z]: Vec3, stretch: Vec3): (at: number) => number {
-  const [stretchX, stretchY, stretchZ] = stretch;
+/** For `searchTree`: the squared distance from a point to a node's faces, or only to its vertices, with each axis stretched. */
+export function gapFromPoint(
+  { nodes }: Tree,
+  point: Vec3,
+  stretch: Vec3,
+  withFaces = true,
+): (at: number) => number {
+  const { 0: x, 1: y, 2: z } = point;
+  const { 0: stretchX, 1: stretchY, 2: stretchZ } = stretch;
   return (at) => {
     const boxes = nodes;
-    const reach = boxes[at + 6];
+    const reach = withFaces ? boxes[at + 6] : 0;
     let dx = boxes[at] - x;
     let dy = boxes[at + 1] - y;
     let dz = boxes[at + 2] - z;

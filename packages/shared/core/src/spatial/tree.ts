@@ -1,5 +1,6 @@
 import { finish, inChunks, stage, type Job } from '../jobs/job';
 import type { Bounds } from '../math/bounds';
+import { vectorAt } from '../math/vector';
 import { faceSpan, measuredOnce } from '../mesh/face-measures';
 import { vertexCount, type MeshGeometry } from '../mesh/mesh';
 import { findingTopology, REGULAR, type Topology } from '../mesh/topology';
@@ -60,8 +61,8 @@ export function updateTree(mesh: MeshGeometry, runs: readonly number[]): void {
 
 /** The box around a mesh, as it was when the last stroke ended. */
 export function meshBounds(mesh: MeshGeometry): Bounds {
-  const [minX, minY, minZ, maxX, maxY, maxZ] = treeOf(mesh).nodes.subarray(NODE_SIZE);
-  return { min: [minX, minY, minZ], max: [maxX, maxY, maxZ] };
+  const root = treeOf(mesh).nodes.subarray(NODE_SIZE);
+  return { min: vectorAt(root, 0), max: vectorAt(root, 1) };
 }
 
 /**

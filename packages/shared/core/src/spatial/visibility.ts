@@ -1,8 +1,7 @@
-import { transformBounds } from '../math/bounds';
 import { invert, multiply, transformDirection, transformPoint, type Matrix } from '../math/transform';
-import { clamp, distance, dot, lerp, add, scale, subtract, type Vec3 } from '../math/vector';
+import { clamp, length, lerp, subtract, type Vec3 } from '../math/vector';
 import { isPerspective, type Ray, type View } from '../math/view';
-import { faceCount, type MeshGeometry } from '../mesh/mesh';
+import type { MeshGeometry } from '../mesh/mesh';
 import { normalsOf } from '../mesh/normals';
 import { RUN_SHIFT, runCount } from '../mesh/vertex-set';
 import { DepthGrid } from './depth-grid';
@@ -22,7 +21,6 @@ export interface PlacedMesh {
 interface Candidate {
   readonly mesh: MeshGeometry;
   readonly toCamera: Matrix;
-  readonly toLocal: Matrix;
   readonly center: Vec3;
   readonly radius: number;
   occluder: Occluder | null;
@@ -47,8 +45,8 @@ export class Visibility {
 
   /** The subject's matrix must have an inverse. */
   constructor(view: View, subject: PlacedMesh, others: readonly PlacedMesh[]) {
-    this.candidates = [subject, ...others].flatMap((placed) => candidateOf(view, placed) ?? []);
-    const { toLocal } = this.candidates[0];
+    this.candidates = [subject, ...others].map((placed) => candidateOf(view, placed));
+    const toLocal = invert(this.candidates[0].toCamera) as Matrix;
     this.positions = subject.mesh.positions;
     this.normals = normalsOf(subject.mesh);
     this.isPerspective = isPerspective(view);
@@ -67,9 +65,12 @@ export class Visibility {
     const end: Vec3 = this.isPerspective ? [0, 0, 0] : [center[0], center[1], this.nearZ];
     const sight = { origin: center, direction: subtract(end, center) };
     for (const candidate of this.candidates) {
-      if (distanceToSight(candidate.center, sight) > candidate.radius + radius) continue;
-      candidate.occluder ??= new Occluder(candidate.mesh, candidate.toCamera, candidate.toLocal, screen);
-      candidate.occluder.addFacesAlong(sight, radius);
+      if (!isInTheWay(candidate, sight, radius)) continue;
+      if (!candidate.occluder) {
+        const toLocal = invert(candidate.toCamera);
+        candidate.occluder = toLocal && new Occluder(candidate.mesh, candidate.toCamera, toLocal, screen);
+      }
+      candidate.occluder?.addFacesAlong(sight, radius);
     }
   }
 
@@ -115,7 +116,7 @@ export class Visibility {
       return Number.MIN_VALUE;
     };
     searchTree(tree, gapFromPoint(tree, localCenter, [1, 1, 1]), visit, Infinity);
-    const edge = distance([0, 0, 0], transformDirection(toCamera, [reach, reach, reach])) / Math.sqrt(3);
+    const edge = length(transformDirection(toCamera, [reach, reach, reach])) / Math.sqrt(3);
     const cell = clamp(edge || radius, radius / 128, radius / 2);
     const depth = this.isPerspective ? Math.max(radius, -center[2]) : 1;
     this.touching = TOUCHING * radius;
@@ -128,22 +129,25 @@ export class Visibility {
   }
 }
 
-function candidateOf(view: View, { mesh, toWorld }: PlacedMesh): Candidate | null {
-  const toCamera = multiply(view.worldToCamera, toWorld);
-  const toLocal = invert(toCamera);
-  if (!toLocal || faceCount(mesh) === 0) return null;
-  const { min, max } = transformBounds(toCamera, meshBounds(mesh));
-  return {
-    mesh,
-    toCamera,
-    toLocal,
-    center: lerp(min, max, 0.5),
-    radius: distance(min, max) / 2,
-    occluder: null,
-  };
+/** It is made for every object in the scene at each stroke, so it leaves the costly parts for those in the way. */
+function candidateOf(view: View, { mesh, toWorld }: PlacedMesh): Candidate {
+  const m = multiply(view.worldToCamera, toWorld);
+  const { min, max } = meshBounds(mesh);
+  let radius = 0;
+  for (let axis = 0, at = 0; axis < 3; axis++, at += 4)
+    radius += ((max[axis] - min[axis]) / 2) * length([m[at], m[at + 1], m[at + 2]]);
+  return { mesh, toCamera: m, center: transformPoint(m, lerp(min, max, 0.5)), radius, occluder: null };
 }
 
-function distanceToSight(point: Vec3, { origin, direction }: Ray): number {
-  const along = clamp(dot(subtract(point, origin), direction) / dot(direction, direction), 0, 1);
-  return distance(point, add(origin, scale(direction, along)));
+/** Whether a candidate's ball comes within `margin` of a line of sight, up to one length of its direction. */
+function isInTheWay({ center, radius }: Candidate, { origin, direction }: Ray, margin: number): boolean {
+  const { 0: alongX, 1: alongY, 2: alongZ } = direction;
+  const x = center[0] - origin[0];
+  const y = center[1] - origin[1];
+  const z = center[2] - origin[2];
+  const along = x * alongX + y * alongY + z * alongZ;
+  const squaredLength = alongX * alongX + alongY * alongY + alongZ * alongZ;
+  const share = along < 0 ? 0 : along > squaredLength ? 1 : along / squaredLength;
+  const squaredGap = x * x + y * y + z * z - share * (2 * along - share * squaredLength);
+  return squaredGap <= (radius + margin) * (radius + margin);
 }
