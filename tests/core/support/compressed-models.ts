@@ -1,8 +1,9 @@
 // Packs triangles with the formats' own encoders. They need WebAssembly, so this runs under Node only.
+import { bytesOf } from '@sculpt/core/math/bytes';
 import draco3d from 'draco3dgltf';
 import { MeshoptEncoder } from 'meshoptimizer/encoder';
 
-import { bytesOf, CUBE_POINTS, CUBE_TRIANGLES, GltfWriter } from './model-files';
+import { CUBE_POINTS, CUBE_TRIANGLES, GltfWriter } from './model-files';
 
 const draco = await draco3d.createEncoderModule();
 await MeshoptEncoder.ready;

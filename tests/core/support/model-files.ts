@@ -1,5 +1,6 @@
 // Writes small OBJ and glTF files for the import tests and benchmarks. It runs on Hermes too.
 import { joinBytes } from '@sculpt/core/formats/project/bytes';
+import { bytesOf } from '@sculpt/core/math/bytes';
 import { strFromU8, strToU8 } from 'fflate';
 
 type Values = Int8Array | Uint8Array | Int16Array | Uint16Array | Uint32Array | Float32Array;
@@ -15,9 +16,6 @@ const COMPONENT_TYPES = new Map<unknown, number>([
   [Float32Array, 5126],
 ]);
 const TYPES: Record<number, string> = { 1: 'SCALAR', 2: 'VEC2', 3: 'VEC3', 4: 'VEC4', 16: 'MAT4' };
-
-export const bytesOf = (values: ArrayBufferView) =>
-  new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
 
 const padded = (bytes: Uint8Array, filler = 0) =>
   joinBytes([bytes, new Uint8Array(-bytes.length & 3).fill(filler)]);

@@ -50,7 +50,7 @@ export async function confirm(question: Question): Promise<boolean> {
   return (await ask({ ...question, cancellable: true })) !== undefined;
 }
 
-export async function notice(wording: Wording): Promise<void> {
+async function notice(wording: Wording): Promise<void> {
   await ask({ ...wording, cancellable: false });
 }
 

@@ -85,7 +85,7 @@ void main() {
 `;
 
 /** A shader that fills the renderer's target from a picture. */
-export class Pass<Settings extends object> {
+class Pass<Settings extends object> {
   private readonly mesh: Mesh<BufferGeometry, RawShaderMaterial>;
   private readonly camera = new Camera();
 

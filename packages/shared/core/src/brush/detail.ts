@@ -1,3 +1,4 @@
+import { longestSide } from '../math/bounds';
 import { length } from '../math/vector';
 import { faceAreaVector } from '../mesh/face-measures';
 import { faceCount, type MeshGeometry } from '../mesh/mesh';
@@ -14,8 +15,7 @@ export function subdivisionsNeeded(mesh: MeshGeometry): number {
   // The first subdivision makes a face of every corner, and each one after makes four of every face.
   const mostLevels = Math.floor(Math.log(MOST_FACES / mesh.corners.length) / Math.log(4)) + 1;
   if (mostLevels < 1) return 0;
-  const { min, max } = meshBounds(mesh);
-  const across = Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]) / typicalSide(mesh);
+  const across = longestSide(meshBounds(mesh)) / typicalSide(mesh);
   return across < TOO_FEW ? Math.min(mostLevels, Math.ceil(Math.log2(ENOUGH / across))) : 0;
 }
 

@@ -1,8 +1,9 @@
 import { inChunks, stage, type Job } from '../jobs/job';
+import { wordsOf } from '../math/bytes';
 import { faceCount, vertexCount, type Mesh } from '../mesh/mesh';
 import { triangulating } from '../mesh/triangulate';
 import { gatherFans, type Fans } from './fans';
-import { findSeams, wordsOf } from './seams';
+import { findSeams } from './seams';
 
 const CHUNK = 65_536;
 

@@ -1,4 +1,5 @@
 import { inChunks, stage, type Job } from '../jobs/job';
+import { wordsOf } from '../math/bytes';
 import { faceCount, vertexCount, type Mesh } from '../mesh/mesh';
 
 const CHUNK = 16_384;
@@ -180,10 +181,4 @@ class Splitter {
     }
     return corner;
   }
-}
-
-/** Four bytes at a time. */
-export function wordsOf(values: Float32Array | Uint8Array): Int32Array {
-  const aligned = values.byteOffset % 4 === 0 ? values : values.slice();
-  return new Int32Array(aligned.buffer, aligned.byteOffset, aligned.byteLength / 4);
 }

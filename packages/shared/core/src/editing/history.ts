@@ -4,7 +4,7 @@ import type { Delta } from './delta';
 import type { HistoryCache, Shelf } from './shelf';
 import type { VertexTarget } from './vertex-target';
 
-export const UNDO_STEPS = 100;
+const UNDO_STEPS = 100;
 const MEMORY_BUDGET = 128 * 1024 * 1024;
 
 /** What it takes to cross one edit, in whichever direction is next. */

@@ -1,8 +1,8 @@
 import { stage, type Job } from '../jobs/job';
 import { remapSurface } from '../layers/remap';
 import type { Surface } from '../layers/surface';
-import { boundsOf } from '../math/bounds';
-import { clamp, subtract } from '../math/vector';
+import { boundsOf, longestSide } from '../math/bounds';
+import { clamp } from '../math/vector';
 import { edgesOf, findEdges } from '../mesh/edges';
 import { gatherPositions, vertexCount, type Mesh } from '../mesh/mesh';
 import { Connectivity } from '../modeling/connectivity';
@@ -51,7 +51,7 @@ export function* prepareTool(
   const { mesh } = object.surface;
   const plan = yield* planOn(object, id, selection);
 
-  const reach = Math.min(plan.limit, longestSide(mesh.positions));
+  const reach = Math.min(plan.limit, spanOf(mesh.positions));
   const step = 10 ** Math.floor(Math.log10(reach / 50));
   const onStep = (amount: number): number => Number((Math.floor(amount / step + 1e-9) * step).toPrecision(6));
   const selected = gatherPositions(mesh.positions, convert(mesh, selection, 'vertex').members);
@@ -87,7 +87,7 @@ export function* prepareTool(
     id,
     limit: plan.limit,
     range: { min: canBeNegative ? -onStep(reach) : 0, max: onStep(reach), step },
-    defaults: { amount: Number(Math.min(reach / 3, longestSide(selected) / 4).toPrecision(1)), count: 1 },
+    defaults: { amount: Number(Math.min(reach / 3, spanOf(selected) / 4).toPrecision(1)), count: 1 },
     clamp: clampSettings,
     run,
   };
@@ -159,7 +159,6 @@ function checkGrowth(project: Project, object: MeshObject, growth: number): void
   });
 }
 
-function longestSide(positions: Float32Array): number {
-  const { min, max } = boundsOf(positions);
-  return Math.max(...subtract(max, min)) || 1;
+function spanOf(positions: Float32Array): number {
+  return longestSide(boundsOf(positions)) || 1;
 }

@@ -1,3 +1,4 @@
+import { bytesOf } from '../math/bytes';
 import type { StoredArray } from './delta';
 
 /** Scratch files for the undo steps that do not fit in memory. */
@@ -36,8 +37,8 @@ export class Shelf {
     if (!arrays || this.cached) return;
     const keys = arrays.map((_, index) => `${key}-${index}`);
     const write = async (): Promise<void> => {
-      for (const [index, { buffer, byteOffset, byteLength }] of arrays.entries()) {
-        await cache.write(keys[index], new Uint8Array(buffer, byteOffset, byteLength));
+      for (const [index, array] of arrays.entries()) {
+        await cache.write(keys[index], bytesOf(array));
       }
       this.held = null;
     };

@@ -1,10 +1,11 @@
+import { viewOf } from '../math/bytes';
 import type { ImageAsset } from '../project/material';
 
 export type ImageSize = Pick<ImageAsset, 'mimeType' | 'width' | 'height'>;
 
 /** What a PNG's or JPEG's header says. Null for any other format, or a damaged header. */
 export function imageSizeOf(bytes: Uint8Array): ImageSize | null {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = viewOf(bytes);
   const size = pngSize(view) ?? jpegSize(view);
   return size && size.width > 0 && size.height > 0 ? size : null;
 }

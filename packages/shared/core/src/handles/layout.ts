@@ -17,7 +17,7 @@ export interface PlacedHandle {
 export const RING_RADIUS = 68;
 const VIEW_RING_RADIUS = 104;
 const ARM = { start: 22, shortest: 56, longest: 88 };
-export const GRAB_RADIUS = 22;
+const GRAB_RADIUS = 22;
 
 /** An arm that points at the viewer has no direction to be dragged in. */
 const LEAST_SLANT = 0.15;

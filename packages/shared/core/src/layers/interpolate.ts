@@ -1,4 +1,5 @@
 import { inChunks, type Job } from '../jobs/job';
+import { wordsOf } from '../math/bytes';
 import type { Weights } from '../mesh/rebuild';
 
 const CHUNK = 32_768;
@@ -17,8 +18,7 @@ function* run<Values>(kernel: Kernel<Values>, old: Values, blended: Values, blen
 
 /** Colour is weighted by alpha, so that paint gets no dark fringe from its transparent neighbours. */
 export function* blendColors(old: Uint8Array, blend: Blend): Job<Uint8Array> {
-  const aligned = old.byteOffset % 4 === 0 ? old : old.slice();
-  const words = new Int32Array(aligned.buffer, aligned.byteOffset, aligned.length / 4);
+  const words = wordsOf(old);
   const blended = new Int32Array(blend.starts.length - 1);
   if (!isBlank(words)) yield* run(mixColors, words, blended, blend);
   return new Uint8Array(blended.buffer);

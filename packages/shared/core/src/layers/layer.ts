@@ -30,3 +30,8 @@ export function copyLayer(layer: PaintLayer, id: string): PaintLayer {
   const mask = layer.mask && { ...layer.mask, values: layer.mask.values.slice() };
   return { ...layer, id, colors: layer.colors.slice(), mask };
 }
+
+export function hasPaint({ colors }: PaintLayer): boolean {
+  for (let alpha = 3, size = colors.length; alpha < size; alpha += 4) if (colors[alpha] !== 0) return true;
+  return false;
+}

@@ -1,3 +1,4 @@
+import { wordsOf } from '../math/bytes';
 import type { Composite } from './composite';
 
 /** The picture `share` of the way from one composite to another over the same backdrop. */
@@ -10,7 +11,7 @@ export function mixComposites(from: Composite, to: Composite, share: number): Co
 function mixBytes(from: Uint8Array, to: Uint8Array, share: number): Uint8Array {
   const mixed = from.slice();
   const words = new Int32Array(mixed.buffer);
-  const targets = new Int32Array(to.buffer, to.byteOffset, words.length);
+  const targets = wordsOf(to);
   const toward = Math.round(share * 256);
   const away = 256 - toward;
   for (let i = 0, count = words.length; i < count; i++) {

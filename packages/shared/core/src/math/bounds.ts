@@ -28,6 +28,10 @@ export function isEmpty({ min, max }: Bounds): boolean {
   return min[0] > max[0];
 }
 
+export function longestSide({ min, max }: Bounds): number {
+  return Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
+}
+
 export function unite(boxes: readonly Bounds[]): Bounds {
   const min: [number, number, number] = [Infinity, Infinity, Infinity];
   const max: [number, number, number] = [-Infinity, -Infinity, -Infinity];

@@ -1,5 +1,5 @@
-import { boundsOf } from '../math/bounds';
-import { lerp, subtract } from '../math/vector';
+import { boundsOf, longestSide } from '../math/bounds';
+import { lerp } from '../math/vector';
 import { faceNormal } from './face-measures';
 import { faceCount, type MeshGeometry } from './mesh';
 
@@ -8,7 +8,7 @@ export function boxUvs(mesh: MeshGeometry): Float32Array {
   const { positions, faceStarts, corners } = mesh;
   const { min, max } = boundsOf(positions);
   const center = lerp(min, max, 0.5);
-  const perUnit = 1 / (Math.max(...subtract(max, min)) || 1);
+  const perUnit = 1 / (longestSide({ min, max }) || 1);
   const uvs = new Float32Array(corners.length * 2);
   for (let face = 0, faces = faceCount(mesh); face < faces; face++) {
     const normal = faceNormal(mesh, face);

@@ -1,3 +1,4 @@
+import { bytesOf } from '../math/bytes';
 import { revisionOf } from './revision';
 
 interface Copyable extends ArrayBufferView {
@@ -20,8 +21,7 @@ const writesBegun = new WeakMap<ArrayBufferView, number>();
 const freezes = new Set<Map<ArrayBufferView, ArrayState>>();
 
 function present(array: ArrayBufferView, content: ArrayBufferView = array): ArrayState {
-  const bytes = new Uint8Array(content.buffer, content.byteOffset, content.byteLength);
-  return { bytes, version: revisionOf(array) + (writesBegun.get(array) ?? 0) };
+  return { bytes: bytesOf(content), version: revisionOf(array) + (writesBegun.get(array) ?? 0) };
 }
 
 /** Keeps every array as it is now, for a reader that takes many frames. Only what a stroke then touches is copied. */

@@ -1,5 +1,5 @@
 import { isShown } from '../layers/blend';
-import type { PaintLayer } from '../layers/layer';
+import { hasPaint } from '../layers/layer';
 import { meshObjects } from './access';
 import { createMaterial } from './material';
 import type { Project } from './project';
@@ -14,9 +14,4 @@ export function isColored(project: Project): boolean {
       ({ id, baseColor, texture }) => used.has(id) && (texture || `${baseColor}` !== plain),
     ) || surfaces.some(({ mesh, layers }) => mesh.tints !== null || layers.filter(isShown).some(hasPaint))
   );
-}
-
-export function hasPaint({ colors }: PaintLayer): boolean {
-  for (let alpha = 3, size = colors.length; alpha < size; alpha += 4) if (colors[alpha] !== 0) return true;
-  return false;
 }

@@ -67,7 +67,7 @@ function checkCounts(meshes: readonly MeshObject[], sourceSize: (object: MeshObj
   );
 }
 
-export function projectBytes(project: Project): number {
+function projectBytes(project: Project): number {
   const surfaces = meshObjects(project).flatMap(storedSurfaces);
   return sum(surfaces, surfaceBytes) + sum(project.images, ({ bytes }) => bytes.length);
 }

@@ -1,13 +1,10 @@
-import { savedSurfaceOf } from '../modeling/modifiers/stack';
 import { meshObjects } from './access';
+import { storedSurfaces } from './limits';
 import type { Project } from './project';
 
 /** Drops the materials that no mesh has, and the images that no material or reference shows. */
 export function withoutUnused(project: Project): Project {
-  const surfaces = meshObjects(project).flatMap(({ surface, modifiers }) => [
-    surface,
-    ...modifiers.flatMap((modifier) => savedSurfaceOf(modifier) ?? []),
-  ]);
+  const surfaces = meshObjects(project).flatMap(storedSurfaces);
   const materials = keep(
     project.materials,
     surfaces.flatMap(({ materialIds }) => materialIds),

@@ -4,9 +4,9 @@ import type { Job } from '../jobs/job';
 import { runJob, type JobClock } from '../jobs/run-job';
 import { freezeArrays, type FrozenArrays } from '../mesh/frozen-arrays';
 
-export const QUIET_MS = 2000;
-export const LONGEST_UNSAVED_MS = 30_000;
-export const RETRY_MS = 10_000;
+const QUIET_MS = 2000;
+const LONGEST_UNSAVED_MS = 30_000;
+const RETRY_MS = 10_000;
 /** Well under the 8 ms that a save may take from a frame, since a slice ends only after the step that crosses it. */
 export const SAVE_SLICE_MS = 3;
 

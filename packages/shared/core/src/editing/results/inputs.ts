@@ -9,7 +9,7 @@ import type { ModifierAddress } from '../modifier-edits';
 
 export type SlowModifier = BooleanModifier | RemeshModifier;
 
-export const isSlow = (modifier: Modifier): modifier is SlowModifier => 'result' in modifier;
+const isSlow = (modifier: Modifier): modifier is SlowModifier => 'result' in modifier;
 
 /** What a Boolean's or a Remesh's result is made from. */
 export interface Inputs {

@@ -1,9 +1,9 @@
 import { isShown } from '../../layers/blend';
 import type { Composite } from '../../layers/composite';
+import { hasPaint } from '../../layers/layer';
 import type { Surface } from '../../layers/surface';
 import type { Mesh } from '../../mesh/mesh';
 import { writeBackdrop, type SlotLook } from '../../project/backdrop';
-import { hasPaint } from '../../project/coloring';
 
 /** A corner's sRGB r, g, b, a as one word, with red in the low byte. */
 export type CornerColor = (corner: number) => number;

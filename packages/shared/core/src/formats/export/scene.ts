@@ -1,10 +1,10 @@
 import { notAllowed } from '../../errors/refusal';
 import { inChunks, stage, type Job } from '../../jobs/job';
 import type { Surface } from '../../layers/surface';
-import { boundsOf, unite, type Bounds } from '../../math/bounds';
+import { boundsOf, longestSide, unite, type Bounds } from '../../math/bounds';
 import { IDENTITY_MATRIX, IDENTITY_TRANSFORM, matrixOf, multiply } from '../../math/transform';
 import { transformPositions, type Matrix } from '../../math/transform';
-import { add, scale, subtract, vectorAt, type Vec3 } from '../../math/vector';
+import { add, scale, vectorAt, type Vec3 } from '../../math/vector';
 import { meshObjects } from '../../project/access';
 import { evaluate } from '../../project/evaluate';
 import type { ImageAsset, ImagePixels, ImageReader } from '../../project/material';
@@ -107,14 +107,10 @@ export function* boundsOfParts(parts: readonly Part[]): Job<Bounds> {
   );
 }
 
-export function longestSideOf({ min, max }: Bounds): number {
-  return Math.max(...subtract(max, min));
-}
-
 /** Scales the scene to a size, stands it on the ground over the origin, and then applies `axes`. */
-export function* standUp(parts: readonly Part[], longestSide: number, axes = IDENTITY_MATRIX): Job<Part[]> {
+export function* standUp(parts: readonly Part[], size: number, axes = IDENTITY_MATRIX): Job<Part[]> {
   const bounds = yield* boundsOfParts(parts);
-  const factor = longestSide / longestSideOf(bounds);
+  const factor = size / longestSide(bounds);
   if (!(factor > 0 && factor < Infinity))
     throw notAllowed('This model has no size.', 'Give it a scale above 0 in Properties.');
   const [x, , z] = scale(add(bounds.min, bounds.max), 0.5);

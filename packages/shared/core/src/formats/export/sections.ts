@@ -1,7 +1,7 @@
-import { wordsOf } from '../../draw/seams';
 import { inChunks, stage, wait, type Job } from '../../jobs/job';
 import type { Composite } from '../../layers/composite';
 import type { Surface } from '../../layers/surface';
+import { wordsOf } from '../../math/bytes';
 import { faceCount, type Mesh } from '../../mesh/mesh';
 import { triangulating } from '../../mesh/triangulate';
 import type { Indexed } from '../../mesh/weld/loose-mesh';

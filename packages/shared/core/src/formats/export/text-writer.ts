@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import type { Job } from '../../jobs/job';
+import { viewOf } from '../../math/bytes';
 import { settled, type ByteSink } from '../project/bytes';
-import { viewOf } from '../project/zip/records';
 import { NUMBER_ROOM, putDecimal, wordOf } from './digits';
 
 const PIECE = 256 * 1024;

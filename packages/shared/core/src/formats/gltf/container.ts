@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import type { Job } from '../../jobs/job';
+import { viewOf } from '../../math/bytes';
 import { withoutByteOrderMark } from '../model/file-type';
 import { needsSeparateFiles, quoted, unreadable } from '../model/refusals';
 import { isDataUri, liftPayloads } from './embedded';
@@ -47,7 +48,7 @@ function splitChunks(bytes: Uint8Array): {
   binary: Uint8Array | null;
   cutShort: string | null;
 } {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = viewOf(bytes);
   if (bytes.length < 20) throw unreadable('The file is cut short.');
   if (view.getUint32(4, true) === 1) throw unreadable(OLD_VERSION);
   if (view.getUint32(4, true) !== 2 || view.getUint32(16, true) !== JSON_CHUNK)

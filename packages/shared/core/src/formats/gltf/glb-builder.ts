@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import type { Job } from '../../jobs/job';
+import { bytesOf } from '../../math/bytes';
 import { settled, type ByteSink } from '../project/bytes';
 
 const PIECE = 256 * 1024;
@@ -51,9 +52,10 @@ export class GlbBuilder {
     return index;
   }
 
-  addView({ buffer, byteOffset, byteLength }: ArrayBufferView, target?: number): number {
+  addView(array: ArrayBufferView, target?: number): number {
+    const { byteLength } = array;
     const index = this.add('bufferViews', { buffer: 0, byteOffset: this.binarySize, byteLength, target });
-    this.binary.push(new Uint8Array(buffer, byteOffset, byteLength));
+    this.binary.push(bytesOf(array));
     this.binarySize += padded(byteLength);
     return index;
   }

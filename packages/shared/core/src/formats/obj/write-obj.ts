@@ -1,4 +1,5 @@
 import { inChunks, stage, type Job } from '../../jobs/job';
+import { longestSide } from '../../math/bounds';
 import { isMirroring } from '../../math/transform';
 import { clamp } from '../../math/vector';
 import { vertexCount } from '../../mesh/mesh';
@@ -7,7 +8,7 @@ import { evaluatePart } from '../../project/evaluate';
 import { compositeOf } from '../../project/paint';
 import { writeVertexColors } from '../export/corner-paint';
 import { MOST_DECIMALS } from '../export/digits';
-import { aroundOrigin, forEachPart, gatherParts, longestSideOf } from '../export/scene';
+import { aroundOrigin, forEachPart, gatherParts } from '../export/scene';
 import type { ExportSource, Part } from '../export/scene';
 import { TextWriter } from '../export/text-writer';
 import { splitMesh, splitNormals } from '../export/vertices';
@@ -71,7 +72,7 @@ class ObjWriter {
     const { mesh } = part.surface;
     const isMirrored = isMirroring(part.matrix);
     const { positions, origin, bounds } = yield* stage(0, 0.05, aroundOrigin(part));
-    const magnitude = Math.ceil(Math.log10(longestSideOf(bounds) || 1));
+    const magnitude = Math.ceil(Math.log10(longestSide(bounds) || 1));
     const colors = this.hasColors ? yield* stage(0.05, 0.05, this.colorsOf(part)) : null;
     text.add(`o ${oneLine(part.object.name)}`);
     if (levels > 0) text.add(`\n# subdivision-surface levels=${levels}`);

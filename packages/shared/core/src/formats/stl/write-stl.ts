@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import { inChunks, stage, type Job } from '../../jobs/job';
+import { viewOf } from '../../math/bytes';
 import { isMirroring, type Matrix } from '../../math/transform';
 import { findEdges } from '../../mesh/edges';
 import { triangleCount, type Mesh } from '../../mesh/mesh';
@@ -7,7 +8,6 @@ import { triangulating } from '../../mesh/triangulate';
 import { forEachPart, gatherParts, placedPositions, standUp } from '../export/scene';
 import type { ExportSource, Part } from '../export/scene';
 import { settled, type ByteSink } from '../project/bytes';
-import { viewOf } from '../project/zip/records';
 
 /** The longest side, in millimetres. */
 export const STL_SIZE = { initial: 100, min: 1, max: 10_000 } as const;

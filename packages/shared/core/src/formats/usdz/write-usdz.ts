@@ -14,7 +14,7 @@ import { ZipWriter } from '../project/zip/zip-writer';
 import { materialText } from './material';
 
 /** The longest side, in metres: a model's own units mean nothing in a room, and this fits on a table. */
-export const AR_SIZE = 0.3;
+const AR_SIZE = 0.3;
 
 const ALIGNMENT = 64;
 const COMMA = wordOf(',');

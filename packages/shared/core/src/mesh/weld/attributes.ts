@@ -1,13 +1,9 @@
 import { inChunks, type Job } from '../../jobs/job';
+import { wordsOf } from '../../math/bytes';
 import { vertexCount, type MeshGeometry } from '../mesh';
 import { CHUNK, pickRows, type Indexed } from './loose-mesh';
 
-const OPAQUE_WHITE = 0xffffffff;
-
-/** Whole colours as single numbers, which are quicker to copy and compare. */
-function wordsOf(colors: Uint8Array): Uint32Array {
-  return new Uint32Array(colors.buffer, colors.byteOffset, colors.length / 4);
-}
+const OPAQUE_WHITE = 0xffffffff | 0;
 
 /** A coordinate that is not a number becomes 0. */
 export function* cornerUvs({ values, rows }: Indexed): Job<Float32Array> {
@@ -28,7 +24,7 @@ export function* vertexPaint(
 ): Job<Uint8Array | null> {
   const { corners } = geometry;
   const source = wordsOf(paint);
-  const colors = new Uint32Array(vertexCount(geometry));
+  const colors = new Int32Array(vertexCount(geometry));
   const isSet = new Uint8Array(colors.length);
   let agrees = true;
   yield* inChunks(corners.length, 2 * CHUNK, (start, end) => {

@@ -29,7 +29,7 @@ export interface LooseMesh {
   readonly tints: Uint8Array | null;
 }
 
-type Numbers = Uint8Array | Uint16Array | Uint32Array | Float32Array | Float64Array;
+type Numbers = Int32Array | Uint8Array | Uint16Array | Uint32Array | Float32Array | Float64Array;
 
 /** The given rows of a table that is `width` values wide. */
 export function* pickRows<Table extends Numbers>(table: Table, width: number, rows: Uint32Array): Job<Table> {

@@ -1,5 +1,6 @@
 import { inChunks, type Job } from '../../jobs/job';
-import type { Bounds } from '../../math/bounds';
+import { longestSide, type Bounds } from '../../math/bounds';
+import { wordsOf } from '../../math/bytes';
 import { subtract, vectorAt, type Vec3 } from '../../math/vector';
 import { measureBounds } from '../spatial-order';
 import { CHUNK } from './loose-mesh';
@@ -18,7 +19,7 @@ export interface Recentred {
 /** The points as float32, measured from `origin`, which is 0 but on the axes where they lie far out. */
 export function* recentre(points: Float32Array | Float64Array): Job<Recentred> {
   const { min, max } = yield* measureBounds(points);
-  const size = Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
+  const size = longestSide({ min, max });
   const [x, y, z] = min.map((low, axis) => {
     const middle = (low + max[axis]) / 2;
     return Math.abs(middle) > FAR * size ? middle : 0;
@@ -48,7 +49,7 @@ export interface MergedPoints {
 /** Finds the distinct positions, with no tolerance. Throws `NotFinite` for a point that is not a number. */
 export function* mergePoints(points: Float32Array): Job<MergedPoints> {
   const count = points.length / 3;
-  const bits = new Int32Array(points.buffer, points.byteOffset, points.length);
+  const bits = wordsOf(points);
   const table = new Uint32Array(tableSizeFor(count));
   const vertexOf = new Uint32Array(count);
   let found = 0;

@@ -1,5 +1,6 @@
 import { notAllowed, Refusal } from '../../errors/refusal';
 import { stage, type Job } from '../../jobs/job';
+import { hasPaint } from '../../layers/layer';
 import { remapMesh } from '../../layers/remap';
 import type { Surface } from '../../layers/surface';
 import type { Matrix } from '../../math/transform';
@@ -7,7 +8,7 @@ import { findEdges } from '../../mesh/edges';
 import { faceCount, triangleCount } from '../../mesh/mesh';
 import type { BooleanModifier } from '../modifiers/modifier';
 import type { Solid } from '../solid';
-import { hasPaint, joinMeshes } from './join';
+import { joinMeshes } from './join';
 import { addCollar, gatherPieces } from './pieces';
 import { solve } from './solve';
 import { traceToSource } from './trace';

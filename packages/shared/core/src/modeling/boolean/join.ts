@@ -1,4 +1,4 @@
-import type { PaintLayer } from '../../layers/layer';
+import { hasPaint, type PaintLayer } from '../../layers/layer';
 import type { Paint } from '../../layers/remap';
 import type { Surface } from '../../layers/surface';
 import { transformPositions, type Matrix } from '../../math/transform';
@@ -52,11 +52,6 @@ export function joinMeshes(first: Surface, second: Surface, placement: Matrix): 
     hardEdges:
       (a.hardEdges ?? b.hardEdges) && joined(Uint8Array, a.hardEdges ?? corners, b.hardEdges ?? otherCorners),
   };
-}
-
-export function hasPaint({ colors }: PaintLayer): boolean {
-  for (let i = 3, size = colors.length; i < size; i += 4) if (colors[i] !== 0) return true;
-  return false;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { boundsOf } from '../../math/bounds';
+import { boundsOf, longestSide } from '../../math/bounds';
 import type { Axis } from '../../math/vector';
 
 /** Of a mesh's longest side: wide enough for a file's rounding, and far below any edge that a brush can use. */
@@ -6,8 +6,7 @@ const NEARNESS = 1e-5;
 
 /** How far apart two places on this mesh may be and still count as one. */
 export function toleranceOf(positions: Float32Array): number {
-  const { min, max } = boundsOf(positions);
-  return NEARNESS * Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
+  return NEARNESS * longestSide(boundsOf(positions));
 }
 
 /** Per vertex: 1 on the positive side of the plane through the origin across `axis`, -1 on the other, 0 on it. */

@@ -1,8 +1,8 @@
 import { notAllowed } from '../../errors/refusal';
 import { inChunks, stage, type Job } from '../../jobs/job';
-import { boundsOf, type Bounds } from '../../math/bounds';
+import { boundsOf, longestSide } from '../../math/bounds';
 import { IDENTITY_TRANSFORM, matrixOf, type Matrix } from '../../math/transform';
-import { lerp, subtract, type Vec3 } from '../../math/vector';
+import { lerp, type Vec3 } from '../../math/vector';
 import type { MeshGeometry } from '../../mesh/mesh';
 import { triangulating } from '../../mesh/triangulate';
 
@@ -17,8 +17,6 @@ export interface Grid {
   /** Only the +X half is sampled, and the other is its reflection. */
   readonly isMirrored: boolean;
 }
-
-const longestSide = ({ min, max }: Bounds): number => Math.max(...subtract(max, min));
 
 export function tooThin(): Error {
   return notAllowed(

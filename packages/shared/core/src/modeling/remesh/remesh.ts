@@ -20,7 +20,7 @@ import { weighAnchors } from './weights';
 export type SizeCheck = (size: MeshSize) => void;
 
 /** A closed mesh of quads has about as many vertices as faces. */
-export function sizeOfQuads(count: number): MeshSize {
+function sizeOfQuads(count: number): MeshSize {
   return { vertices: () => count, edges: () => count * 2, faces: count, corners: count * 4 };
 }
 

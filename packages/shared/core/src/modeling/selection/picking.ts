@@ -8,7 +8,7 @@ import type { SurfacePoint } from '../../spatial/surface-point';
 import { convert, facesWith, fromFlags, selectOnly, type ElementKind, type Selection } from './selection';
 
 /** In screen points: half of a fingertip. */
-export const TAP_REACH = 22;
+const TAP_REACH = 22;
 const MOST_SIGHT_TESTS = 64;
 
 /** A mesh as it stands before a camera. */

@@ -11,7 +11,3 @@ export const DEFLATED = 8;
 /** A field with this value has its real one in a zip64 record. */
 export const FULL_16 = 0xffff;
 export const FULL_32 = 0xffffffff;
-
-export function viewOf(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}

@@ -1,5 +1,6 @@
 import { Inflate, strFromU8 } from 'fflate';
 import type { Job } from '../../../jobs/job';
+import { viewOf } from '../../../math/bytes';
 import { settled, type ByteSource } from '../bytes';
 import { damaged } from '../damaged';
 import { crc32 } from './crc';
@@ -13,7 +14,6 @@ import {
   FULL_32,
   LOCAL_HEADER,
   STORED,
-  viewOf,
 } from './records';
 
 const READ_AHEAD = 32 * 1024;

@@ -1,16 +1,8 @@
 import type { Job } from '../../../jobs/job';
+import { viewOf } from '../../../math/bytes';
 import { settled, type ByteSink } from '../bytes';
 import { crc32 } from './crc';
-import {
-  DIRECTORY_ENTRY,
-  END,
-  END_64,
-  END_64_LOCATOR,
-  FULL_16,
-  LOCAL_HEADER,
-  STORED,
-  viewOf,
-} from './records';
+import { DIRECTORY_ENTRY, END, END_64, END_64_LOCATOR, FULL_16, LOCAL_HEADER, STORED } from './records';
 
 /** Small enough that a phone's blocking write stays far inside one frame. */
 const PIECE = 256 * 1024;

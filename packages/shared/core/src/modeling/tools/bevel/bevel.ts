@@ -8,7 +8,7 @@ import { Beveller } from './beveller';
 import { junctionOf, type Junction, type Stop } from './junction';
 
 /** One corner for each selected edge that lies between two faces. */
-export function bevelledCorners({ links, selection }: ToolInput): number[] {
+function bevelledCorners({ links, selection }: ToolInput): number[] {
   const { members } = convert(links.mesh, selection, 'edge');
   const corners: number[] = [];
   for (let i = 0, count = members.length; i < count; i++) {
