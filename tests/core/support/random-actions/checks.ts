@@ -5,6 +5,7 @@ import type { Surface } from '@sculpt/core/layers/surface';
 import { matrixOf } from '@sculpt/core/math/transform';
 import { faceCount, triangleCount, vertexCount } from '@sculpt/core/mesh/mesh';
 import { normalsOf } from '@sculpt/core/mesh/normals';
+import { sizeOf, stackSizes } from '@sculpt/core/modeling/modifiers/size';
 import { getById, getMeshObject, meshObjects } from '@sculpt/core/project/access';
 import { drawLayoutOf } from '@sculpt/core/project/drawing';
 import { evaluatedSurface } from '@sculpt/core/project/evaluate';
@@ -16,8 +17,9 @@ import type { MeshObject, Project } from '@sculpt/core/project/project';
 import { treeOf } from '@sculpt/core/spatial/tree';
 import { expect } from 'vitest';
 import { largestDifference } from '../layers';
-import { expectSoundSurface } from '../mesh-checks';
-import { bytesOf } from '../model-files';
+import { expectSoundSurface, isClosed } from '../mesh-checks';
+
+const knownClosed = new WeakMap<Uint32Array, boolean>();
 
 /** The same for equal trees, whatever the order of their fields. */
 export function digestOf(tree: unknown, ignoredField?: string) {
@@ -30,6 +32,16 @@ export function digestOf(tree: unknown, ignoredField?: string) {
     return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
   });
   return hash.update(text).digest('hex');
+}
+
+export function closedMeshes(project: Project) {
+  const isSolid = (object: MeshObject) => {
+    const { mesh } = evaluatedSurface(object);
+    return knownClosed.get(mesh.corners) ?? knownClosed.set(mesh.corners, isClosed(mesh)).get(mesh.corners);
+  };
+  return meshObjects(project)
+    .filter(isSolid)
+    .map(({ id }) => id);
 }
 
 const areDistinct = (items: readonly unknown[]) => new Set(items).size === items.length;
@@ -75,6 +87,8 @@ export function expectSoundObject(project: Project, object: MeshObject, readImag
       derivedFrom(project, structuredClone(surface), readImage),
     );
   if (shown === object.surface) return;
+  const predicted = stackSizes(sizeOf(object.surface.mesh), object.modifiers).slice(-1)[0];
+  expect(vertexCount(shown.mesh), 'the limits count enough').toBeLessThan(predicted.vertices() + 1);
   const [cached, fresh] = [shown, evaluatedSurface(structuredClone(object))].map(byCorner);
   expect(cached.digests, "the stack's result").toEqual(fresh.digests);
   expect(largestDifference(cached.positions, fresh.positions), "the stack's shape").toBe(0);

@@ -14,7 +14,7 @@ import { countingIds } from '../projects';
 import { fillRandomBytes, seededRandom } from '../random';
 import { fileOf } from '../rich-project';
 import { Artist, Skipped, type Actions } from './artist';
-import { digestOf, expectSoundObject, expectValidProject } from './checks';
+import { closedMeshes, digestOf, expectSoundObject, expectValidProject } from './checks';
 import { MODELING_ACTIONS } from './modeling-actions';
 import { SCENE_ACTIONS } from './scene-actions';
 import { watchLikeScreen } from './screen';
@@ -27,9 +27,12 @@ const readImage = () => PIXELS;
 /** The project is closed and opened again before its history would drop a step. */
 const LONGEST_HISTORY = 90;
 
+/** These never open a closed mesh, nor a Mirror's seam. */
+const KEEP_SOLIDS = ['sculpt', 'subdivide', 'tool', 'moveSelection', 'addMirror', 'addModifier', 'remesh'];
+
 /** Results are made again outside the history. */
 const stateOf = (project: Project) => digestOf(project, 'result');
-const savedBytes = (project: Project) => projectToBytes(fileOf(project));
+const reopened = (project: Project) => projectFromBytes(projectToBytes(fileOf(project))).project;
 
 /** A project that is open, with every state that its history should lead to. */
 class Sitting {
@@ -86,9 +89,9 @@ class Sitting {
     expect(editor.nextLabel('undo')).toBe(null);
     expectValidProject(editor.project);
     if (digestOf(opened) === stateOf(opened))
-      expect(digestOf(savedBytes(editor.project)), 'the first bytes').toBe(digestOf(savedBytes(opened)));
+      expect(digestOf(reopened(editor.project)), 'the first file').toBe(digestOf(opened));
     await this.travel('redo', place);
-    const { project } = projectFromBytes(savedBytes(editor.project));
+    const project = reopened(editor.project);
     editor.close();
     await new Promise((resolve) => setTimeout(resolve));
     expect(this.files.size, 'cache files left behind').toBe(0);
@@ -132,6 +135,7 @@ export async function runRandomActions(start: Project, seed: number, steps: numb
 
   async function act(name: string) {
     const before = digestOf(artist.project);
+    const solids = KEEP_SOLIDS.includes(name) ? closedMeshes(artist.project) : [];
     try {
       await actions[name][1](artist);
       if (digestOf(artist.project) !== before) effective.add(name);
@@ -140,6 +144,11 @@ export async function runRandomActions(start: Project, seed: number, steps: numb
       artist.noted(`declined: ${error.message}`);
       expect(digestOf(artist.project), 'a refusal changes nothing').toBe(before);
     }
+    const stillSolid = solids.length > 0 ? closedMeshes(artist.project) : [];
+    expect(
+      solids.filter((id) => !stillSolid.includes(id)),
+      'solids that came open',
+    ).toEqual([]);
     expect(stateOf(artist.project), 'every change is a step').toBe(sitting.states[sitting.place]);
   }
 

@@ -5,7 +5,6 @@ import { getMeshObject, meshObjects } from '@sculpt/core/project/access';
 import { compositeOf } from '@sculpt/core/project/paint';
 import type { MeshObject } from '@sculpt/core/project/project';
 import { expect } from 'vitest';
-import { bytesOf } from '../model-files';
 
 /** Copies what the editor announces, as the viewport does. The function returned checks that it missed nothing. */
 export function watchLikeScreen(editor: ProjectEditor) {
