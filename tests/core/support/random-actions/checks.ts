@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { checkNotCircular, operandIds } from '@sculpt/core/editing/results/inputs';
 import { paintArrays } from '@sculpt/core/layers/remap';
 import type { Surface } from '@sculpt/core/layers/surface';
+import { bytesOf } from '@sculpt/core/math/bytes';
 import { matrixOf } from '@sculpt/core/math/transform';
 import { faceCount, triangleCount, vertexCount } from '@sculpt/core/mesh/mesh';
 import { normalsOf } from '@sculpt/core/mesh/normals';

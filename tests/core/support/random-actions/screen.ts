@@ -1,4 +1,5 @@
 import type { ProjectEditor } from '@sculpt/core/editing/editor';
+import { bytesOf } from '@sculpt/core/math/bytes';
 import { vertexCount } from '@sculpt/core/mesh/mesh';
 import { normalsOf } from '@sculpt/core/mesh/normals';
 import { getMeshObject, meshObjects } from '@sculpt/core/project/access';
