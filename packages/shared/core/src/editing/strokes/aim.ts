@@ -12,7 +12,7 @@ import {
 } from '../../math/transform';
 import { clamp, dot, normalize, scale, type Axis, type Vec2, type Vec3 } from '../../math/vector';
 import { rayThrough, worldPerPoint, type View } from '../../math/view';
-import { straddles, toleranceOf } from '../../modeling/modifiers/mirror-plane';
+import { toleranceOf } from '../../modeling/modifiers/mirror-plane';
 import { getMeshObject } from '../../project/access';
 import { liveCopies } from '../../project/evaluate';
 import { poseAt } from '../../project/pose';
@@ -70,14 +70,13 @@ export function aimAt(project: Project, { objectId, view, frame }: Scene): Aim {
   return { object, view, copies, stretch: [x, y, z], seams: seamsOf(object) };
 }
 
-/** A Mirror whose source lies on one side of its plane joins the two halves there. */
+/** A Mirror joins the two halves at its plane, even where Edit mode has pushed part of the source across it. */
 function seamsOf({ surface, modifiers }: MeshObject): Seams {
   const { min, max } = meshBounds(surface.mesh);
-  const box = Float32Array.of(...min, ...max);
   const axes = modifiers.flatMap((modifier): Axis[] =>
-    modifier.enabled && modifier.type === 'mirror' && !straddles(box, modifier.axis) ? [modifier.axis] : [],
+    modifier.enabled && modifier.type === 'mirror' ? [modifier.axis] : [],
   );
-  return { axes, tolerance: toleranceOf(box) };
+  return { axes, tolerance: toleranceOf(Float32Array.of(...min, ...max)) };
 }
 
 /** A brush near a Mirror's seam also touches the copy, which comes to the same as symmetry. */
