@@ -9,7 +9,7 @@ import { CUBE_POINTS, CUBE_TRIANGLES, cubeObj, GltfWriter } from '../core/suppor
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixture';
 import { offset } from './support/input';
-import { chooseColor, chooseLook, middleOf, surfaceOf, switchTo } from './support/painting';
+import { chooseColor, middleOf, surfaceOf, switchTo } from './support/painting';
 import {
   backToGallery,
   button,
@@ -19,6 +19,7 @@ import {
   storedFiles,
 } from './support/projects';
 import { colorDistance, screenColors, viewportAtRest } from './support/screen';
+import { changeView } from './support/viewport';
 
 const importing = (page: Page, name: string, content: Uint8Array | string) =>
   pickFile(page, () => button(page, 'Import').tap(), { name, content });
@@ -148,7 +149,7 @@ test('a stroke crosses a seam between materials without a tear, and paint covers
   await importing(page, 'sheet.glb', twoToneSheet().glb());
   await editorIsOpen(page);
   await switchTo(page, 'Paint');
-  await chooseLook(page, 'Unlit');
+  await changeView(page, 'Unlit');
   const middle = middleOf(page);
   const expectColors = async (left: number[], right: number[]) => {
     await viewportAtRest(page);

@@ -4,17 +4,10 @@ import { quadSphere } from '@sculpt/core/mesh/shapes';
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixture';
 import { offset } from './support/input';
-import {
-  chooseBlend,
-  chooseColor,
-  chooseLook,
-  inLayers,
-  middleOf,
-  surfaceOf,
-  switchTo,
-} from './support/painting';
+import { chooseBlend, chooseColor, inLayers, middleOf, surfaceOf, switchTo } from './support/painting';
 import { backToGallery, button, editorIsOpen, openCard, savedProject } from './support/projects';
 import { colorDistance, screenColors, viewportAtRest } from './support/screen';
+import { changeView } from './support/viewport';
 
 function ballObj() {
   const mesh = quadSphere(36);
@@ -41,7 +34,7 @@ test(
     const probes = [-60, -30, 0, 30, 60].flatMap((x) => [-60, 0, 60].map((y) => offset(middle, x, y)));
     const picture = async () => {
       await button(page, 'Frame').tap();
-      await chooseLook(page, 'Unlit');
+      await changeView(page, 'Unlit');
       return probes.map(await screenColors(page));
     };
 

@@ -10,7 +10,6 @@ import { offset, pointIn } from './support/input';
 import {
   chooseBlend,
   chooseColor,
-  chooseLook,
   fillWith,
   inLayers,
   layerButton,
@@ -21,6 +20,7 @@ import {
 } from './support/painting';
 import { button, openBuilt, savedProject } from './support/projects';
 import { colorAt, colorDistance, expectAccessible, viewportAtRest } from './support/screen';
+import { changeView } from './support/viewport';
 
 const WHITE = { colors: Uint8Array.of(255, 255, 255, 255), varies: false };
 
@@ -33,7 +33,7 @@ async function paintBall(page, layers: Record<string, number[]> = {}) {
   });
   await openBuilt(page, built);
   await switchTo(page, 'Paint');
-  await chooseLook(page, 'Unlit');
+  await changeView(page, 'Unlit');
   return middleOf(page);
 }
 
@@ -165,7 +165,7 @@ test('the eyedropper takes the unlit colour, and a hidden layer refuses a stroke
   touch,
 }) => {
   const middle = await paintBall(page, { Teal: [18, 160, 150, 255] });
-  await chooseLook(page, 'Lit');
+  await changeView(page, 'Lit');
   await button(page, 'Eyedropper').tap();
   await touch.tap(offset(middle, 60, 60));
   await button(page, 'Color').tap();

@@ -11,7 +11,8 @@ import type { CameraObject, MeshObject, Project } from '@sculpt/core/project/pro
 import { PNG } from 'pngjs';
 
 import { expect, test } from './support/fixture';
-import { openBuilt } from './support/projects';
+import { inLayers, layerRow } from './support/painting';
+import { button, openBuilt } from './support/projects';
 import { colorDistance, glCounts, screenColors, viewportAtRest } from './support/screen';
 import { changeView, STAGE } from './support/viewport';
 
@@ -171,6 +172,35 @@ async function expectTiles(page: Page) {
 test('textures, materials and tints show exactly under the paint', async ({ page }) => {
   await lookUnlit(page, tileBoard());
   await expectTiles(page);
+});
+
+test('a merge keeps the pixels of a textured model, and asks before it would lose detail', async ({
+  page,
+}) => {
+  await lookUnlit(page, tileBoard());
+  const pixels = async () => {
+    await changeView(page);
+    const colorAt = await screenColors(page);
+    const corners = Object.keys(TILES).map((_, tile) => topLeftOf(tile));
+    return corners.flatMap(([left, top]) =>
+      [0.25, 0.75].flatMap((step) => colorAt(onScreen(left + step, top - step))),
+    );
+  };
+  await inLayers(page, async () => {
+    await page.getByRole('textbox', { name: 'Opacity' }).fill('60');
+    await button(page, 'Duplicate layer').tap();
+  });
+  const before = await pixels();
+
+  await inLayers(page, async () => {
+    await button(page, 'Merge Down').tap();
+    await expect(layerRow(page, 'Shade copy')).toHaveCount(0);
+    await button(page, 'Merge Down').tap();
+    await expect(page.getByText('Merge and lose texture detail?')).toBeVisible();
+    await button(page, 'Cancel').tap();
+    await expect(layerRow(page, 'Shade')).toBeVisible();
+  });
+  expect(colorDistance(await pixels(), before)).toBeLessThanOrEqual(1);
 });
 
 test('the scene is drawn again after its GL context is lost and made anew', async ({ page }) => {

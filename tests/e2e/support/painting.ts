@@ -54,9 +54,3 @@ export async function fillWith(page: Page, touch: Touch, hex: string) {
   await touch.tap(middleOf(page));
   await button(page, 'Brush').tap();
 }
-
-export async function chooseLook(page: Page, look: string) {
-  await button(page, 'View').tap();
-  await page.getByRole('radio', { name: look, exact: true }).tap();
-  await closeSheet(page, 'View');
-}

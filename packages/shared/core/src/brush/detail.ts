@@ -19,14 +19,19 @@ export function subdivisionsNeeded(mesh: MeshGeometry): number {
   return across < TOO_FEW ? Math.min(mostLevels, Math.ceil(Math.log2(ENOUGH / across))) : 0;
 }
 
-/** The side of a square as large as the face that a brush is likely to land on. */
+/** How far apart the vertices are on a surface of such faces. It takes two triangles to hold what a quad does. */
+export function vertexSpacing({ faceStarts }: MeshGeometry, face: number, area: number): number {
+  return Math.sqrt(faceStarts[face + 1] - faceStarts[face] === 3 ? 2 * area : area);
+}
+
+/** The spacing where a brush is likely to land. */
 function typicalSide(mesh: MeshGeometry): number {
   let total = 0;
   let sides = 0;
   for (let face = 0, faces = faceCount(mesh); face < faces; face++) {
     const area = length(faceAreaVector(mesh, face)) / 2;
     total += area;
-    sides += area * Math.sqrt(area);
+    sides += area * vertexSpacing(mesh, face, area);
   }
   return sides / total;
 }

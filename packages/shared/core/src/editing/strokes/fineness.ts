@@ -1,4 +1,5 @@
 import { times } from '../../brush/dab';
+import { vertexSpacing } from '../../brush/detail';
 import type { BrushSettings } from '../../brush/settings';
 import { length, type Vec2 } from '../../math/vector';
 import { faceAreaVector } from '../../mesh/face-measures';
@@ -20,5 +21,7 @@ export function isFinerThanMesh(
   if (!hit) return false;
   const [x, y, z] = aim.stretch;
   const area = length(times(faceAreaVector(aim.object.surface.mesh, hit.face), [y * z, x * z, x * y])) / 2;
-  return dabAt(aim, hit, settings).radius < FEWEST_FACES * Math.sqrt(area);
+  return (
+    dabAt(aim, hit, settings).radius < FEWEST_FACES * vertexSpacing(aim.object.surface.mesh, hit.face, area)
+  );
 }
