@@ -58,8 +58,13 @@ function Offer({
 }): ReactElement {
   const { landscape } = useLayout();
   return (
-    <Surface fill="custard" className={`w-full gap-2 self-center p-3 ${landscape ? 'max-w-2xl flex-row items-center py-2' : 'max-w-md'}`}>
-      <Text role="status" className={landscape ? 'flex-1' : ''}>{message}</Text>
+    <Surface
+      fill="custard"
+      className={`w-full gap-2 self-center p-3 ${landscape ? 'max-w-2xl flex-row items-center py-2' : 'max-w-md'}`}
+    >
+      <Text role="status" className={landscape ? 'flex-1' : ''}>
+        {message}
+      </Text>
       <View className="flex-row justify-end gap-2">
         <Button label={decline[0]} onPress={decline[1]} />
         <Button kind="main" label={accept[0]} onPress={accept[1]} badge={accept[2]} />

@@ -31,7 +31,8 @@ export function GestureList(): ReactElement {
         ))}
       </View>
       <Text tone="muted">
-        With a mouse, drag as with one finger, orbit with the right button, pan with the middle one, and scroll to zoom.
+        With a mouse, drag as with one finger, orbit with the right button, pan with the middle one, and
+        scroll to zoom.
       </Text>
     </Section>
   );
