@@ -29,7 +29,6 @@ export function ChipRow({ bleed = 0, className, children }: ChipRowProps): React
         className="grow-0"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
         onLayout={({ nativeEvent }) => note({ window: nativeEvent.layout.width })}
         onContentSizeChange={(content) => note({ content })}
         onScroll={({ nativeEvent }) => note({ scrolled: nativeEvent.contentOffset.x })}

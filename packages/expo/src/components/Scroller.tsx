@@ -4,7 +4,7 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { type Port, Ports } from './control-registry';
 
 /** A `ScrollView` whose controls `revealControl` can bring into view. */
-export function Scroller({ children, ...props }: Omit<ScrollViewProps, 'onScroll'>): ReactElement {
+export function Scroller({ children, onScroll, ...props }: ScrollViewProps): ReactElement {
   const horizontal = props.horizontal === true;
   const axis = horizontal ? 'x' : 'y';
   const scroll = useRef<ScrollView>(null);
@@ -27,7 +27,10 @@ export function Scroller({ children, ...props }: Omit<ScrollViewProps, 'onScroll
       {...props}
       ref={scroll}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset[axis])}
+      onScroll={(event) => {
+        offset.current = event.nativeEvent.contentOffset[axis];
+        onScroll?.(event);
+      }}
     >
       <Ports value={ports}>{children}</Ports>
     </ScrollView>
