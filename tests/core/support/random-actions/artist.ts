@@ -1,6 +1,6 @@
 import type { Edit, ProjectEditor } from '@sculpt/core/editing/editor';
 import { readyToShow, type SlowEdit } from '@sculpt/core/editing/slow-edit';
-import { runJob } from '@sculpt/core/jobs/run-job';
+import { JobCancelled, runJob } from '@sculpt/core/jobs/run-job';
 import { boundsOf, transformBounds } from '@sculpt/core/math/bounds';
 import type { Rgb } from '@sculpt/core/math/color';
 import { rotationOfDegrees } from '@sculpt/core/math/rotation';
@@ -130,7 +130,17 @@ export class Artist {
     }
   }
 
+  /** Sometimes it is first started and cancelled, which must leave nothing half made. */
   async applySlowly(objectId: string, edit: SlowEdit) {
+    if (this.chance(0.2)) {
+      const signal = { aborted: false };
+      const clock = { now: () => 0, pause: async () => void (signal.aborted ||= this.chance(0.05)) };
+      await runJob(readyToShow(edit(this.project), objectId), { clock, signal, sliceMs: 0 }).catch(
+        (error) => {
+          if (!(error instanceof JobCancelled)) throw error;
+        },
+      );
+    }
     const edited = this.affordable(await runJob(edit(this.project)));
     await runJob(readyToShow(edited, objectId));
     this.apply(() => edited);

@@ -123,7 +123,7 @@ export const MODELING_ACTIONS: Actions = {
       a.apply(addModifier(object.id, a.noted(modifier)));
     },
   ],
-  addBoolean: [2, (a) => a.apply(addModifier(a.mesh().id, solids.createBoolean(a.editor.newId())))],
+  addBoolean: [3, (a) => a.apply(addModifier(a.mesh().id, solids.createBoolean(a.editor.newId())))],
   setOperand: [
     4,
     (a, at = modifierOf(a, 'boolean')) => {

@@ -111,8 +111,14 @@ function startSave(project: Project, yields: number) {
   };
 }
 
-/** Checks all that must hold after each of `steps` random actions. It returns the actions that changed something. */
-export async function runRandomActions(start: Project, seed: number, steps: number, mostFaces = 4000) {
+/** Checks all that must hold after each of `steps` random actions. An edit leaves `untried` when it changes something. */
+export async function runRandomActions(
+  start: Project,
+  seed: number,
+  steps: number,
+  mostFaces: number,
+  untried = new Set<string>(),
+) {
   const newId = countingIds('new');
   const open = (project: Project) => new Sitting(project, newId, seed % 2 === 0 ? 2000 : Infinity);
   let sitting = open(start);
@@ -130,7 +136,6 @@ export async function runRandomActions(start: Project, seed: number, steps: numb
   };
   const names = Object.entries(actions).flatMap(([name, [weight]]) => Array<string>(weight * 2).fill(name));
   const log: string[] = [];
-  const effective = new Set<string>();
   const checked = new WeakMap<object, string>();
 
   async function act(name: string) {
@@ -138,7 +143,7 @@ export async function runRandomActions(start: Project, seed: number, steps: numb
     const solids = KEEP_SOLIDS.includes(name) ? closedMeshes(artist.project) : [];
     try {
       await actions[name][1](artist);
-      if (digestOf(artist.project) !== before) effective.add(name);
+      if (digestOf(artist.project) !== before) untried.delete(name);
     } catch (error) {
       if (!(error instanceof Refusal || error instanceof Skipped)) throw error;
       artist.noted(`declined: ${error.message}`);
@@ -169,16 +174,19 @@ export async function runRandomActions(start: Project, seed: number, steps: numb
   try {
     check();
     for (let step = 0; step < steps; step++) {
-      const name = step === steps - 1 || sitting.place > LONGEST_HISTORY ? 'reopen' : artist.pick(names);
+      const choices = untried.size > 0 && artist.chance(0.2) ? [...untried] : names;
+      const name = step === steps - 1 || sitting.place > LONGEST_HISTORY ? 'reopen' : artist.pick(choices);
       const endSave = startSave(artist.project, artist.whole(1, 12));
       artist.notes = [];
       await act(name).finally(() => log.push(`${step} ${name} ${JSON.stringify(artist.notes)}`));
       endSave();
       if (artist.chance(0.7)) await sitting.keepResults();
-      check();
+      // Checking fills every cache, and some edits should find them empty.
+      if (artist.chance(0.8)) check();
+      else expectValidProject(artist.project);
     }
   } catch (cause) {
     throw new Error(`Seed ${seed} failed after:\n${log.slice(-6).join('\n')}`, { cause });
   }
-  return { project: artist.project, effective };
+  return artist.project;
 }

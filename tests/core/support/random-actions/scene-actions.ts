@@ -107,7 +107,7 @@ export const SCENE_ACTIONS: Actions = {
   ],
   attachTexture: [1.5, (a) => a.apply(images.attachTexture(anyMaterial(a), PICTURE))],
   removeTexture: [0.5, (a) => a.apply(images.removeTexture(anyMaterial(a)))],
-  addReference: [0.5, (a) => a.apply(images.addReference(PICTURE, a.transform()))],
+  addReference: [1, (a) => a.apply(images.addReference(PICTURE, a.transform()))],
   changeReference: [0.5, changeReference],
   setKey: [2, (a) => a.apply(keys.setKey(anyObject(a), a.pick(CHANNELS), a.frame()))],
   changeKey: [2, changeKey],

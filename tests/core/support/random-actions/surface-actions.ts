@@ -1,3 +1,4 @@
+import { restTreeOf } from '@sculpt/core/brush/copies';
 import { PAINT_BRUSHES, SCULPT_BRUSHES, type BrushSettings } from '@sculpt/core/brush/settings';
 import * as layers from '@sculpt/core/editing/layer-edits';
 import { beginOpacityDrag } from '@sculpt/core/editing/opacity-drag';
@@ -47,6 +48,11 @@ function stroke(a: Artist, object: MeshObject, settings: BrushSettings) {
   });
   const rings = ringsAt(a.project, scene, a.noted(settings), [x, y]);
   expect(rings.flatMap(({ center, normal, radius }) => [...center, ...normal, radius])).not.toContain(NaN);
+  if (settings.kind === 'sculpt')
+    expect(
+      largestDifference(restTreeOf(scene.mesh).mesh.positions, scene.mesh.positions),
+      'the rest copy',
+    ).toBe(0);
   const open = beginStroke(a.editor, scene, settings, sample(0));
   if (!open) return;
   for (let left = a.whole(0, 3); left > 0; left--) {
@@ -103,7 +109,13 @@ export const SURFACE_ACTIONS: Actions = {
   ],
   addMask: [2, (a) => a.apply(layers.addMask(a.layer()))],
   changeMask: [1, (a) => a.apply(a.pick([layers.invertMask, layers.deleteMask])(a.layer()))],
-  enableMask: [1, (a) => a.apply(layers.enableMask(a.layer(), a.chance()))],
+  enableMask: [
+    1,
+    (a, { id: objectId, surface } = a.mesh()) => {
+      const { id: layerId, mask } = a.pick(surface.layers.filter((layer) => layer.mask));
+      a.apply(layers.enableMask({ objectId, layerId }, !mask?.enabled));
+    },
+  ],
   mergeDown: [1, (a) => merge(a, true)],
   mergeVisible: [1, (a) => merge(a, false)],
 };
