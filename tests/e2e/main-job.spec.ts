@@ -1,29 +1,11 @@
-import { faceCount, faceVertices, vertexCount } from '@sculpt/core/mesh/mesh';
-import { quadSphere } from '@sculpt/core/mesh/shapes';
-
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixture';
 import { offset } from './support/input';
+import { ballFile } from './support/models';
 import { chooseBlend, chooseColor, inLayers, middleOf, surfaceOf, switchTo } from './support/painting';
 import { backToGallery, button, editorIsOpen, openCard, savedProject } from './support/projects';
 import { colorDistance, screenColors, viewportAtRest } from './support/screen';
 import { changeView } from './support/viewport';
-
-function ballObj() {
-  const mesh = quadSphere(36);
-  const vertices = Array.from(
-    { length: vertexCount(mesh) },
-    (_, v) => `v ${mesh.positions.subarray(v * 3, v * 3 + 3).join(' ')}`,
-  );
-  const faces = Array.from(
-    { length: faceCount(mesh) },
-    (_, f) =>
-      `f ${faceVertices(mesh, f)
-        .map((v) => v + 1)
-        .join(' ')}`,
-  );
-  return Buffer.from([...vertices, ...faces].join('\n'));
-}
 
 test(
   'import, sculpt, paint two layers, reload, and find it all saved',
@@ -38,7 +20,7 @@ test(
       return probes.map(await screenColors(page));
     };
 
-    await pickFile(page, () => button(page, 'Import').tap(), { name: 'Ball.obj', content: ballObj() });
+    await pickFile(page, () => button(page, 'Import').tap(), ballFile(36));
     await editorIsOpen(page);
     await viewportAtRest(page);
     const imported = surfaceOf(await savedProject(page)).mesh.positions;

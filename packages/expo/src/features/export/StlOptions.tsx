@@ -21,7 +21,7 @@ export function StlOptions(props: OptionsProps): ReactElement {
         onRefusal={setRefused}
         onCommit={(stlSize) => choose({ stlSize })}
       />
-      <Text tone="muted">The model stands upright on the print bed. STL has no colour.</Text>
+      <Text tone="muted">The model stands upright on the print bed. STL has no color.</Text>
     </OptionsSheet>
   );
 }
