@@ -83,6 +83,14 @@ test("under constant strokes, saves at a stroke's end every 30 s", async () => {
   expect([60, 61, 62]).toContain(savedValue());
 });
 
+test('saves what came before a preview that is left open, and not the preview', async () => {
+  const { editor, stroke, savedValue, onDisk } = await editing();
+  stroke(7);
+  editor.preview('Frame rate').show((project) => ({ ...project, fps: 60 }));
+  await pass(2000 + SAVE_MS);
+  expect([savedValue(), onDisk().project.fps]).toEqual([7, 30]);
+});
+
 test('never stores an open draft, and saves once it is taken back', async () => {
   const { stroke, beginStroke, savedValue, counts } = await editing();
   stroke(1);

@@ -55,6 +55,7 @@ export class ProjectEditor {
   private readonly history: History;
   private readonly listeners = new Set<(change: Change) => void>();
   private interruptDraft: (() => void) | null = null;
+  private previewBase: Project | null = null;
 
   constructor(project: Project, services: EditorServices) {
     this.current = project;
@@ -70,6 +71,11 @@ export class ProjectEditor {
   /** While this is true the project holds changes that may yet be taken back. */
   get hasDraft(): boolean {
     return this.interruptDraft !== null;
+  }
+
+  /** The project without the edit in progress. Null during a stroke, whose arrays are written in place. */
+  get committed(): Project | null {
+    return this.hasDraft ? this.previewBase : this.current;
   }
 
   /** The name of the edit that undo or redo would cross, or null when there is none. */
@@ -102,7 +108,7 @@ export class ProjectEditor {
   /** For a slider drag, a handle drag or a tool's live result. */
   preview(label: string): Preview {
     this.settle();
-    const base = this.current;
+    const base = (this.previewBase = this.current);
     const draft = this.openDraft({
       commit: () => {
         const arrays: StoredArray[] = [];
@@ -205,7 +211,7 @@ export class ProjectEditor {
     const ending = (action: () => void) => (): void => {
       if (!draft.isOpen) return;
       draft.isOpen = false;
-      this.interruptDraft = null;
+      this.interruptDraft = this.previewBase = null;
       action();
     };
     const draft = { isOpen: true, commit: ending(actions.commit), cancel: ending(actions.cancel) };

@@ -60,7 +60,8 @@ export class Autosave {
 
   /** The project as it would be saved now. */
   get file(): ProjectFile {
-    return { ...this.stored, project: this.options.editor.project };
+    const { committed, project } = this.options.editor;
+    return { ...this.stored, project: committed ?? project };
   }
 
   /** A new picture is saved with the next save. It is no edit, so the date and the state stay as they are. */
@@ -112,9 +113,9 @@ export class Autosave {
     if (this.isStopped) return;
     this.cancelTimer = this.options.clock.after(ms, () => {
       this.cancelTimer = null;
-      // A draft that is taken back announces nothing, so the timer keeps looking.
-      if (this.options.editor.hasDraft) this.saveAfter(QUIET_MS);
-      else this.start();
+      // A stroke that is taken back announces nothing, so the timer keeps looking.
+      if (this.options.editor.committed) this.start();
+      else this.saveAfter(QUIET_MS);
     });
   }
 
