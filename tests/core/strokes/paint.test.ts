@@ -88,6 +88,7 @@ describe('a stroke', () => {
     rest.forEach((sample) => open.extend(sample));
     const rings: Ring[] = [];
     for (let hasMore = true; hasMore; rings.push(open.rings[0])) hasMore = open.advance(() => true);
+    open.finish();
     const points = pointsOf(quadSphere(40));
     const wrong = whole.all().filter(([, , , alpha], vertex) => {
       const nearest = Math.min(

@@ -6,7 +6,8 @@ import type { Visibility } from '../spatial/visibility';
 import type { Blur } from './blur';
 import { mirrorsOf, type Dab, type Tool, type Workpiece } from './dab';
 import { ballOf, Footprint, isBehind, runsNear, weighRun } from './footprint';
-import type { Ink } from './inks';
+import type { CoveredRun, Ink } from './inks';
+import { WetPaint, type Picture } from './wet-paint';
 
 /** Paint is solid where the falloff is above this: out to about 0.6 of the radius. */
 const SOLID_FROM = 0.42;
@@ -18,15 +19,8 @@ export interface Canvas {
   readonly medium: { readonly ink: Ink } | { readonly blur: Blur };
   /** What the viewer of a live copy, or that viewer's mirror image, can see. Null paints through. */
   readonly visibilityFrom: ((copy: number, mirror: Vec3) => Visibility) | null;
-  /** Updates what is derived from these vertices. */
-  readonly refresh: ((changed: VertexSet) => void) | null;
-}
-
-interface PaintedRun {
-  /** Its bytes when the stroke began. */
-  readonly before: Uint8Array;
-  /** Per vertex, from 0 to 255. */
-  readonly coverage: Uint8Array;
+  /** Null when the values are drawn as they are. */
+  readonly picture: Picture | null;
 }
 
 /**
@@ -38,11 +32,12 @@ export class Painter implements Tool {
   private readonly canvas: Canvas;
   private readonly tree: Tree;
   private readonly mirrors: readonly Vec3[];
-  private readonly runs = new Map<number, PaintedRun>();
-  private readonly raised = new Footprint();
+  private readonly runs = new Map<number, CoveredRun>();
+  private readonly weighed = new Footprint();
   private readonly blurred = new Footprint();
   private readonly changed: VertexSet;
   private readonly inThisDab: VertexSet;
+  private readonly wetPaint: WetPaint | null;
   private last: Dab | null = null;
 
   constructor(work: Workpiece, canvas: Canvas) {
@@ -52,17 +47,19 @@ export class Painter implements Tool {
     this.mirrors = mirrorsOf(work.symmetry);
     this.changed = new VertexSet(this.tree.count);
     this.inThisDab = new VertexSet(this.tree.count);
+    const { values, medium, picture } = canvas;
+    this.wetPaint = picture && 'ink' in medium ? new WetPaint(values, medium.ink, picture) : null;
   }
 
   dab(dab: Dab): void {
-    const { tree, raised, changed } = this;
-    const { values, medium, visibilityFrom } = this.canvas;
-    const ink = 'ink' in medium ? medium.ink : null;
+    const { tree, weighed, changed } = this;
+    const { medium, visibilityFrom } = this.canvas;
+    const isInk = 'ink' in medium;
     const { stretch } = this.work;
     const full = levelOf(dab.strength);
     // Where the last dab gave as much, this one has nothing to add: about half of it.
     const last =
-      ink && this.last?.copy === dab.copy && levelOf(this.last.strength) >= full ? this.last : null;
+      isInk && this.last?.copy === dab.copy && levelOf(this.last.strength) >= full ? this.last : null;
     this.last = dab;
     for (const mirror of this.mirrors) {
       const ball = ballOf(dab, mirror, stretch);
@@ -73,24 +70,28 @@ export class Painter implements Tool {
       for (let i = 0, size = runs.length; i < size; i++) {
         const run = runs[i];
         if (earlier && isBehind(tree, run, ball, earlier)) continue;
-        raised.count = 0;
-        weighRun(tree, run, ball, raised);
-        if (raised.count === 0) continue;
-        const painted = this.runs.get(run) ?? this.remember(run);
-        const members = raiseCoverage(raised, painted.coverage, full, visibility);
-        if (members === 0) continue;
+        weighed.count = 0;
+        weighRun(tree, run, ball, weighed);
+        if (weighed.count === 0) continue;
+        const seen = visibility ? visibility.seenAmong(weighed.vertices, weighed.count) : -1;
+        if (seen === 0) continue;
+        const members = raiseCoverage(weighed, this.runs.get(run) ?? this.remember(run), full, seen);
         changed.add(run, members);
-        if (ink) ink(values, painted.before, raised);
-        else this.inThisDab.add(run, members);
+        if (!isInk) this.inThisDab.add(run, members);
       }
     }
     if ('blur' in medium) this.blur(medium.blur);
   }
 
   flush(): VertexRanges {
-    this.canvas.refresh?.(this.changed);
-    const ranges = this.changed.toRanges();
-    this.changed.clear();
+    const { changed, runs, wetPaint } = this;
+    const { values, medium, picture } = this.canvas;
+    if (wetPaint) wetPaint.show(changed, runs);
+    else if ('ink' in medium)
+      changed.runs.forEach((run) => medium.ink(values, runs.get(run) as CoveredRun, changed.bits[run]));
+    else picture?.refresh(changed);
+    const ranges = changed.toRanges();
+    changed.clear();
     return ranges;
   }
 
@@ -102,16 +103,17 @@ export class Painter implements Tool {
   private blur(blur: Blur): void {
     const { blurred, inThisDab } = this;
     blurred.reset(inThisDab.runs.length);
-    for (const run of inThisDab.runs) spendCoverage(run, this.runs.get(run) as PaintedRun, blurred);
+    for (const run of inThisDab.runs) spendCoverage(this.runs.get(run) as CoveredRun, blurred);
     inThisDab.clear();
     blur(this.canvas.values, blurred, this.tree.topology);
   }
 
-  private remember(run: number): PaintedRun {
+  private remember(run: number): CoveredRun {
     const { values, stride } = this.canvas;
     const start = run << RUN_SHIFT;
     const end = Math.min(this.tree.count, start + RUN_SIZE);
     const painted = {
+      start,
       before: values.slice(start * stride, end * stride),
       coverage: new Uint8Array(RUN_SIZE),
     };
@@ -125,37 +127,33 @@ export class Painter implements Tool {
 export const levelOf = (strength: number): number =>
   strength > 0 ? Math.max(1, Math.round(strength * 255)) : 0;
 
-/** Keeps the run's vertices whose coverage rises, with that coverage as their weight. Returns a bit for each. */
+/** Raises the coverage of the vertices that have a bit in `seen`. Returns a bit for each one whose coverage rose. */
 function raiseCoverage(
   footprint: Footprint,
-  coverage: Uint8Array,
+  { start, coverage }: CoveredRun,
   full: number,
-  visibility: Visibility | null,
+  seen: number,
 ): number {
   const { vertices, weights, count } = footprint;
-  const start = vertices[0] & -RUN_SIZE;
-  let kept = 0;
   let members = 0;
-  const seen = visibility ? visibility.seenAmong(vertices, count) : -1;
-  for (let i = 0, perWeight = 1 / SOLID_FROM, isAllSeen = seen === -1; i < count; i += 1) {
-    const vertex = vertices[i];
+  for (let i = 0, perWeight = 1 / SOLID_FROM; i < count; i += 1) {
+    const place = vertices[i] - start;
+    const old = coverage[place];
+    if (old >= full) continue;
     const share = weights[i] * perWeight;
     const level = share < 1 ? share * (2 - share) * full + 0.5 : full;
-    if (level < coverage[vertex - start] + 1 || (!isAllSeen && !(seen & (1 << vertex)))) continue;
-    coverage[vertex - start] = level;
-    members |= 1 << vertex;
-    vertices[kept] = vertex;
-    weights[kept] = coverage[vertex - start] / 255;
-    kept += 1;
+    const bit = seen & (1 << place);
+    if (level < old + 1 || !bit) continue;
+    coverage[place] = level;
+    members |= bit;
   }
-  footprint.count = kept;
   return members;
 }
 
-function spendCoverage(run: number, { coverage }: PaintedRun, footprint: Footprint): void {
+function spendCoverage({ start, coverage }: CoveredRun, footprint: Footprint): void {
   const { vertices, weights } = footprint;
   let { count } = footprint;
-  for (let i = 0, start = run << RUN_SHIFT, size = RUN_SIZE; i < size; i++) {
+  for (let i = 0, size = RUN_SIZE; i < size; i++) {
     if (coverage[i] === 0) continue;
     vertices[count] = start + i;
     weights[count++] = coverage[i] / 255;

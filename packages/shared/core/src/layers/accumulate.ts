@@ -1,3 +1,4 @@
+import { wordsOf } from '../math/bytes';
 import { countingUp } from '../mesh/rebuild';
 import { blendChannel, blendSlope, isShown } from './blend';
 import { BLEND_MODES, type PaintLayer } from './layer';
@@ -44,11 +45,16 @@ export function accumulate(
   { base, picks, count }: Batch,
 ): void {
   const shown = layers.filter(isShown);
-  const paints = shown.map((layer) => layer.colors);
+  const paints = shown.map((layer) => wordsOf(layer.colors));
   const masks = shown.map(({ mask }) => (mask?.enabled ? mask.values : null));
   const perAlphas = shown.map(({ opacity }) => opacity / 25_500);
   const modes = shown.map(({ blend }) => BLEND_MODES.indexOf(blend));
   const hasMasks = masks.some((mask) => mask !== null);
+  const isSolid = (layer: PaintLayer): boolean =>
+    layer.blend === 'normal' && layer.opacity === 100 && !layer.mask?.enabled;
+  // Where the topmost solid layer is opaque, nothing under it shows.
+  const topSolid = shown.map(isSolid).lastIndexOf(true);
+  const solid = topSolid > 0 ? paints[topSolid] : null;
   const under = backdrop ? backdrop.colors : colors;
   const step = backdrop?.varies ? 4 : 0;
   const depth = shown.length;
@@ -59,7 +65,6 @@ export function accumulate(
   const overlay = 3;
   for (let pick = 0, to = 0; pick < count; pick += 1, to += 3) {
     const vertex = base + picks[pick];
-    const at = vertex * 4;
     const from = backdrop ? vertex * step : to;
     let r = under[from];
     let g = under[from + 1];
@@ -67,27 +72,30 @@ export function accumulate(
     let gainR = 1;
     let gainG = 1;
     let gainB = 1;
-    for (let layer = 0; layer < depth; layer += 1) {
-      const paint = paints[layer];
-      const mode = modes[layer];
+    for (let layer = solid && solid[vertex] >>> 24 > 254 ? topSolid : 0; layer < depth; layer += 1) {
+      const paint = paints[layer][vertex];
       const coverage =
-        paint[at + 3] *
+        (paint >>> 24) *
         (hasMasks ? (perAlphas[layer] * (masks[layer]?.[vertex] ?? 255)) / 255 : perAlphas[layer]);
       if (coverage <= 0) continue;
+      const mode = modes[layer];
+      const red = paint & 255;
+      const green = (paint >> 8) & 255;
+      const blue = (paint >> 16) & 255;
       // Each branch names its own values: Hermes copies shared ones around on every turn of the loop.
       if (mode <= normal) {
         const kept = 1 - coverage;
-        r = r * kept + paint[at] * coverage;
-        g = g * kept + paint[at + 1] * coverage;
-        b = b * kept + paint[at + 2] * coverage;
+        r = r * kept + red * coverage;
+        g = g * kept + green * coverage;
+        b = b * kept + blue * coverage;
         gainR *= kept;
         gainG *= kept;
         gainB *= kept;
       } else if (mode <= multiply) {
         const share = coverage / 255;
-        const keptR = 1 - coverage + paint[at] * share;
-        const keptG = 1 - coverage + paint[at + 1] * share;
-        const keptB = 1 - coverage + paint[at + 2] * share;
+        const keptR = 1 - coverage + red * share;
+        const keptG = 1 - coverage + green * share;
+        const keptB = 1 - coverage + blue * share;
         r *= keptR;
         g *= keptG;
         b *= keptB;
@@ -96,9 +104,9 @@ export function accumulate(
         gainB *= keptB;
       } else if (mode <= screen) {
         const share = coverage / 255;
-        const keptR = 1 - paint[at] * share;
-        const keptG = 1 - paint[at + 1] * share;
-        const keptB = 1 - paint[at + 2] * share;
+        const keptR = 1 - red * share;
+        const keptG = 1 - green * share;
+        const keptB = 1 - blue * share;
         r = 255 - (255 - r) * keptR;
         g = 255 - (255 - g) * keptG;
         b = 255 - (255 - b) * keptB;
@@ -107,13 +115,13 @@ export function accumulate(
         gainB *= keptB;
       } else {
         if (gains) {
-          gainR *= 1 + (blendSlope(mode > overlay, r, paint[at]) - 1) * coverage;
-          gainG *= 1 + (blendSlope(mode > overlay, g, paint[at + 1]) - 1) * coverage;
-          gainB *= 1 + (blendSlope(mode > overlay, b, paint[at + 2]) - 1) * coverage;
+          gainR *= 1 + (blendSlope(mode > overlay, r, red) - 1) * coverage;
+          gainG *= 1 + (blendSlope(mode > overlay, g, green) - 1) * coverage;
+          gainB *= 1 + (blendSlope(mode > overlay, b, blue) - 1) * coverage;
         }
-        r += (blendChannel(mode > overlay, r, paint[at]) - r) * coverage;
-        g += (blendChannel(mode > overlay, g, paint[at + 1]) - g) * coverage;
-        b += (blendChannel(mode > overlay, b, paint[at + 2]) - b) * coverage;
+        r += (blendChannel(mode > overlay, r, red) - r) * coverage;
+        g += (blendChannel(mode > overlay, g, green) - g) * coverage;
+        b += (blendChannel(mode > overlay, b, blue) - b) * coverage;
       }
     }
     colors[to] = r;

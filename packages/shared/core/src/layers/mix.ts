@@ -7,20 +7,23 @@ export function mixComposites(from: Composite, to: Composite, share: number): Co
   return { backdrop: from.backdrop, offset: mixBytes(from.offset, to.offset, share), gain };
 }
 
-/** Mixes a vertex's four bytes as one word, two at a time. */
 function mixBytes(from: Uint8Array, to: Uint8Array, share: number): Uint8Array {
   const mixed = from.slice();
   const words = new Int32Array(mixed.buffer);
   const targets = wordsOf(to);
   const toward = Math.round(share * 256);
-  const away = 256 - toward;
-  for (let i = 0, count = words.length; i < count; i++) {
+  for (let i = 0, count = words.length, between = mixWords; i < count; i++) {
     const a = words[i];
     const b = targets[i];
-    if (a === b) continue;
-    const even = (a & 0xff00ff) * away + (b & 0xff00ff) * toward + 0x800080;
-    const odd = ((a >> 8) & 0xff00ff) * away + ((b >> 8) & 0xff00ff) * toward + 0x800080;
-    words[i] = ((even >> 8) & 0xff00ff) | (odd & 0xff00ff00);
+    if (a !== b) words[i] = between(a, b, toward);
   }
   return mixed;
+}
+
+/** Mixes a vertex's four bytes as one word, two at a time. `toward` runs from 0, for `a`, to 256, for `b`. */
+export function mixWords(a: number, b: number, toward: number): number {
+  const away = 256 - toward;
+  const even = (a & 0xff00ff) * away + (b & 0xff00ff) * toward + 0x800080;
+  const odd = ((a >> 8) & 0xff00ff) * away + ((b >> 8) & 0xff00ff) * toward + 0x800080;
+  return ((even >> 8) & 0xff00ff) | (odd & 0xff00ff00);
 }

@@ -104,6 +104,8 @@ export class Stroke {
   private wrapUp(): void {
     if (!this.isOpen) return;
     this.advance();
+    // Paint dries at the first flush that follows no dab.
+    this.advance();
     this.tool.end();
   }
 

@@ -5,7 +5,7 @@ import { Painter, type Canvas } from '../../brush/painter';
 import { RestSurface } from '../../brush/rest-surface';
 import { Sculptor } from '../../brush/sculptor';
 import { BRUSH_NAMES, INVERTED_NAMES, type BrushSettings, type PaintSettings } from '../../brush/settings';
-import { recompositeSpans } from '../../layers/composite';
+import { recompositeSpans, type Composite } from '../../layers/composite';
 import { IDENTITY_TRANSFORM, matrixOf, multiply } from '../../math/transform';
 import { getById, meshObjects } from '../../project/access';
 import { evaluatedSurface } from '../../project/evaluate';
@@ -38,7 +38,7 @@ export function planStroke(editor: ProjectEditor, aim: Aim, frame: number, setti
   const label = invertedName ?? BRUSH_NAMES[brush];
   if (brush === 'mask') {
     const medium = { ink: levelInk(invertedName ? 0 : 255, 1) };
-    const canvas = { values: surface.sculptMask, stride: 1, medium, visibilityFrom: null, refresh: null };
+    const canvas = { values: surface.sculptMask, stride: 1, medium, visibilityFrom: null, picture: null };
     const target = { objectId, array: 'sculptMask' } as const;
     return { label, target, tree: treeOf(surface.mesh), createTool: (work) => new Painter(work, canvas) };
   }
@@ -58,13 +58,16 @@ function planPaint(
   const { brush, layerId, mask } = settings;
   const medium = mediumFor(getById(surface.layers, layerId), settings);
   const target = { objectId, layerId, array: mask ? 'layerMask' : 'colors' } as const;
+  const composite = (): Composite => compositeOf(project, surface, readImage);
   const canvas: Canvas = {
     values: arrayAt(project, target) as Uint8Array,
     stride: VALUES_PER_VERTEX[target.array],
     medium,
     visibilityFrom: settings.visibleOnly ? viewpointsOf(project, aim, frame) : null,
-    refresh: (changed) =>
-      recompositeSpans(compositeOf(project, surface, readImage), surface.layers, changed.toSpans()),
+    picture: {
+      composite,
+      refresh: (changed) => recompositeSpans(composite(), surface.layers, changed.toSpans()),
+    },
   };
   const label = mask ? 'Paint mask' : brush === 'brush' ? 'Paint' : BRUSH_NAMES[brush];
   return { label, target, tree: treeOf(surface.mesh), createTool: (work) => new Painter(work, canvas) };

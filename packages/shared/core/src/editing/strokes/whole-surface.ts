@@ -1,4 +1,3 @@
-import { Footprint } from '../../brush/footprint';
 import type { Ink } from '../../brush/inks';
 import { levelOf } from '../../brush/painter';
 import type { PaintSettings } from '../../brush/settings';
@@ -29,13 +28,11 @@ function inked(before: Uint8Array, stride: number, ink: Ink, strength: number): 
   if (strength === 0) return before;
   const values = before.slice();
   const count = before.length / stride;
-  const run = new Footprint();
-  run.vertices.forEach((_, index) => (run.vertices[index] = index));
-  run.weights.fill(levelOf(strength) / 255);
+  const coverage = new Uint8Array(RUN_SIZE).fill(levelOf(strength));
   for (let start = 0; start < count; start += RUN_SIZE) {
-    run.count = Math.min(RUN_SIZE, count - start);
-    const part = values.subarray(start * stride, (start + run.count) * stride);
-    ink(part, part, run);
+    const size = Math.min(RUN_SIZE, count - start);
+    const run = { start, before: before.subarray(start * stride, (start + size) * stride), coverage };
+    ink(values, run, -1 >>> (RUN_SIZE - size));
   }
   return values;
 }
