@@ -4,13 +4,13 @@ import { meshObjects } from '@sculpt/core/project/access';
 import { expect, test } from './support/fixture';
 import { inLayers, surfaceOf, switchTo } from './support/painting';
 import { backToGallery, button, openCard, savedProject, startShape } from './support/projects';
-import { expectAccessible, SMALL_PHONE, TABLET } from './support/screen';
+import { expectAccessible, SMALL_PHONE } from './support/screen';
 import { Learner } from './support/tours';
 
 const SCREENS = {
   'small phone': SMALL_PHONE,
   phone: { width: 390, height: 844 },
-  tablet: TABLET,
+  tablet: { width: 1024, height: 1366 },
   'phone on its side': { width: 844, height: 390 },
 };
 

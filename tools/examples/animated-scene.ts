@@ -55,7 +55,7 @@ function laces(): Mesh {
 
 function shotFrom(yaw: number): Transform {
   const turn = uprightOrbit(yaw, -0.2);
-  return transformOf({ ...turn, position: add([0, 1.7, 0], worldDirection(turn, [0, 0, 8.5])) });
+  return transformOf({ ...turn, position: add([0, 1.7, 0], worldDirection(turn, [0, 0, 10.5])) });
 }
 
 /** A chick that bounces on a drum, in a loop of eased keys, under a camera that sways. */

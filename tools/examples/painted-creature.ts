@@ -30,9 +30,8 @@ function shape(body: Part): void {
   sculpt(body, 'inflate', { from: FRONT, path: [[0.68, -0.28], [0.5, -0.42]], radius: 0.22, times: 2 });
   // The muzzle and the tail.
   sculpt(body, 'pull', { from: FRONT, path: [[0.08, 0.05]], radius: 0.34, times: 2 });
-  grab(RIGHT, [0.85, -0.52], [1.45, -0.5], 0.5);
-  grab(RIGHT, [1.3, -0.5], [1.6, 0], 0.5);
-  sculpt(body, 'inflate', { from: RIGHT, path: [[1.42, -0.2]], radius: 0.45, times: 3 });
+  grab([0, -89], [0, -0.87], [0, -1.42], 0.5);
+  grab(BACK, [0, -0.52], [0, -0.1], 0.55);
 }
 
 // prettier-ignore
@@ -43,7 +42,7 @@ function colorIn(body: Part): void {
     { from: FRONT, path: [[0, -0.02], [0.16, -0.02]], radius: 0.27, times: 8 },
     { from: BELOW, path: [[0.54, -0.38]], radius: 0.25, times: 8 },
     { from: FRONT, path: [[0.6, -0.42]], radius: 0.16, times: 8 },
-    { from: RIGHT, path: [[1.5, -0.1]], radius: 0.36, times: 8 },
+    { from: BACK, path: [[0, -0.12]], radius: 0.34, times: 8 },
   ];
 
   const bib = addTopLayer(body, { name: 'Pale fur' });

@@ -10,7 +10,6 @@ import { CONTROL_TEXT_GROWTH, Text } from '../../components/Text';
 import { useLayout } from '../../components/use-layout';
 import { useOpenProject } from '../../store/open-project';
 import { useSettings } from '../../store/settings';
-import { floating } from '../editor/floating';
 import { useSaving } from '../saving/session';
 import { placeCard } from './card-placement';
 import { Pointer } from './Pointer';
@@ -57,10 +56,10 @@ function Guide({ run: { tour, done, cue } }: { run: Run }): ReactElement {
         role="region"
         aria-label={tour.name}
         fill={cue ? 'custard' : 'seafoam'}
-        style={[floating.area, { position: 'absolute', ...place }]}
+        style={{ position: 'absolute', ...place }}
         className="flex-row items-start pl-3"
       >
-        <View aria-live="polite" style={floating.note} className="flex-1 py-1.5">
+        <View aria-live="polite" className="flex-1 py-1.5">
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_GROWTH}>
             {cue ? `Step ${done + 1} of ${tour.steps.length}` : 'Tour complete'}
           </Text>

@@ -85,7 +85,7 @@ function maskCue({ mask }: PaintLayer, object: MeshObject): Cue {
 export const PAINT_TOUR: Tour = {
   id: 'paint-layers',
   name: 'Learn paint layers',
-  summary: 'Paint a ball in layers, then blend, mask and merge them.',
+  summary: 'Paint in layers, then blend, mask and merge.',
   icon: Layers,
   practice: { name: 'Paint practice', shape: 'sphere' },
   prepare() {
