@@ -15,6 +15,7 @@ interface DragOptions {
 
 const FINGER_GAP = 60;
 const LONG_PRESS_MS = 800;
+const STILL_MS = 120;
 
 export const offset = (point: Point, x: number, y: number) => ({ x: point.x + x, y: point.y + y });
 
@@ -76,6 +77,8 @@ export class Touch {
         'touchMove',
         walks.map((points) => points[step]),
       );
+    // A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
+    if (walks[0].length > 0) await pause(STILL_MS);
     await Promise.all([down, this.send('touchEnd', [])]);
   }
 
