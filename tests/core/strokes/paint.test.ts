@@ -226,7 +226,7 @@ describe('visible-surface painting', () => {
         if ((facing > 0 && facing < 0.2) || (gap > 1e-5 && gap < 0.02)) return;
         const isSeen = facing > 0 && gap < 0.02;
         visibility.lookAt(add(point, [0.05, 0.05, 0] as Vec3), 0.1);
-        const bits = visibility.seenAmong(Int32Array.of(vertex), 1);
+        const bits = visibility.seenAmong(vertex >> 5, 1 << vertex);
         outcomes[((bits >> vertex) & 1) !== Number(isSeen) ? 'wrong' : isSeen ? 'seen' : 'hidden'] += Number(
           facing > 0 || ((bits >> vertex) & 1) === 1,
         );

@@ -76,25 +76,5 @@ export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footpri
   return ~far;
 }
 
-/** Whether every vertex of a run is at least as deep in `earlier` as it is in `ball`. */
-export function isBehind({ nodes, firstLeaf }: Tree, run: number, ball: Ball, earlier: Ball): boolean {
-  const at = (firstLeaf + run) * NODE_SIZE;
-  const { center, stretch } = ball;
-  const now = 1 / (ball.radius * ball.radius);
-  const then = 1 / (earlier.radius * earlier.radius);
-  let leastLead = 0;
-  // The difference of the two squared distances is a parabola on each axis, nearly straight across one box.
-  for (let axis = 0; axis < 3; axis += 1) {
-    const low = nodes[at + axis] - center[axis];
-    const high = nodes[at + axis + 3] - center[axis];
-    const step = center[axis] - earlier.center[axis];
-    const atLow = low * low * now - (low + step) * (low + step) * then;
-    const atHigh = high * high * now - (high + step) * (high + step) * then;
-    const sag = now > then ? ((now - then) * (high - low) * (high - low)) / 4 : 0;
-    leastLead += ((atLow < atHigh ? atLow : atHigh) - sag) * stretch[axis] * stretch[axis];
-  }
-  return leastLead >= 0;
-}
-
 /** The weight that `weighRun` gives at a squared distance, in radii. */
 export const falloff = (squared: number): number => (squared < 1 ? (1 - squared) * (1 - squared) : 0);

@@ -4,13 +4,13 @@ import { RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
 import { treeOf, type Tree } from '../spatial/tree';
 import type { Visibility } from '../spatial/visibility';
 import type { Blur } from './blur';
+import { levelOf, raiseCoverage, testForBehind } from './coverage';
 import { mirrorsOf, type Dab, type Tool, type Workpiece } from './dab';
-import { ballOf, Footprint, isBehind, runsNear, weighRun } from './footprint';
+import { ballOf, Footprint, runsNear } from './footprint';
 import type { CoveredRun, Ink } from './inks';
 import { WetPaint, type Picture } from './wet-paint';
 
-/** Paint is solid where the falloff is above this: out to about 0.6 of the radius. */
-const SOLID_FROM = 0.42;
+const UNCOVERED = new Uint8Array(RUN_SIZE);
 
 export interface Canvas {
   readonly values: Uint8Array;
@@ -33,7 +33,8 @@ export class Painter implements Tool {
   private readonly tree: Tree;
   private readonly mirrors: readonly Vec3[];
   private readonly runs = new Map<number, CoveredRun>();
-  private readonly weighed = new Footprint();
+  /** A run's coverage as a dab would leave it, were nothing hidden. */
+  private readonly proposed = new Uint8Array(RUN_SIZE);
   private readonly blurred = new Footprint();
   private readonly changed: VertexSet;
   private readonly inThisDab: VertexSet;
@@ -52,7 +53,7 @@ export class Painter implements Tool {
   }
 
   dab(dab: Dab): void {
-    const { tree, weighed, changed } = this;
+    const { tree, proposed, changed } = this;
     const { medium, visibilityFrom } = this.canvas;
     const isInk = 'ink' in medium;
     const { stretch } = this.work;
@@ -63,19 +64,21 @@ export class Painter implements Tool {
     this.last = dab;
     for (const mirror of this.mirrors) {
       const ball = ballOf(dab, mirror, stretch);
-      const earlier = last && ballOf(last, mirror, stretch);
+      const isBehind = last && testForBehind(tree, ball, ballOf(last, mirror, stretch));
       const runs = runsNear(tree, ball, false);
       const visibility = runs.length > 0 && visibilityFrom ? visibilityFrom(dab.copy, mirror) : null;
       visibility?.lookAt(ball.center, dab.radius);
       for (let i = 0, size = runs.length; i < size; i++) {
         const run = runs[i];
-        if (earlier && isBehind(tree, run, ball, earlier)) continue;
-        weighed.count = 0;
-        weighRun(tree, run, ball, weighed);
-        if (weighed.count === 0) continue;
-        const seen = visibility ? visibility.seenAmong(weighed.vertices, weighed.count) : -1;
-        if (seen === 0) continue;
-        const members = raiseCoverage(weighed, this.runs.get(run) ?? this.remember(run), full, seen);
+        if (isBehind?.(run)) continue;
+        const known = this.runs.get(run);
+        proposed.set(known ? known.coverage : UNCOVERED);
+        const risen = raiseCoverage(tree, run, ball, full, proposed);
+        const members = risen !== 0 && visibility ? visibility.seenAmong(run, risen) : risen;
+        if (members === 0) continue;
+        const { coverage } = known ?? this.remember(run);
+        if (members !== risen) copyMembers(coverage, proposed, risen & ~members);
+        coverage.set(proposed);
         changed.add(run, members);
         if (!isInk) this.inThisDab.add(run, members);
       }
@@ -123,31 +126,8 @@ export class Painter implements Tool {
   }
 }
 
-/** A strength as a coverage byte. The faintest still leaves a mark. */
-export const levelOf = (strength: number): number =>
-  strength > 0 ? Math.max(1, Math.round(strength * 255)) : 0;
-
-/** Raises the coverage of the vertices that have a bit in `seen`. Returns a bit for each one whose coverage rose. */
-function raiseCoverage(
-  footprint: Footprint,
-  { start, coverage }: CoveredRun,
-  full: number,
-  seen: number,
-): number {
-  const { vertices, weights, count } = footprint;
-  let members = 0;
-  for (let i = 0, perWeight = 1 / SOLID_FROM; i < count; i += 1) {
-    const place = vertices[i] - start;
-    const old = coverage[place];
-    if (old >= full) continue;
-    const share = weights[i] * perWeight;
-    const level = share < 1 ? share * (2 - share) * full + 0.5 : full;
-    const bit = seen & (1 << place);
-    if (level < old + 1 || !bit) continue;
-    coverage[place] = level;
-    members |= bit;
-  }
-  return members;
+function copyMembers(from: Uint8Array, to: Uint8Array, members: number): void {
+  for (let i = 0, left = members; left !== 0; i += 1, left >>>= 1) if (left & 1) to[i] = from[i];
 }
 
 function spendCoverage({ start, coverage }: CoveredRun, footprint: Footprint): void {

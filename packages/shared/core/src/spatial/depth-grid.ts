@@ -17,10 +17,14 @@ function grown<Values extends Float64Array | Int32Array>(values: Values, needed:
  */
 export class DepthGrid {
   points = new Float64Array(3 * 4096);
+  /** Set once a point has a nearness of NaN. */
+  hasPointsTooNear = false;
   /** Points start at 1, 4, 7 and so on, which leaves 0 and every multiple of 3 free to mean none. */
   private pointsEnd = 1;
-  /** Per cell, where its newest entry starts, or 0. The cell after the last is for wide faces. */
-  private readonly heads = new Int32Array(SIDE * SIDE + 1);
+  /** Per cell, where its newest entry starts, or 0. */
+  private readonly heads = new Int32Array(SIDE * SIDE);
+  /** The same for the list of wide faces. */
+  private wide = 0;
   /** An entry is where a face starts in `faces`, then where the cell's next entry starts. */
   private entries = new Int32Array(2 * 16_384);
   private entriesEnd = 2;
@@ -74,14 +78,19 @@ export class DepthGrid {
         entries = this.entries = grown(entries, entries.length);
         room = entries.length - 2 * most;
       }
-      const isWide = !((right - left + 2) * (bottom - top + 2) <= most);
-      // A wide face goes in the one cell of a row past the last.
-      const firstColumn = isWide ? 0 : left | 0;
-      const lastColumn = isWide ? 0 : right | 0;
-      const lastRow = isWide ? 0 : bottom | 0;
-      let row = isWide ? 0 : top | 0;
+      if (!((right - left + 2) * (bottom - top + 2) <= most)) {
+        entries[entriesEnd] = face;
+        entries[entriesEnd + 1] = this.wide;
+        this.wide = entriesEnd;
+        entriesEnd += 2;
+        continue;
+      }
+      const firstColumn = left | 0;
+      const lastColumn = right | 0;
+      const lastRow = bottom | 0;
+      let row = top | 0;
       do {
-        const line = (isWide ? side : row & wrap) * side;
+        const line = (row & wrap) * side;
         let column = firstColumn;
         do {
           const cell = line + (column & wrap);
@@ -100,23 +109,26 @@ export class DepthGrid {
 
   /** Whether a face that does not use the point lies over it, with a nearness above `nearness`. */
   covers(point: number, nearness: number): boolean {
-    const { points, heads, entries, faces } = this;
+    const { points, entries, faces } = this;
     const x = points[point];
     const y = points[point + 1];
     const side = SIDE;
-    let entry = heads[(y & (side - 1)) * side + (x & (side - 1))];
-    for (let wide = heads[side * side]; entry + wide > 0; entry = entries[entry + 1]) {
+    let entry = this.heads[(y & (side - 1)) * side + (x & (side - 1))];
+    for (let { wide } = this; entry + wide > 0; entry = entries[entry + 1]) {
       if (entry < 1) {
         entry = wide;
         wide = 0;
       }
+      // Most faces have the point as a corner, or lie wholly to one side of it.
       const face = entries[entry];
       const a = faces[face];
+      if (a === point) continue;
       const b = faces[face + 1];
+      if (b === point) continue;
       const c = faces[face + 2];
+      if (c === point) continue;
       const d = faces[face + 3];
-      // Most faces have the point as a corner, or lie wholly to one side of it.
-      if ((a - point) * (b - point) * (c - point) * (d - point) === 0) continue;
+      if (d === point) continue;
       if (
         points[a] > x
           ? points[b] > x && points[c] > x && points[d] > x

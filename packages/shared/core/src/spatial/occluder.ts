@@ -32,7 +32,6 @@ export class Occluder {
   /** Per node and per face, 1 once all of it is on the grid. */
   private readonly doneNodes: Uint8Array;
   private readonly doneFaces: Uint8Array;
-  private hasPointsTooNear = false;
 
   constructor(mesh: MeshGeometry, toCamera: Matrix, toLocal: Matrix, screen: Screen) {
     this.tree = treeOf(mesh);
@@ -55,6 +54,7 @@ export class Occluder {
     const margin = (axis: number): number => radius * length([m[axis], m[axis + 4], m[axis + 8]]);
     const gapTo = gapAlongRay(tree, ray, [margin(0), margin(1), margin(2)]);
     const visit = (run: number): number => {
+      if (isBeside(tree, run, ray, m, radius)) return 1;
       this.addRun(run);
       let node = tree.firstLeaf + run;
       for (doneNodes[node] = 1; node > 1 && doneNodes[node ^ 1] === 1;) doneNodes[(node >>= 1)] = 1;
@@ -70,6 +70,7 @@ export class Occluder {
 
   private addRun(run: number): void {
     const { tree, triangles, doneFaces, offsets } = this;
+    const { grid } = this.screen;
     const { faceStarts, corners } = tree.mesh;
     const { fanStarts, fans } = tree.topology;
     const shift = RUN_SHIFT;
@@ -95,10 +96,10 @@ export class Occluder {
       found[filled + 1] = (offsets[b >> shift] || this.project(b >> shift)) + b * 3;
       found[filled + 2] = (offsets[c >> shift] || this.project(c >> shift)) + c * 3;
       found[filled + 3] = (offsets[d >> shift] || this.project(d >> shift)) + d * 3;
-      if (sides > 4 || (this.hasPointsTooNear && this.isCut(found, filled))) awkward.push(face);
+      if (sides > 4 || (grid.hasPointsTooNear && this.isCut(found, filled))) awkward.push(face);
       else filled += 4;
     }
-    this.screen.grid.addFaces(found, filled / 4);
+    grid.addFaces(found, filled / 4);
     for (let i = 0; i < awkward.length; i++) this.addClipped(awkward[i]);
   }
 
@@ -133,12 +134,36 @@ export class Occluder {
     const first = run << RUN_SHIFT;
     const count = Math.min(RUN_SIZE, tree.count - first);
     const start = projectPoints(screen, tree.mesh.positions, first, count, this.toCamera, screen.nearZ);
-    const { points } = screen.grid;
-    let sum = 0;
-    for (let at = start + 2, end = start + count * 3; at < end; at += 3) sum += points[at];
-    if (Number.isNaN(sum)) this.hasPointsTooNear = true;
     return (this.offsets[run] = start - first * 3);
   }
+}
+
+/**
+ * Whether a run's faces are all farther from a ray than `radius`, which `m` turns into the mesh's space.
+ * The tree's search takes a square beam with a square end, whose corners this leaves out.
+ */
+function isBeside({ nodes, firstLeaf }: Tree, run: number, ray: Ray, m: Matrix, radius: number): boolean {
+  const { abs, sqrt } = Math;
+  const at = (firstLeaf + run) * NODE_SIZE;
+  const { 0: alongX, 1: alongY, 2: alongZ } = ray.direction;
+  const halfX = (nodes[at + 3] - nodes[at]) / 2;
+  const halfY = (nodes[at + 4] - nodes[at + 1]) / 2;
+  const halfZ = (nodes[at + 5] - nodes[at + 2]) / 2;
+  let x = nodes[at] + halfX - ray.origin[0];
+  let y = nodes[at + 1] + halfY - ray.origin[1];
+  let z = nodes[at + 2] + halfZ - ray.origin[2];
+  const ahead = x * alongX + y * alongY + z * alongZ;
+  const along = ahead > 0 ? ahead / (alongX * alongX + alongY * alongY + alongZ * alongZ) : 0;
+  // From the ray straight to the middle of the box. Each width below is measured that way, times this length.
+  x -= along * alongX;
+  y -= along * alongY;
+  z -= along * alongZ;
+  const squared = x * x + y * y + z * z;
+  const u = x * m[0] + y * m[1] + z * m[2];
+  const v = x * m[4] + y * m[5] + z * m[6];
+  const w = x * m[8] + y * m[9] + z * m[10];
+  const box = abs(x) * halfX + abs(y) * halfY + abs(z) * halfZ + nodes[at + 6] * sqrt(squared);
+  return squared > box + radius * sqrt(u * u + v * v + w * w);
 }
 
 /** Puts points on the grid, and returns where the first starts. Those in front of `nearZ` get a nearness of NaN. */
@@ -161,7 +186,11 @@ function projectPoints(
     const zoom = isPerspective ? cellsPerUnit / -depth : cellsPerUnit;
     points[to] = (xx * x + yx * y + zx * z + tx) * zoom;
     points[to + 1] = (xy * x + yy * y + zy * z + ty) * zoom;
-    points[to + 2] = depth >= nearZ ? NaN : isPerspective ? -1 / depth : depth;
+    if (depth < nearZ) points[to + 2] = isPerspective ? -1 / depth : depth;
+    else {
+      points[to + 2] = NaN;
+      grid.hasPointsTooNear = true;
+    }
   }
   return start;
 }

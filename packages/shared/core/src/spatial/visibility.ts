@@ -74,36 +74,38 @@ export class Visibility {
     }
   }
 
-  /** Tests the first `count` of some vertices of one run. Returns a bit for each of the run's that is known to be seen. */
-  seenAmong(vertices: Int32Array, count: number): number {
-    const run = vertices[0] >> RUN_SHIFT;
-    const tested = this.tested[run];
-    let seen = this.seen[run];
-    if (tested === -1) return seen;
+  /** Takes a bit for each of some vertices of a run, and returns the bits of those that are seen. */
+  seenAmong(run: number, members: number): number {
+    const untested = members & ~this.tested[run];
+    if (untested !== 0) {
+      this.tested[run] |= untested;
+      this.seen[run] |= this.test(run, untested);
+    }
+    return this.seen[run] & members;
+  }
+
+  private test(run: number, members: number): number {
     const { occluder } = this.candidates[0];
-    if (!occluder || !this.screen) return seen;
+    if (!occluder || !this.screen) return 0;
     const { positions, normals, touching, isPerspective: hasEye } = this;
     const { 0: eyeX, 1: eyeY, 2: eyeZ } = this.eye;
     const offset = occluder.offsetOf(run);
     const { grid } = this.screen;
     const { points } = grid;
     const toward = hasEye ? 1 : 0;
-    let asked = tested;
-    for (let i = 0; i < count; i += 1) {
-      const bit = 1 << vertices[i];
-      if (tested & bit) continue;
-      asked |= bit;
-      const at = vertices[i] * 3;
+    let seen = 0;
+    for (let i = 0, left = members, first = run << RUN_SHIFT; left !== 0; i += 1, left >>>= 1) {
+      if (!(left & 1)) continue;
+      const at = (first + i) * 3;
       const facing =
         normals[at] * (eyeX - positions[at] * toward) +
         normals[at + 1] * (eyeY - positions[at + 1] * toward) +
         normals[at + 2] * (eyeZ - positions[at + 2] * toward);
       const nearness = points[offset + at + 2];
       const limit = nearness + (hasEye ? touching * nearness * nearness : touching);
-      if (facing > 0 && limit >= nearness && !grid.covers(offset + at, limit)) seen |= bit;
+      if (facing > 0 && limit >= nearness && !grid.covers(offset + at, limit)) seen |= 1 << i;
     }
-    this.tested[run] = asked;
-    return (this.seen[run] = seen);
+    return seen;
   }
 
   /** Cells are about as large as the faces under the first ball. */

@@ -1,5 +1,5 @@
+import { levelOf } from '../../brush/coverage';
 import type { Ink } from '../../brush/inks';
-import { levelOf } from '../../brush/painter';
 import type { PaintSettings } from '../../brush/settings';
 import { clamp } from '../../math/vector';
 import { RUN_SIZE } from '../../mesh/vertex-set';
