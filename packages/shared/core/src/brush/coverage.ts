@@ -26,16 +26,13 @@ export function raiseCoverage(
   const size = tree.count - start < RUN_SIZE ? tree.count - start : RUN_SIZE;
   let members = 0;
   for (let i = 0, at = start * 3, perWeight = 1 / SOLID_FROM; i < size; i += 1, at += 3) {
-    const old = coverage[i];
-    if (old >= full) continue;
     const dx = (positions[at] - x) * perX;
     const dy = (positions[at + 1] - y) * perY;
     const dz = (positions[at + 2] - z) * perZ;
     const inside = 1 - dx * dx - dy * dy - dz * dz;
-    if (inside <= 0) continue;
-    const share = inside * inside * perWeight;
+    const share = inside > 0 ? inside * inside * perWeight : 0;
     const level = share < 1 ? share * (2 - share) * full + 0.5 : full;
-    if (level < old + 1) continue;
+    if (level < 1 || level < coverage[i] + 1) continue;
     coverage[i] = level;
     members |= 1 << i;
   }

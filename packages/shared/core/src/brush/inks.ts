@@ -23,7 +23,7 @@ export function colorInk([red, green, blue]: Rgb, isAlphaLocked: boolean): Ink {
     const g = green;
     const b = blue;
     for (let i = 0, left = members, locked = isAlphaLocked; left !== 0; i += 1, left >>>= 1) {
-      if (!(left & 1)) continue;
+      for (; !(left & 1); left >>>= 1) i += 1;
       const at = (start + i) * 4;
       const covered = coverage[i] / 255;
       if (covered >= 1 && !locked) {
@@ -52,7 +52,7 @@ export function colorInk([red, green, blue]: Rgb, isAlphaLocked: boolean): Ink {
 export function levelInk(level: number, stride: number): Ink {
   return (values, { start, before, coverage }, members) => {
     for (let i = 0, left = members, last = stride - 1; left !== 0; i += 1, left >>>= 1) {
-      if (!(left & 1)) continue;
+      for (; !(left & 1); left >>>= 1) i += 1;
       const old = before[i * stride + last];
       values[(start + i) * stride + last] =
         old + (level - old) * (coverage[i] / 255) + (level > old ? 0.999 : 0.001);

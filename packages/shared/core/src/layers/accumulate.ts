@@ -77,14 +77,15 @@ export function accumulate(
       const coverage =
         (paint >>> 24) *
         (hasMasks ? (perAlphas[layer] * (masks[layer]?.[vertex] ?? 255)) / 255 : perAlphas[layer]);
-      if (coverage <= 0) continue;
+      // Every value is set before any branch: Hermes copies the others around on each turn of the loop.
       const mode = modes[layer];
       const red = paint & 255;
       const green = (paint >> 8) & 255;
       const blue = (paint >> 16) & 255;
-      // Each branch names its own values: Hermes copies shared ones around on every turn of the loop.
+      const kept = 1 - coverage;
+      const share = coverage / 255;
+      if (coverage <= 0) continue;
       if (mode <= normal) {
-        const kept = 1 - coverage;
         r = r * kept + red * coverage;
         g = g * kept + green * coverage;
         b = b * kept + blue * coverage;
@@ -92,27 +93,21 @@ export function accumulate(
         gainG *= kept;
         gainB *= kept;
       } else if (mode <= multiply) {
-        const share = coverage / 255;
-        const keptR = 1 - coverage + red * share;
-        const keptG = 1 - coverage + green * share;
-        const keptB = 1 - coverage + blue * share;
-        r *= keptR;
-        g *= keptG;
-        b *= keptB;
-        gainR *= keptR;
-        gainG *= keptG;
-        gainB *= keptB;
+        r *= kept + red * share;
+        g *= kept + green * share;
+        b *= kept + blue * share;
+        if (!gains) continue;
+        gainR *= kept + red * share;
+        gainG *= kept + green * share;
+        gainB *= kept + blue * share;
       } else if (mode <= screen) {
-        const share = coverage / 255;
-        const keptR = 1 - red * share;
-        const keptG = 1 - green * share;
-        const keptB = 1 - blue * share;
-        r = 255 - (255 - r) * keptR;
-        g = 255 - (255 - g) * keptG;
-        b = 255 - (255 - b) * keptB;
-        gainR *= keptR;
-        gainG *= keptG;
-        gainB *= keptB;
+        r += (255 - r) * red * share;
+        g += (255 - g) * green * share;
+        b += (255 - b) * blue * share;
+        if (!gains) continue;
+        gainR *= 1 - red * share;
+        gainG *= 1 - green * share;
+        gainB *= 1 - blue * share;
       } else {
         if (gains) {
           gainR *= 1 + (blendSlope(mode > overlay, r, red) - 1) * coverage;

@@ -83,7 +83,8 @@ export class DepthGrid {
         entries[entriesEnd + 1] = this.wide;
         this.wide = entriesEnd;
         entriesEnd += 2;
-        continue;
+        // One more entry, in any cell, does no harm.
+        left = right = top = bottom = 0;
       }
       const firstColumn = left | 0;
       const lastColumn = right | 0;
@@ -119,16 +120,13 @@ export class DepthGrid {
         entry = wide;
         wide = 0;
       }
-      // Most faces have the point as a corner, or lie wholly to one side of it.
       const face = entries[entry];
       const a = faces[face];
-      if (a === point) continue;
       const b = faces[face + 1];
-      if (b === point) continue;
       const c = faces[face + 2];
-      if (c === point) continue;
       const d = faces[face + 3];
-      if (d === point) continue;
+      // Most faces have the point as a corner, or lie wholly to one side of it.
+      if (a === point || b === point || c === point || d === point) continue;
       if (
         points[a] > x
           ? points[b] > x && points[c] > x && points[d] > x

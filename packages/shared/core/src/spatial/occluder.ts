@@ -1,12 +1,12 @@
-import { IDENTITY_MATRIX, transformDirection, transformPoint, type Matrix } from '../math/transform';
-import { length, lerp, vectorAt, type Vec3 } from '../math/vector';
+import { IDENTITY_MATRIX, transformPoint, type Matrix } from '../math/transform';
+import { lerp, vectorAt, type Vec3 } from '../math/vector';
 import type { Ray } from '../math/view';
 import { faceCount, type MeshGeometry } from '../mesh/mesh';
 import { triangulate } from '../mesh/triangulate';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { runsInBeam } from './beam';
 import type { DepthGrid } from './depth-grid';
-import { gapAlongRay } from './node-gaps';
-import { NODE_SIZE, searchTree, treeOf, type Tree } from './tree';
+import { treeOf, type Tree } from './tree';
 
 /** How camera space lands on a depth grid. */
 export interface Screen {
@@ -18,6 +18,7 @@ export interface Screen {
   readonly cellsPerUnit: number;
 }
 
+let claimed = new Int32Array(256);
 let quads = new Int32Array(1024);
 
 /** A mesh that puts its faces on a depth grid, a run at a time as they are needed. */
@@ -46,21 +47,13 @@ export class Occluder {
 
   /** Adds the faces within `radius` of a line of sight in camera space, up to one length of its direction. */
   addFacesAlong(sight: Ray, radius: number): void {
-    const { toLocal: m, doneNodes, tree } = this;
-    const ray = {
-      origin: transformPoint(m, sight.origin),
-      direction: transformDirection(m, sight.direction),
-    };
-    const margin = (axis: number): number => radius * length([m[axis], m[axis + 4], m[axis + 8]]);
-    const gapTo = gapAlongRay(tree, ray, [margin(0), margin(1), margin(2)]);
-    const visit = (run: number): number => {
-      if (isBeside(tree, run, ray, m, radius)) return 1;
+    const { doneNodes, tree } = this;
+    if (doneNodes[1] === 1) return;
+    runsInBeam(tree, this.toLocal, sight, radius, doneNodes).forEach((run) => {
       this.addRun(run);
       let node = tree.firstLeaf + run;
       for (doneNodes[node] = 1; node > 1 && doneNodes[node ^ 1] === 1;) doneNodes[(node >>= 1)] = 1;
-      return 1;
-    };
-    searchTree(tree, (at) => (doneNodes[at / NODE_SIZE] === 1 ? Infinity : gapTo(at)), visit, 1);
+    });
   }
 
   /** A vertex of the run starts this far beyond three times its number in the grid's points. */
@@ -69,21 +62,17 @@ export class Occluder {
   }
 
   private addRun(run: number): void {
-    const { tree, triangles, doneFaces, offsets } = this;
+    const { tree, triangles, offsets } = this;
     const { grid } = this.screen;
     const { faceStarts, corners } = tree.mesh;
-    const { fanStarts, fans } = tree.topology;
     const shift = RUN_SHIFT;
-    const end = fanStarts[Math.min(tree.count, (run + 1) << shift)];
-    let slot = fanStarts[run << shift];
-    if (quads.length < (end - slot) * 4) quads = new Int32Array((end - slot) * 8);
+    const count = this.claimFaces(run);
+    const faces = claimed;
     const found = quads;
     let filled = 0;
     const awkward: number[] = [];
-    for (; slot < end; slot += 1) {
-      const face = fans[slot];
-      if (doneFaces[face] > 0) continue;
-      doneFaces[face] = 1;
+    for (let i = 0; i < count; i += 1) {
+      const face = faces[i];
       const first = faceStarts[face];
       const sides = faceStarts[face + 1] - first;
       // A quad starts at an end of its diagonal, and a triangle ends where it began.
@@ -101,6 +90,27 @@ export class Occluder {
     }
     grid.addFaces(found, filled / 4);
     for (let i = 0; i < awkward.length; i++) this.addClipped(awkward[i]);
+  }
+
+  /** Lists in `claimed` the faces around a run that are not on the grid yet, and returns how many there are. */
+  private claimFaces(run: number): number {
+    const { tree, doneFaces } = this;
+    const { fanStarts, fans } = tree.topology;
+    const end = fanStarts[Math.min(tree.count, (run + 1) << RUN_SHIFT)];
+    let slot = fanStarts[run << RUN_SHIFT];
+    if (claimed.length < end - slot) {
+      claimed = new Int32Array((end - slot) * 2);
+      quads = new Int32Array(claimed.length * 4);
+    }
+    let count = 0;
+    for (const faces = claimed; slot < end; slot += 1) {
+      const face = fans[slot];
+      if (doneFaces[face] > 0) continue;
+      doneFaces[face] = 1;
+      faces[count] = face;
+      count += 1;
+    }
+    return count;
   }
 
   private isCut(found: Int32Array, at: number): boolean {
@@ -136,34 +146,6 @@ export class Occluder {
     const start = projectPoints(screen, tree.mesh.positions, first, count, this.toCamera, screen.nearZ);
     return (this.offsets[run] = start - first * 3);
   }
-}
-
-/**
- * Whether a run's faces are all farther from a ray than `radius`, which `m` turns into the mesh's space.
- * The tree's search takes a square beam with a square end, whose corners this leaves out.
- */
-function isBeside({ nodes, firstLeaf }: Tree, run: number, ray: Ray, m: Matrix, radius: number): boolean {
-  const { abs, sqrt } = Math;
-  const at = (firstLeaf + run) * NODE_SIZE;
-  const { 0: alongX, 1: alongY, 2: alongZ } = ray.direction;
-  const halfX = (nodes[at + 3] - nodes[at]) / 2;
-  const halfY = (nodes[at + 4] - nodes[at + 1]) / 2;
-  const halfZ = (nodes[at + 5] - nodes[at + 2]) / 2;
-  let x = nodes[at] + halfX - ray.origin[0];
-  let y = nodes[at + 1] + halfY - ray.origin[1];
-  let z = nodes[at + 2] + halfZ - ray.origin[2];
-  const ahead = x * alongX + y * alongY + z * alongZ;
-  const along = ahead > 0 ? ahead / (alongX * alongX + alongY * alongY + alongZ * alongZ) : 0;
-  // From the ray straight to the middle of the box. Each width below is measured that way, times this length.
-  x -= along * alongX;
-  y -= along * alongY;
-  z -= along * alongZ;
-  const squared = x * x + y * y + z * z;
-  const u = x * m[0] + y * m[1] + z * m[2];
-  const v = x * m[4] + y * m[5] + z * m[6];
-  const w = x * m[8] + y * m[9] + z * m[10];
-  const box = abs(x) * halfX + abs(y) * halfY + abs(z) * halfZ + nodes[at + 6] * sqrt(squared);
-  return squared > box + radius * sqrt(u * u + v * v + w * w);
 }
 
 /** Puts points on the grid, and returns where the first starts. Those in front of `nearZ` get a nearness of NaN. */

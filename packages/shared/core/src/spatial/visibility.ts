@@ -95,7 +95,7 @@ export class Visibility {
     const toward = hasEye ? 1 : 0;
     let seen = 0;
     for (let i = 0, left = members, first = run << RUN_SHIFT; left !== 0; i += 1, left >>>= 1) {
-      if (!(left & 1)) continue;
+      for (; !(left & 1); left >>>= 1) i += 1;
       const at = (first + i) * 3;
       const facing =
         normals[at] * (eyeX - positions[at] * toward) +
