@@ -7,7 +7,7 @@ import type { ImagePixels } from '../../project/material';
 import { layOutAtlas, marginOf, type Atlas, type Patches } from './atlas';
 import type { CornerColor } from './corner-paint';
 import { detailOf, plainPainter, texturedPainter } from './patch-painters';
-import type { PatchPainter, TexturedLook } from './patch-painters';
+import type { PatchPainter, Run, TexturedLook } from './patch-painters';
 
 const CHUNK = 4096;
 const PIXELS_PER_SLICE = 8192;
@@ -97,17 +97,34 @@ class Canvas {
   private readonly patches: Patches;
   private readonly painter: PatchPainter;
   private readonly cornerValues: Float64Array;
-  private readonly blended: Float64Array;
+  private readonly run: Run;
+  /** How the values change across a patch, below its diagonal and above it. */
+  private readonly slopes: readonly [number[], number[]];
+  /** By a square's side, how far across the patch each column or row lies, from 0 to 1. */
+  private readonly places: number[][] = [];
 
   constructor(atlas: Atlas, patches: Patches, painter: PatchPainter) {
     this.atlas = atlas;
     this.patches = patches;
     this.painter = painter;
     this.cornerValues = new Float64Array(painter.width * 4);
-    this.blended = new Float64Array(painter.width);
+    this.words = new Int32Array(atlas.width * atlas.height);
+    const zeros = (): number[] => new Array<number>(painter.width).fill(0);
+    this.slopes = [zeros(), zeros()];
     // Unused pixels show in the smallest mipmaps, so they get one of the model's colours.
-    painter.readValues(patches[0], this.blended, 0);
-    this.words = new Int32Array(atlas.width * atlas.height).fill(painter.shade(this.blended));
+    painter.readValues(patches[0], this.cornerValues, 0);
+    const starts = [...this.cornerValues.subarray(0, painter.width)];
+    this.run = {
+      words: this.words,
+      starts,
+      slopes: zeros(),
+      places: [0],
+      at: 0,
+      firstColumn: 0,
+      endColumn: 1,
+    };
+    painter.paint(this.run);
+    this.words.fill(this.words[0]);
   }
 
   paintSome(): void {
@@ -126,7 +143,7 @@ class Canvas {
         words[at + width] = colorAt(patches[first + 3]);
         row = side;
       } else {
-        if (row === 0) readPatch(painter, patches, patch, this.cornerValues);
+        if (row === 0) this.startPatch(patch, side);
         this.paintRow(at, side, row++, patches[first + 2] === patches[first + 3]);
       }
       pixels += side;
@@ -138,23 +155,36 @@ class Canvas {
     this.row = row;
   }
 
-  private paintRow(at: number, side: number, row: number, isTriangle: boolean): void {
-    const { words, cornerValues: values, blended } = this;
-    const { width, shade } = this.painter;
+  private startPatch(patch: number, side: number): void {
+    const { painter, cornerValues: values, slopes } = this;
+    readPatch(painter, this.patches, patch, values);
+    for (let i = 0, { width } = painter; i < width; i++) {
+      slopes[0][i] = values[2 * width + i] - values[3 * width + i];
+      slopes[1][i] = values[width + i] - values[i];
+    }
     const margin = marginOf(side);
-    const span = side - 2 * margin;
-    const down = clamp((row + 0.5 - margin) / span, 0, 1);
+    this.run.places = this.places[side] ??= Array.from({ length: side }, (_, pixel) =>
+      clamp((pixel + 0.5 - margin) / (side - 2 * margin), 0, 1),
+    );
+  }
+
+  /** A row is two runs, which meet at the diagonal. */
+  private paintRow(at: number, side: number, row: number, isTriangle: boolean): void {
+    const { words, run, painter, cornerValues: values } = this;
+    const { width } = painter;
+    const { starts } = run;
+    const down = run.places[row];
     // Past a triangle's gutter, the last pixel repeats.
-    const firstColumn = isTriangle ? Math.max(0, Math.floor(row - 2 * margin - 1)) : 0;
-    for (let column = firstColumn; column < side; column++) {
-      const place = (column + 0.5 - margin) / span;
-      const across = place < 0 ? 0 : place > 1 ? 1 : place;
-      const far = across > down ? across : down;
-      const near = across + down - far;
-      const middle = across > down ? width : 3 * width;
-      for (let i = 0; i < width; i++)
-        blended[i] = values[i] * (1 - far) + values[middle + i] * (far - near) + values[2 * width + i] * near;
-      words[at + column] = shade(blended);
+    const firstColumn = isTriangle ? Math.max(0, Math.floor(row - 2 * marginOf(side) - 1)) : 0;
+    run.at = at;
+    for (let half = 0; half < 2; half++) {
+      const top = half * width;
+      const bottom = (3 - half) * width;
+      for (let i = 0; i < width; i++) starts[i] = values[i] + (values[bottom + i] - values[top + i]) * down;
+      run.slopes = this.slopes[half];
+      run.firstColumn = half === 0 ? firstColumn : row;
+      run.endColumn = half === 0 ? row : side;
+      painter.paint(run);
     }
     if (firstColumn > 0) words.fill(words[at + firstColumn], at, at + firstColumn);
   }

@@ -8,7 +8,7 @@ import { writeBackdrop, type SlotLook } from '../../project/backdrop';
 /** A corner's sRGB r, g, b, a as one word, with red in the low byte. */
 export type CornerColor = (corner: number) => number;
 
-const OPAQUE = 255 << 24;
+export const OPAQUE = 255 << 24;
 
 export function isPainted({ layers }: Surface): boolean {
   return layers.filter(isShown).some(hasPaint);
