@@ -9,7 +9,7 @@ const BITS = 8;
 const [RGB, RGBA] = [2, 6];
 /** Each byte is stored as its difference from the pixel to its left. */
 const SUB_FILTER = 1;
-const BYTES_PER_SLICE = 40_960;
+const BYTES_PER_SLICE = 16_384;
 
 /** A PNG file of straight-alpha sRGB pixels. An opaque one has no alpha, which leaves a quarter less to compress. */
 export function* encodePng(pixels: ImagePixels): Job<Uint8Array> {
@@ -35,7 +35,7 @@ export function* encodePng(pixels: ImagePixels): Job<Uint8Array> {
 
 function* findAlpha(rgba: Uint8Array): Job<boolean> {
   let isOpaque = true;
-  yield* inChunks(rgba.length, 32 * BYTES_PER_SLICE, (start, end) => {
+  yield* inChunks(rgba.length, 64 * BYTES_PER_SLICE, (start, end) => {
     let alpha = start + 3;
     if (isOpaque) while (alpha < end && rgba[alpha] === 255) alpha += 4;
     isOpaque = alpha >= end;

@@ -30,8 +30,7 @@ export function* orderSpatially<Geometry extends MeshGeometry>(
 ): Job<Ordered<Geometry>> {
   const count = vertexCount(mesh);
   const box = bounds ?? (yield* stage(0, 0.15, measureBounds(mesh.positions)));
-  const codes = yield* stage(0.15, 0.25, mortonCodes(mesh.positions, box));
-  const order = yield* stage(0.25, 0.7, sortByCode(codes));
+  const { order } = yield* stage(0.15, 0.7, sortSpatially(mesh.positions, box));
   const positions = yield* stage(0.7, 0.85, reorderPositions(mesh.positions, order));
   const rank = new Uint32Array(count);
   const rankVertices = inChunks(count, 4 * CHUNK, (start, end) => {
@@ -45,6 +44,18 @@ export function* orderSpatially<Geometry extends MeshGeometry>(
   yield* stage(0.85, 0.9, rankVertices);
   yield* stage(0.9, 1, renumberCorners);
   return { mesh: { ...mesh, positions, corners }, order };
+}
+
+export interface SpatialSort {
+  /** Each point's cell on the Morton curve. */
+  readonly codes: Uint32Array;
+  /** The points by cell, and within one by number. */
+  readonly order: Uint32Array;
+}
+
+export function* sortSpatially(positions: Float32Array, bounds: Bounds): Job<SpatialSort> {
+  const codes = yield* stage(0, 0.2, mortonCodes(positions, bounds));
+  return { codes, order: yield* stage(0.2, 1, sortByCode(codes)) };
 }
 
 export function* reorderPositions(source: Float32Array, order: Uint32Array): Job<Float32Array> {

@@ -48,7 +48,7 @@ export function* assemble(pieces: readonly Piece[], looks: readonly Look[]): Job
     uvs: uvs && { values: uvs, rows: corners },
     normals: normals && { values: normals, rows: corners },
     // With no normals, glTF asks for no smoothing.
-    smoothingGroups: normals ? null : new Uint32Array(faces),
+    smoothingGroups: normals ? null : 'none',
     slots: looks.length > 1 ? slotsOf(pieces, looks, faces) : null,
     paint,
     tints,

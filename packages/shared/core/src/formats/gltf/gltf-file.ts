@@ -9,7 +9,7 @@ import { parseItem, type Item, type ListName, type Root } from './schema';
 export class GltfFile {
   readonly root: Root;
   private readonly container: Container;
-  private readonly items = new Map<string, unknown>();
+  private readonly items: Partial<Record<ListName, Map<number, unknown>>> = {};
   private readonly buffers = new Map<number, Uint8Array>();
   private readonly views = new Map<number, Uint8Array>();
 
@@ -24,12 +24,14 @@ export class GltfFile {
   }
 
   item<List extends ListName>(list: List, at: number): Item<List> {
-    const key = `${list}[${at}]`;
-    if (!this.items.has(key)) {
-      if (at >= this.count(list)) throw unreadable(`It uses ${key}, but has ${this.count(list)} ${list}.`);
-      this.items.set(key, parseItem(list, at, (this.root[list] as unknown[])[at]));
-    }
-    return this.items.get(key) as Item<List>;
+    const items = (this.items[list] ??= new Map<number, unknown>());
+    const known = items.get(at);
+    if (known) return known as Item<List>;
+    if (at >= this.count(list))
+      throw unreadable(`It uses ${list}[${at}], but has ${this.count(list)} ${list}.`);
+    const item = parseItem(list, at, (this.root[list] as unknown[])[at]);
+    items.set(at, item);
+    return item;
   }
 
   /** Null when the file has no such item. */

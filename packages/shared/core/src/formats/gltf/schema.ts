@@ -3,9 +3,10 @@
 import { z } from 'zod';
 import { unreadable } from '../model/refusals';
 
-const index = z.int().nonnegative();
+// A scene has thousands of items, so these take one check each, and an absent value raises no issue to catch.
+const index = z.custom<number>((value) => Number.isSafeInteger(value) && (value as number) >= 0);
 const offset = index.default(0);
-const name = z.string().catch('');
+const name = z.string().default('').catch('');
 const numbers = (count: number): z.ZodArray<z.ZodNumber> => z.array(z.number()).length(count);
 const attributes = z.record(z.string(), index);
 const list = z.unknown().optional();
@@ -36,7 +37,7 @@ const meshopt = z.object({
   buffer: index,
   byteOffset: offset,
   byteLength: index,
-  byteStride: index.min(1).max(256),
+  byteStride: z.int().min(1).max(256),
   count: index,
   mode: z.enum(['ATTRIBUTES', 'TRIANGLES', 'INDICES']),
   filter: z.string().optional(),
@@ -48,7 +49,7 @@ const primitive = z.object({
   attributes,
   indices: maybe(index),
   material: index.optional().catch(undefined),
-  mode: index.max(6).default(4),
+  mode: z.int().min(0).max(6).default(4),
   targets: maybe(z.array(attributes)),
   extensions: maybe(
     z.object({ KHR_draco_mesh_compression: maybe(z.object({ bufferView: index, attributes })) }),
@@ -105,7 +106,7 @@ const ITEMS = {
     bufferView: maybe(index),
     byteOffset: offset,
     componentType,
-    normalized: z.boolean().catch(false),
+    normalized: z.boolean().default(false).catch(false),
     count: index,
     type: z.enum(['SCALAR', 'VEC2', 'VEC3', 'VEC4', 'MAT4']),
     sparse: maybe(

@@ -93,6 +93,7 @@ export function* mendFaces(
   const faceStarts = kept.faceStarts.slice(0, kept.count + 1);
   const corners = kept.corners.subarray(0, faceStarts[kept.count]);
   const points = yield* pickRows(loose.corners, 1, corners);
+  const groups = loose.smoothingGroups;
   function* keep({ values, rows }: Indexed): Job<Indexed> {
     return { values, rows: rows === loose.corners ? points : yield* pickRows(rows, 1, corners) };
   }
@@ -104,7 +105,7 @@ export function* mendFaces(
       corners: points,
       uvs: loose.uvs && (yield* keep(loose.uvs)),
       normals: loose.normals && (yield* keep(loose.normals)),
-      smoothingGroups: loose.smoothingGroups && (yield* pickRows(loose.smoothingGroups, 1, faces)),
+      smoothingGroups: groups instanceof Uint32Array ? yield* pickRows(groups, 1, faces) : groups,
       slots: loose.slots && (yield* pickRows(loose.slots, 1, faces)),
     },
   };

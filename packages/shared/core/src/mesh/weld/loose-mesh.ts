@@ -20,8 +20,8 @@ export interface LooseMesh {
   readonly uvs: Indexed | null;
   /** x, y, z per row, of any length. The zero vector stands for no normal. */
   readonly normals: Indexed | null;
-  /** Per face. Faces are smooth across an edge only within one group, and never in group 0. */
-  readonly smoothingGroups: Uint32Array | null;
+  /** Per face. Faces are smooth across an edge only within one group, and never in group 0 or with 'none'. */
+  readonly smoothingGroups: Uint32Array | 'none' | null;
   readonly slots: Uint16Array | null;
   /** sRGB r, g, b, a per point, for the Base layer. */
   readonly paint: Uint8Array | null;

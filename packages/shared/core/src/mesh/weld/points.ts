@@ -2,7 +2,7 @@ import { inChunks, type Job } from '../../jobs/job';
 import { longestSide, type Bounds } from '../../math/bounds';
 import { wordsOf } from '../../math/bytes';
 import { subtract, vectorAt, type Vec3 } from '../../math/vector';
-import { measureBounds } from '../spatial-order';
+import { measureBounds, type SpatialSort } from '../spatial-order';
 import { CHUNK } from './loose-mesh';
 
 /** A model this many times its own size from the origin has lost two of a float32's seven digits. */
@@ -40,29 +40,24 @@ export function* recentre(points: Float32Array | Float64Array): Job<Recentred> {
 }
 
 export interface MergedPoints {
-  /** It may be the points' own array. */
   readonly positions: Float32Array;
   /** For each point, the number of its position. */
   readonly vertexOf: Uint32Array;
 }
 
-/** Finds the distinct positions, with no tolerance. Throws `NotFinite` for a point that is not a number. */
-export function* mergePoints(points: Float32Array): Job<MergedPoints> {
+/**
+ * Finds the distinct positions, with no tolerance, in the points' order or else in that of `sort`.
+ * Throws `NotFinite` for a point that is not a number.
+ */
+export function* mergePoints(points: Float32Array, sort: SpatialSort | null = null): Job<MergedPoints> {
   const count = points.length / 3;
-  const bits = wordsOf(points);
   const table = new Uint32Array(tableSizeFor(count));
-  const vertexOf = new Uint32Array(count);
+  const merged = { positions: new Float32Array(count * 3), vertexOf: new Uint32Array(count) };
   let found = 0;
   yield* inChunks(count, CHUNK / 2, (start, end) => {
-    found = mergeRun(points, bits, table, vertexOf, found, start, end);
+    found = mergeRun(points, sort, table, merged, found, start, end);
   });
-  if (found === count) return { positions: points, vertexOf };
-  const positions = new Float32Array(found * 3);
-  let copied = 0;
-  yield* inChunks(count, CHUNK, (start, end) => {
-    copied = copyFirsts(points, vertexOf, positions, copied, start, end);
-  });
-  return { positions, vertexOf };
+  return found === count ? merged : { ...merged, positions: merged.positions.slice(0, found * 3) };
 }
 
 /** A power of two that leaves a hash table at most half full. */
@@ -70,61 +65,58 @@ export function tableSizeFor(entries: number): number {
   return 2 ** Math.ceil(Math.log2(entries * 2 + 1));
 }
 
-/** The table holds, plus one, the first point at each position. */
+/** The table holds, plus one, the number of each position. A point that is alone in its cell has no need of it. */
 function mergeRun(
   points: Float32Array,
-  bits: Int32Array,
+  sort: SpatialSort | null,
   table: Uint32Array,
-  vertexOf: Uint32Array,
+  { positions, vertexOf }: MergedPoints,
   found: number,
   start: number,
   end: number,
 ): number {
+  const bits = wordsOf(points);
   const mask = table.length - 1;
-  for (let point = start, i = start * 3; point < end; point++, i += 3) {
+  const order = sort?.order;
+  const codes = sort?.codes;
+  let cell = codes && order ? codes[order[start]] : 0;
+  let sharesWithLast = true;
+  for (let rank = start; rank < end; rank++) {
+    let point = rank;
+    let isAlone = false;
+    if (codes && order) {
+      point = order[rank];
+      const nextCell = codes[order[rank + 1]];
+      isAlone = !sharesWithLast && nextCell !== cell;
+      sharesWithLast = nextCell === cell;
+      cell = nextCell;
+    }
+    const i = point * 3;
     const x = points[i];
     const y = points[i + 1];
     const z = points[i + 2];
     if ((x + y + z) * 0 !== 0) throw new NotFinite();
-    // Fractional factors bring the high bits down: round numbers differ in nothing else. -0 must hash as 0.
-    let slot =
-      ((x && bits[i]) * 1236.0679775 +
-        (y && bits[i + 1]) * 39916.8017723 +
-        (z && bits[i + 2]) * 211953.3271494) &
-      mask;
-    for (;;) {
-      const entry = table[slot];
-      if (entry === 0) {
-        table[slot] = point + 1;
-        vertexOf[point] = found++;
+    let vertex = found;
+    if (!isAlone) {
+      // Fractional factors bring the high bits down: round numbers differ in nothing else. -0 must hash as 0.
+      let slot =
+        ((x && bits[i]) * 1236.0679775 +
+          (y && bits[i + 1]) * 39916.8017723 +
+          (z && bits[i + 2]) * 211953.3271494) &
+        mask;
+      for (let at = table[slot] * 3; at !== 0; at = table[(slot = (slot + 1) & mask)] * 3) {
+        if (positions[at - 3] !== x || positions[at - 2] !== y || positions[at - 1] !== z) continue;
+        vertex = at / 3 - 1;
         break;
       }
-      const at = entry * 3;
-      if (points[at - 3] === x && points[at - 2] === y && points[at - 1] === z) {
-        vertexOf[point] = vertexOf[entry - 1];
-        break;
-      }
-      slot = (slot + 1) & mask;
+      if (vertex === found) table[slot] = found + 1;
     }
+    vertexOf[point] = vertex;
+    if (vertex !== found) continue;
+    const to = found++ * 3;
+    positions[to] = x;
+    positions[to + 1] = y;
+    positions[to + 2] = z;
   }
   return found;
-}
-
-function copyFirsts(
-  points: Float32Array,
-  vertexOf: Uint32Array,
-  positions: Float32Array,
-  copied: number,
-  start: number,
-  end: number,
-): number {
-  for (let point = start, to = copied * 3; point < end; point++) {
-    if (vertexOf[point] !== copied) continue;
-    const from = point * 3;
-    positions[to++] = points[from];
-    positions[to++] = points[from + 1];
-    positions[to++] = points[from + 2];
-    copied++;
-  }
-  return copied;
 }

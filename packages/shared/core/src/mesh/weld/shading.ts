@@ -27,6 +27,7 @@ export function* findHardEdges(
 ): Job<Uint8Array | null> {
   const { normals, smoothingGroups: groups } = loose;
   if (normals) return yield* byNormals(geometry, normals, normals.rows === loose.corners ? vertexOf : null);
+  if (groups === 'none') return yield* unsmoothed(geometry);
   return yield* groups ? byGroups(geometry, groups) : byAngle(geometry);
 }
 
@@ -123,10 +124,7 @@ function* byGroups(geometry: MeshGeometry, groups: Uint32Array): Job<Uint8Array 
   yield* inChunks(groups.length, 4 * CHUNK, (start, end) => {
     for (let face = start; face < end && isOneGroup; face++) isOneGroup = groups[face] === groups[0];
   });
-  if (isOneGroup && groups[0] !== 0) return null;
-  // No smoothing at all is a low-poly model's style, but in a scan it is only the format's default.
-  if (isOneGroup)
-    return vertexCount(geometry) > DENSE_VERTICES ? yield* byAngle(geometry) : allOf(corners.length);
+  if (isOneGroup) return groups[0] === 0 ? yield* unsmoothed(geometry) : null;
 
   const isBorder = new Uint8Array(vertexCount(geometry));
   const lastGroups = new Uint32Array(isBorder.length);
@@ -145,6 +143,11 @@ function* byGroups(geometry: MeshGeometry, groups: Uint32Array): Job<Uint8Array 
   return yield* stage(0.2, 1, markEdges(geometry, isBorder, isSharp));
 }
 
+/** No smoothing at all is a low-poly model's style, but in a scan it is only the format's default. */
+function* unsmoothed(geometry: MeshGeometry): Job<Uint8Array | null> {
+  return vertexCount(geometry) > DENSE_VERTICES ? yield* byAngle(geometry) : allOf(geometry.corners.length);
+}
+
 function* byAngle(geometry: MeshGeometry): Job<Uint8Array | null> {
   const count = vertexCount(geometry);
   if (count > DENSE_VERTICES && !(yield* stage(0, 0.2, isCreased(geometry)))) return null;
@@ -158,7 +161,6 @@ function* byAngle(geometry: MeshGeometry): Job<Uint8Array | null> {
 
 /** Judges from a few patches, which spares a scan the cost of measuring every edge. */
 function* isCreased(geometry: MeshGeometry): Job<boolean> {
-  const { faceStarts, corners } = geometry;
   const isSampled = new Uint8Array(vertexCount(geometry));
   // Vertices with near numbers lie near each other. Golden-ratio steps fall in with no grid.
   for (let patch = 0; patch < PATCHES; patch++) {
@@ -166,10 +168,9 @@ function* isCreased(geometry: MeshGeometry): Job<boolean> {
     isSampled.fill(1, first, first + PATCH_VERTICES);
   }
   const faces: number[][] = [];
-  yield* inChunks(faceCount(geometry), 2 * CHUNK, (start, end) => {
-    for (let face = start; face < end; face++)
-      if (isSampled[corners[faceStarts[face]]]) faces.push(faceVertices(geometry, face));
-  });
+  yield* inChunks(faceCount(geometry), 2 * CHUNK, (start, end) =>
+    listSampled(geometry, isSampled, faces, start, end),
+  );
   const sample = { positions: geometry.positions, ...packFaces(faces) };
   const meetSharply = angleTest(sample);
   let [edges, sharp] = [0, 0];
@@ -179,6 +180,18 @@ function* isCreased(geometry: MeshGeometry): Job<boolean> {
     return false;
   });
   return sharp >= CREASED_SHARE * edges;
+}
+
+function listSampled(
+  geometry: MeshGeometry,
+  isSampled: Uint8Array,
+  faces: number[][],
+  start: number,
+  end: number,
+): void {
+  const { faceStarts, corners } = geometry;
+  for (let face = start; face < end; face++)
+    if (isSampled[corners[faceStarts[face]]]) faces.push(faceVertices(geometry, face));
 }
 
 /** Whether two faces meet at a sharp angle. A face with no area meets none sharply. */

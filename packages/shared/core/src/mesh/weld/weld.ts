@@ -1,11 +1,12 @@
 import { stage, type Job } from '../../jobs/job';
+import type { Bounds } from '../../math/bounds';
 import type { Vec3 } from '../../math/vector';
 import { faceCount, type Mesh, type MeshGeometry } from '../mesh';
-import { orderSpatially } from '../spatial-order';
+import { orderSpatially, sortSpatially } from '../spatial-order';
 import { cornerTints, cornerUvs, vertexPaint } from './attributes';
 import { joinFaces, mendFaces } from './faces';
 import { pickRows, renumberByUse, type LooseMesh } from './loose-mesh';
-import { mergePoints, recentre } from './points';
+import { mergePoints, recentre, type MergedPoints } from './points';
 import { findHardEdges } from './shading';
 
 export interface Welded {
@@ -21,10 +22,8 @@ export interface Welded {
  */
 export function* weld(source: LooseMesh): Job<Welded | null> {
   const { points, origin, bounds } = yield* stage(0, 0.05, recentre(source.points));
-  const merged = yield* stage(0.05, 0.25, mergePoints(points));
-  // Posing as corners, the points' vertex numbers follow their vertices into the new order.
-  const cloud = { positions: merged.positions, faceStarts: new Uint32Array(1), corners: merged.vertexOf };
-  const { positions, corners: vertexOf } = (yield* stage(0.25, 0.5, orderSpatially(cloud, bounds))).mesh;
+  const merge = points.length / 3 > source.corners.length / 2 ? mergeThenSort : sortThenMerge;
+  const { positions, vertexOf } = yield* stage(0.05, 0.5, merge(points, bounds));
 
   let loose = source;
   let geometry: MeshGeometry = {
@@ -45,6 +44,21 @@ export function* weld(source: LooseMesh): Job<Welded | null> {
   const tints =
     loose.tints && !baseColors ? yield* stage(0.98, 1, cornerTints(loose.corners, loose.tints)) : null;
   return { mesh: { ...geometry, uvs, tints, slots: loose.slots, hardEdges }, origin, baseColors };
+}
+
+/** Sorting brings equal points together, which makes merging them cheap. */
+function* sortThenMerge(points: Float32Array, bounds: Bounds): Job<MergedPoints> {
+  const sort = yield* stage(0, 0.6, sortSpatially(points, bounds));
+  return yield* stage(0.6, 1, mergePoints(points, sort));
+}
+
+/** The same result, sooner where faces share few points, since most are gone before the sort. */
+function* mergeThenSort(points: Float32Array, bounds: Bounds): Job<MergedPoints> {
+  const { positions, vertexOf } = yield* stage(0, 0.6, mergePoints(points));
+  // Posing as corners, the points' vertex numbers follow their vertices into the new order.
+  const cloud = { positions, faceStarts: new Uint32Array(1), corners: vertexOf };
+  const { mesh } = yield* stage(0.6, 1, orderSpatially(cloud, bounds));
+  return { positions: mesh.positions, vertexOf: mesh.corners };
 }
 
 function* dropUnused(geometry: MeshGeometry): Job<MeshGeometry> {
