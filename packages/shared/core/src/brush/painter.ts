@@ -1,6 +1,6 @@
 import type { Vec3 } from '../math/vector';
 import type { VertexRanges } from '../mesh/mesh';
-import { RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
+import { copyMembers, RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
 import { treeOf, type Tree } from '../spatial/tree';
 import type { Visibility } from '../spatial/visibility';
 import type { Blur } from './blur';
@@ -124,10 +124,6 @@ export class Painter implements Tool {
     this.work.preserve(start, end);
     return painted;
   }
-}
-
-function copyMembers(from: Uint8Array, to: Uint8Array, members: number): void {
-  for (let i = 0, left = members; left !== 0; i += 1, left >>>= 1) if (left & 1) to[i] = from[i];
 }
 
 function spendCoverage({ start, coverage }: CoveredRun, footprint: Footprint): void {

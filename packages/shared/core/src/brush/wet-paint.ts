@@ -1,7 +1,7 @@
 import type { Composite } from '../layers/composite';
-import { mixWords } from '../layers/mix';
+import { mixRun, type Mix } from '../layers/mix';
 import { wordsOf } from '../math/bytes';
-import { RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
+import { copyMembers, RUN_SHIFT, RUN_SIZE, VertexSet } from '../mesh/vertex-set';
 import type { CoveredRun, Ink } from './inks';
 
 /** The flattened layers that a canvas is one of. */
@@ -14,8 +14,8 @@ export interface Picture {
 /** The numbers have a bit for each vertex. */
 interface WetRun {
   readonly covered: CoveredRun;
-  /** Per array of the composite: the run's words with no ink, then its words with full ink. */
-  readonly ends: readonly Int32Array[];
+  /** Per array of the composite: its part for this run, and the two ends, with no ink and with full ink. */
+  readonly mixes: readonly Mix[];
   /** Both ends are known. */
   primed: number;
   /** The canvas holds full ink. */
@@ -65,8 +65,13 @@ export class WetPaint {
     (canMix ? drying : drying.concat(wetRuns)).forEach((run) => this.dry(run, raised));
     this.picture.refresh(inked);
     for (let array = 0; canMix && array < shown.length; array++) {
-      for (let i = 0; i < size; i++)
-        mix(shown[array], wetRuns[i].ends[array], wetRuns[i].covered, bits[runs[i]], inked.bits[runs[i]]);
+      for (let i = 0; i < size; i++) {
+        const { mixes, covered } = wetRuns[i];
+        const mix = mixes[array];
+        // These have just been composited with full ink.
+        copyMembers(mix.out, mix.to, inked.bits[runs[i]]);
+        mixRun(mix, 0, covered.coverage, bits[runs[i]]);
+      }
     }
     inked.clear();
     this.wetRuns = wetRuns;
@@ -74,12 +79,11 @@ export class WetPaint {
 
   private open(covered: CoveredRun): WetRun {
     const { start } = covered;
-    const ends = this.shown.map((words) => {
-      const both = new Int32Array(2 * RUN_SIZE);
-      both.set(words.subarray(start, start + RUN_SIZE));
-      return both;
+    const mixes = this.shown.map((words) => {
+      const out = words.subarray(start, start + RUN_SIZE);
+      return { out, from: out.slice(), to: new Int32Array(RUN_SIZE) };
     });
-    const run = { covered, ends, primed: 0, inkedFully: 0, wet: 0 };
+    const run = { covered, mixes, primed: 0, inkedFully: 0, wet: 0 };
     this.runs.set(start >> RUN_SHIFT, run);
     return run;
   }
@@ -105,17 +109,5 @@ export class WetPaint {
     this.ink(this.values, run.covered, members);
     this.inked.add(start >> RUN_SHIFT, members);
     changed.add(start >> RUN_SHIFT, members);
-  }
-}
-
-/** Mixes the members' ends by their coverage. The `fresh` ones have just been composited with full ink. */
-function mix(shown: Int32Array, ends: Int32Array, run: CoveredRun, members: number, fresh: number): void {
-  const { start, coverage } = run;
-  const between = mixWords;
-  for (let i = 0, left = members, full = RUN_SIZE; left !== 0; i += 1, left >>>= 1) {
-    if (!(left & 1)) continue;
-    if (fresh & (1 << i)) ends[full + i] = shown[start + i];
-    const level = coverage[i];
-    shown[start + i] = level > 254 ? ends[full + i] : between(ends[i], ends[full + i], level);
   }
 }

@@ -1,4 +1,4 @@
-import type { VertexRanges } from '../mesh/mesh';
+import { RUN_SHIFT, RUN_SIZE, type VertexSet } from '../mesh/vertex-set';
 import {
   accumulate,
   BATCH_SIZE,
@@ -48,21 +48,20 @@ export function recomposite(
     recompositeBatch(composite, layers, batchOf(first, Math.min(end, first + BATCH_SIZE)));
 }
 
-/** `recomposite` for many short ranges, each at most `BATCH_SIZE` long. */
-export function recompositeSpans(
+export function recompositeSet(
   composite: Composite,
   layers: readonly PaintLayer[],
-  spans: VertexRanges,
+  { runs, bits }: VertexSet,
 ): void {
   const picks = PICKS;
   let count = 0;
-  for (let i = 0, size = spans.length; i < size; i += 2) {
-    if (count + spans[i + 1] - spans[i] > BATCH_SIZE) {
+  for (let i = 0, size = runs.length; i < size; i += 1) {
+    if (count + RUN_SIZE > BATCH_SIZE) {
       recompositeBatch(composite, layers, { base: 0, picks, count });
       count = 0;
     }
-    for (let vertex = spans[i], end = spans[i + 1]; vertex < end; vertex += 1, count += 1)
-      picks[count] = vertex;
+    for (let vertex = runs[i] << RUN_SHIFT, left = bits[runs[i]]; left !== 0; vertex += 1, left >>>= 1)
+      if (left & 1) picks[count++] = vertex;
   }
   if (count > 0) recompositeBatch(composite, layers, { base: 0, picks, count });
 }

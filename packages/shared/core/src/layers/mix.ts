@@ -1,4 +1,5 @@
 import { wordsOf } from '../math/bytes';
+import { firstBits, RUN_SIZE } from '../mesh/vertex-set';
 import type { Composite } from './composite';
 
 /** The picture `share` of the way from one composite to another over the same backdrop. */
@@ -9,21 +10,33 @@ export function mixComposites(from: Composite, to: Composite, share: number): Co
 
 function mixBytes(from: Uint8Array, to: Uint8Array, share: number): Uint8Array {
   const mixed = from.slice();
-  const words = new Int32Array(mixed.buffer);
-  const targets = wordsOf(to);
-  const toward = Math.round(share * 256);
-  for (let i = 0, count = words.length, between = mixWords; i < count; i++) {
-    const a = words[i];
-    const b = targets[i];
-    if (a !== b) words[i] = between(a, b, toward);
-  }
+  const words = wordsOf(mixed);
+  const mix = { out: words, from: words, to: wordsOf(to) };
+  const shares = new Uint8Array(RUN_SIZE).fill(Math.round(share * 255));
+  for (let start = 0, count = words.length; start < count; start += RUN_SIZE)
+    mixRun(mix, start, shares, firstBits(count - start));
   return mixed;
 }
 
-/** Mixes a vertex's four bytes as one word, two at a time. `toward` runs from 0, for `a`, to 256, for `b`. */
-export function mixWords(a: number, b: number, toward: number): number {
-  const away = 256 - toward;
-  const even = (a & 0xff00ff) * away + (b & 0xff00ff) * toward + 0x800080;
-  const odd = ((a >> 8) & 0xff00ff) * away + ((b >> 8) & 0xff00ff) * toward + 0x800080;
-  return ((even >> 8) & 0xff00ff) | (odd & 0xff00ff00);
+/** A vertex's four bytes are one word in each. */
+export interface Mix {
+  readonly out: Int32Array;
+  readonly from: Int32Array;
+  readonly to: Int32Array;
+}
+
+/** Mixes the vertices from `start` on that have a bit in `members`, each by its share of 255, two bytes at a time. */
+export function mixRun({ out, from, to }: Mix, start: number, shares: Uint8Array, members: number): void {
+  for (let i = 0, left = members; left !== 0; i += 1, left >>>= 1) {
+    for (; !(left & 1); left >>>= 1) i += 1;
+    const at = start + i;
+    const a = from[at];
+    const b = to[at];
+    const share = shares[i];
+    const toward = share + (share >> 7);
+    const away = 256 - toward;
+    const even = (a & 0xff00ff) * away + (b & 0xff00ff) * toward + 0x800080;
+    const odd = ((a >> 8) & 0xff00ff) * away + ((b >> 8) & 0xff00ff) * toward + 0x800080;
+    out[at] = ((even >> 8) & 0xff00ff) | (odd & 0xff00ff00);
+  }
 }

@@ -6,6 +6,18 @@ export const RUN_SIZE = 1 << RUN_SHIFT;
 
 export const runCount = (vertices: number): number => (vertices + RUN_SIZE - 1) >> RUN_SHIFT;
 
+/** A bit for each of a run's first `count` vertices, of which there is at least one. */
+export const firstBits = (count: number): number => (count < RUN_SIZE ? (1 << count) - 1 : -1);
+
+/** Copies the values, one per vertex of a run, of those that have a bit in `members`. */
+export function copyMembers<Values extends Uint8Array | Int32Array>(
+  from: Values,
+  to: Values,
+  members: number,
+): void {
+  for (let i = 0, left = members; left !== 0; i += 1, left >>>= 1) if (left & 1) to[i] = from[i];
+}
+
 /** Some of a mesh's vertices. Using and clearing it cost what it holds, whatever the size of the mesh. */
 export class VertexSet {
   /** The runs that have members, in the order that they joined. */
@@ -26,8 +38,7 @@ export class VertexSet {
   }
 
   addRun(run: number): void {
-    const size = this.count - (run << RUN_SHIFT);
-    this.add(run, size < RUN_SIZE ? (1 << size) - 1 : -1);
+    this.add(run, firstBits(this.count - (run << RUN_SHIFT)));
   }
 
   clear(): void {

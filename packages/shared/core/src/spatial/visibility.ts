@@ -108,7 +108,7 @@ export class Visibility {
     return seen;
   }
 
-  /** Cells are about as large as the faces under the first ball. */
+  /** Cells are a little smaller than the faces under the first ball. */
   private screenFor(localCenter: Vec3, center: Vec3, radius: number): Screen {
     const { mesh, toCamera } = this.candidates[0];
     const tree = treeOf(mesh);
@@ -119,7 +119,7 @@ export class Visibility {
     };
     searchTree(tree, gapFromPoint(tree, localCenter, [1, 1, 1]), visit, Infinity);
     const edge = length(transformDirection(toCamera, [reach, reach, reach])) / Math.sqrt(3);
-    const cell = clamp(edge || radius, radius / 128, radius / 2);
+    const cell = clamp(0.8 * edge || radius, radius / 128, radius / 2);
     const depth = this.isPerspective ? Math.max(radius, -center[2]) : 1;
     this.touching = TOUCHING * radius;
     return {

@@ -5,7 +5,7 @@ import { Painter, type Canvas } from '../../brush/painter';
 import { RestSurface } from '../../brush/rest-surface';
 import { Sculptor } from '../../brush/sculptor';
 import { BRUSH_NAMES, INVERTED_NAMES, type BrushSettings, type PaintSettings } from '../../brush/settings';
-import { recompositeSpans, type Composite } from '../../layers/composite';
+import { recompositeSet, type Composite } from '../../layers/composite';
 import { IDENTITY_TRANSFORM, matrixOf, multiply } from '../../math/transform';
 import { getById, meshObjects } from '../../project/access';
 import { evaluatedSurface } from '../../project/evaluate';
@@ -66,7 +66,7 @@ function planPaint(
     visibilityFrom: settings.visibleOnly ? viewpointsOf(project, aim, frame) : null,
     picture: {
       composite,
-      refresh: (changed) => recompositeSpans(composite(), surface.layers, changed.toSpans()),
+      refresh: (changed) => recompositeSet(composite(), surface.layers, changed),
     },
   };
   const label = mask ? 'Paint mask' : brush === 'brush' ? 'Paint' : BRUSH_NAMES[brush];

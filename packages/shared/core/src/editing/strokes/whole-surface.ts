@@ -2,7 +2,7 @@ import { levelOf } from '../../brush/coverage';
 import type { Ink } from '../../brush/inks';
 import type { PaintSettings } from '../../brush/settings';
 import { clamp } from '../../math/vector';
-import { RUN_SIZE } from '../../mesh/vertex-set';
+import { firstBits, RUN_SIZE } from '../../mesh/vertex-set';
 import { replaceById, updateSurface } from '../../project/access';
 import type { Edit } from '../editor';
 import { editLayers } from '../layer-edits';
@@ -32,7 +32,7 @@ function inked(before: Uint8Array, stride: number, ink: Ink, strength: number): 
   for (let start = 0; start < count; start += RUN_SIZE) {
     const size = Math.min(RUN_SIZE, count - start);
     const run = { start, before: before.subarray(start * stride, (start + size) * stride), coverage };
-    ink(values, run, -1 >>> (RUN_SIZE - size));
+    ink(values, run, firstBits(size));
   }
   return values;
 }
