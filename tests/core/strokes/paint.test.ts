@@ -219,7 +219,7 @@ describe('visible-surface painting', () => {
       pointsOf(mesh).forEach((point, vertex) => {
         if (Math.hypot(...point) > 2 || vertex % 3 !== pose % 3) return;
         const { origin, direction } = rayThrough(view, toScreen(view, point));
-        const facing = -dot(vectorAt(normalsOf(mesh), vertex), direction);
+        const facing = -dot(normalize(vectorAt(normalsOf(mesh), vertex)), direction);
         const depth = dot(subtract(point, origin), direction);
         const gap = depth - (raycast(mesh, { origin, direction })?.distance ?? depth);
         // Its own faces may hide a vertex that is seen edge-on.

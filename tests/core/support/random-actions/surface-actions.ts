@@ -1,4 +1,4 @@
-import { restTreeOf } from '@sculpt/core/brush/copies';
+import { restTreeOf } from '@sculpt/core/spatial/copies';
 import { PAINT_BRUSHES, SCULPT_BRUSHES, type BrushSettings } from '@sculpt/core/brush/settings';
 import * as layers from '@sculpt/core/editing/layer-edits';
 import { beginOpacityDrag } from '@sculpt/core/editing/opacity-drag';

@@ -77,16 +77,20 @@ export function pinch(
 export function inflate(footprint: Footprint, positions: Float32Array, rest: RestSurface, reach: Vec3): void {
   const { vertices, weights, count } = footprint;
   const { 0: x, 1: y, 2: z } = reach;
+  const { sqrt } = Math;
   for (let i = 0, shift = RUN_SHIFT, within = RUN_SIZE - 1; i < count;) {
     const run = vertices[i] >> shift;
     const { normals } = rest.touch(run);
     for (; i < count && vertices[i] >> shift === run; i++) {
       const at = vertices[i] * 3;
       const from = (vertices[i] & within) * 3;
-      const weight = weights[i];
-      positions[at] += normals[from] * x * weight;
-      positions[at + 1] += normals[from + 1] * y * weight;
-      positions[at + 2] += normals[from + 2] * z * weight;
+      const nx = normals[from];
+      const ny = normals[from + 1];
+      const nz = normals[from + 2];
+      const weight = weights[i] / sqrt(nx * nx + ny * ny + nz * nz);
+      positions[at] += nx * x * weight;
+      positions[at + 1] += ny * y * weight;
+      positions[at + 2] += nz * z * weight;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { add, length, normalize, scale, type Vec3 } from '../math/vector';
+import { add, length, normalize, scale, vectorAt, type Vec3 } from '../math/vector';
 import { normalsOf } from '../mesh/normals';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import type { Tree } from '../spatial/tree';
@@ -18,9 +18,11 @@ export interface Plane {
 
 /** What a stroke remembers of a run from before it touched it. */
 interface RunAtRest {
-  /** In stretched space. */
+  /** In stretched space, and of any length. */
   readonly normals: Float32Array;
-  /** How far any of them is from the first. */
+  /** The first one's direction. */
+  readonly first: Vec3;
+  /** How far the direction of any of them is from `first`. */
   readonly spread: number;
   readonly isMasked: boolean;
 }
@@ -28,6 +30,11 @@ interface RunAtRest {
 function facingShare(cosine: number): number {
   const share = cosine >= FACING ? 1 : cosine > AVERTED ? (cosine - AVERTED) / (FACING - AVERTED) : 0;
   return share * share * (3 - 2 * share);
+}
+
+/** True when all of a run takes the whole of a dab along `normal`. */
+export function isFacing({ first, spread }: RunAtRest, normal: Vec3): boolean {
+  return first[0] * normal[0] + first[1] * normal[1] + first[2] * normal[2] - spread >= FACING;
 }
 
 /**
@@ -60,14 +67,15 @@ export class RestSurface {
   }
 
   /** The same, for those that face away from `normal`: the far side of a thin part. */
-  spareFarSide({ normals, spread }: RunAtRest, footprint: Footprint, from: number, normal: Vec3): void {
+  spareFarSide({ normals }: RunAtRest, footprint: Footprint, from: number, normal: Vec3): void {
     const { 0: x, 1: y, 2: z } = normal;
-    const facing = FACING;
-    if (normals[0] * x + normals[1] * y + normals[2] * z - spread >= facing) return;
     const { vertices, weights, count } = footprint;
-    for (let i = from, within = RUN_SIZE - 1; i < count; i++) {
+    for (let i = from, within = RUN_SIZE - 1, facing = FACING, { sqrt } = Math; i < count; i++) {
       const at = (vertices[i] & within) * 3;
-      const cosine = normals[at] * x + normals[at + 1] * y + normals[at + 2] * z;
+      const nx = normals[at];
+      const ny = normals[at + 1];
+      const nz = normals[at + 2];
+      const cosine = (nx * x + ny * y + nz * z) / sqrt(nx * nx + ny * ny + nz * nz);
       if (cosine < facing) weights[i] *= facingShare(cosine);
     }
   }
@@ -77,33 +85,36 @@ export class RestSurface {
     const { count, mesh } = this.tree;
     const { positions } = mesh;
     const { 0: towardX, 1: towardY, 2: towardZ } = scale(dab.normal, dab.side);
-    const { 0: centerX, 1: centerY, 2: centerZ } = ball.center;
-    const { 0: perX, 1: perY, 2: perZ } = scale(ball.stretch, 1 / ball.radius);
+    const { x: centerX, y: centerY, z: centerZ, perX, perY, perZ } = ball.flat;
     // About half of the runs' vertices are in the ball. An odd stride does not fall in step with their order.
     const stride = Math.ceil((runs.length * RUN_SIZE) / 2 / PLANE_SAMPLES) | 1;
     let { 0: total, 1: x, 2: y, 3: z, 4: nx, 5: ny, 6: nz } = [0, 0, 0, 0, 0, 0, 0];
-    for (let i = 0, size = runs.length; i < size; i++) {
-      const start = runs[i] << RUN_SHIFT;
-      const end = start + RUN_SIZE < count ? start + RUN_SIZE : count;
+    for (let i = 0, size = runs.length, shift = RUN_SHIFT, runSize = RUN_SIZE; i < size; i++) {
+      const run = runs[i];
+      const start = run << shift;
+      const end = start + runSize < count ? start + runSize : count;
       for (let vertex = start + stride - 1 - (start % stride); vertex < end; vertex += stride) {
         const at = vertex * 3;
-        const dx = (positions[at] - centerX) * perX;
-        const dy = (positions[at + 1] - centerY) * perY;
-        const dz = (positions[at + 2] - centerZ) * perZ;
-        let weight = falloff(dx * dx + dy * dy + dz * dz);
-        if (weight === 0) continue;
-        const { normals } = this.touch(runs[i]);
+        const dx = positions[at] - centerX;
+        const dy = positions[at + 1] - centerY;
+        const dz = positions[at + 2] - centerZ;
+        const squared = dx * dx * perX * perX + dy * dy * perY * perY + dz * dz * perZ * perZ;
+        if (squared >= 1) continue;
+        const { normals } = this.touch(run);
         const from = (vertex - start) * 3;
-        weight *= facingShare(
-          normals[from] * towardX + normals[from + 1] * towardY + normals[from + 2] * towardZ,
-        );
+        const ownX = normals[from];
+        const ownY = normals[from + 1];
+        const ownZ = normals[from + 2];
+        const perLength = 1 / Math.sqrt(ownX * ownX + ownY * ownY + ownZ * ownZ);
+        const weight =
+          falloff(squared) * facingShare((ownX * towardX + ownY * towardY + ownZ * towardZ) * perLength);
         total += weight;
-        x += positions[at] * weight;
-        y += positions[at + 1] * weight;
-        z += positions[at + 2] * weight;
-        nx += normals[from] * weight;
-        ny += normals[from + 1] * weight;
-        nz += normals[from + 2] * weight;
+        x += (centerX + dx) * weight;
+        y += (centerY + dy) * weight;
+        z += (centerZ + dz) * weight;
+        nx += ownX * perLength * weight;
+        ny += ownY * perLength * weight;
+        nz += ownZ * perLength * weight;
       }
     }
     // The touched face counts for a little, which is all that there is on a coarse mesh.
@@ -127,15 +138,22 @@ export class RestSurface {
         normalize([normals[at] / stretchX, normals[at + 1] / stretchY, normals[at + 2] / stretchZ]),
         at,
       );
-    const { 0: x, 1: y, 2: z } = normals;
-    let leastCosine = 1;
+    const first = normalize(vectorAt(normals, 0));
+    const { 0: x, 1: y, 2: z } = first;
+    // The least cosine, squared. Beyond a right angle, the run is as good as turned every way.
+    let least = 1;
     let masked = 0;
-    for (let vertex = start, at = 0; vertex < end; vertex++, at += 3) {
-      const cosine = normals[at] * x + normals[at + 1] * y + normals[at + 2] * z;
-      if (cosine < leastCosine) leastCosine = cosine;
+    for (let vertex = start, at = 0; vertex < end; vertex += 1, at += 3) {
+      const nx = normals[at];
+      const ny = normals[at + 1];
+      const nz = normals[at + 2];
+      const along = nx * x + ny * y + nz * z;
+      const squared = along > 0 ? (along * along) / (nx * nx + ny * ny + nz * nz) : 0;
+      if (squared < least) least = squared;
       masked |= mask[vertex];
     }
-    const remembered = { normals, spread: Math.sqrt(2.001 - 2 * leastCosine), isMasked: masked !== 0 };
+    const spread = Math.sqrt(2.001 - 2 * Math.sqrt(least));
+    const remembered = { normals, first, spread, isMasked: masked !== 0 };
     this.runs.set(run, remembered);
     this.work.preserve(start, end);
     return remembered;

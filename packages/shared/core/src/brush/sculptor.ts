@@ -1,14 +1,14 @@
-import { add, scale, type Axis } from '../math/vector';
+import { add, scale, type Axis, type Vec3 } from '../math/vector';
 import type { VertexRanges } from '../mesh/mesh';
 import { updateNormals } from '../mesh/normals';
 import { VertexSet } from '../mesh/vertex-set';
+import { snapshotOf, updateRestCopy } from '../spatial/copies';
 import { updateTree } from '../spatial/tree';
-import { snapshotOf, updateRestCopy } from './copies';
 import { mirrorsOf, over, times, type Dab, type Tool, type Workpiece } from './dab';
 import { inflate, pinch, sharpen, translate, weighByDepth } from './deform';
 import { ballOf, runsNear, weighRun } from './footprint';
 import { crossedAxes, holdPlane, shareWithTwins, Stamp } from './overlap';
-import type { Plane, RestSurface } from './rest-surface';
+import { isFacing, type Plane, type RestSurface } from './rest-surface';
 import type { SculptBrush } from './settings';
 import { relax, type Seams } from './smooth';
 
@@ -57,15 +57,16 @@ export class Sculptor implements Tool {
     if (this.brush === 'grab') this.grab(dab);
     else if (this.brush === 'smooth') this.smooth(dab);
     else if (this.brush === 'inflate') this.inflate(dab);
+    else if (this.brush === 'pull' || this.brush === 'push') this.pull(dab);
     else this.press(dab);
     this.holdPlanes();
   }
 
   flush(): VertexRanges {
     const { stale, touched } = this;
-    updateNormals(this.work.mesh, stale.toSpans());
+    updateNormals(this.work.mesh, stale);
     const ranges = stale.toRanges();
-    stale.runs.forEach((run) => touched.add(run, 1));
+    for (let i = 0, { runs } = stale, size = runs.length; i < size; i++) touched.add(runs[i], 1);
     stale.clear();
     return ranges;
   }
@@ -104,7 +105,17 @@ export class Sculptor implements Tool {
     for (const stamp of this.stamps) inflate(stamp, this.work.mesh.positions, this.rest, reach);
   }
 
-  /** The brushes that move vertices along the averaged normal. */
+  /** Most runs move as they are gathered. The stamps hold the vertices whose weights needed more work. */
+  private pull(dab: Dab): void {
+    const { mesh, stretch } = this.work;
+    const height = (this.brush === 'pull' ? PULL_HEIGHT : -PULL_HEIGHT) * dab.radius * dab.strength;
+    const shiftOf = (plane: Plane, { mirror }: Stamp): Vec3 =>
+      scale(over(times(plane.normal, mirror), stretch), height);
+    const plane = this.gather(dab, 'near side', shiftOf);
+    for (const stamp of this.stamps) translate(stamp, mesh.positions, mesh.positions, shiftOf(plane, stamp));
+  }
+
+  /** The other brushes that move vertices along the averaged normal. */
   private press(dab: Dab): void {
     const { brush, sign } = this;
     const { positions } = this.work.mesh;
@@ -125,19 +136,22 @@ export class Sculptor implements Tool {
       } else if (brush === 'flatten') {
         weighByDepth(stamp, positions, { point, normal: measure }, -radius, radius);
         amount = FLATTEN_RATE * strength;
-      } else if (brush === 'crease') {
+      } else {
         const center = times(dab.center, stamp.mirror);
         sharpen(stamp);
         pinch(stamp, positions, { center, direction, measure }, PINCH_RATE * strength);
         sharpen(stamp);
         amount = -CREASE_DEPTH * radius * strength * sign;
-      } else amount = (brush === 'pull' ? PULL_HEIGHT : -PULL_HEIGHT) * radius * strength;
+      }
       translate(stamp, positions, positions, scale(direction, amount));
     }
   }
 
-  /** Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. */
-  private gather(dab: Dab, only: 'near side' | null): Plane {
+  /**
+   * Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. With `shiftOf`, a run
+   * that takes the plain falloff is moved at once and left out of the stamp.
+   */
+  private gather(dab: Dab, only: 'near side' | null, shiftOf?: (plane: Plane, stamp: Stamp) => Vec3): Plane {
     const { rest, stale } = this;
     const { tree } = rest;
     const { stretch } = this.work;
@@ -149,17 +163,21 @@ export class Sculptor implements Tool {
       const ball = ballOf(dab, stamp.mirror, stretch);
       const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball, true);
       const outward = times(scale(plane.normal, dab.side), stamp.mirror);
+      const isClear = shiftOf && crossed.length === 0 && this.seams.axes.length === 0;
+      const push = isClear ? { positions: this.work.mesh.positions, shift: shiftOf(plane, stamp) } : null;
       stamp.reset(runs.length);
       stamp.sway = null;
       for (let i = 0, size = runs.length; i < size; i++) {
+        const run = runs[i];
+        const atRest = rest.touch(run);
+        const isAverted = only && !isFacing(atRest, outward);
         const from = stamp.count;
-        const near = weighRun(tree, runs[i], ball, stamp);
-        if (near === 0) continue;
-        const run = rest.touch(runs[i]);
-        stale.add(runs[i], near);
+        const isPlain = push && !isAverted && !atRest.isMasked;
+        stale.add(run, weighRun(tree, run, ball, stamp, isPlain ? push : undefined));
+        if (isPlain) continue;
         if (crossed.length > 0) shareWithTwins(stamp, from, ball, crossed, tree.mesh.positions);
-        if (run.isMasked) rest.applyMask(stamp, from);
-        if (only) rest.spareFarSide(run, stamp, from, outward);
+        if (atRest.isMasked) rest.applyMask(stamp, from);
+        if (isAverted) rest.spareFarSide(atRest, stamp, from, outward);
       }
     }
     return plane;

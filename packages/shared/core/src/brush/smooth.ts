@@ -1,5 +1,7 @@
 import { add, lerp, scale, vectorAt, type Axis, type Vec3 } from '../math/vector';
+import { columnsOf, quadColumnsOf } from '../mesh/columns';
 import { BORDER, neighboursOf, type Topology } from '../mesh/topology';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import type { Footprint } from './footprint';
 
 /** Going the whole way to the neighbours' mean would let a grid of quads flip back and forth. */
@@ -12,7 +14,7 @@ export interface Seams {
 
 /**
  * Moves each vertex its share of the way to its neighbours' mean, as `from` has them. Open borders stay, so they
- * cannot shrink.
+ * cannot shrink. The footprint's vertices are in order.
  */
 export function relax(
   { vertices, weights, count }: Footprint,
@@ -20,40 +22,63 @@ export function relax(
   from: Float32Array,
   { topology, seams, rate }: { readonly topology: Topology; readonly seams: Seams; readonly rate: number },
 ): void {
-  const { neighbourStarts, neighbours, kinds } = topology;
+  const { neighbourStarts, neighbours, kinds, mixedRuns } = topology;
+  const { xs, ys, zs } = columnsOf(from);
+  const { xs: newXs, ys: newYs, zs: newZs } = columnsOf(positions);
+  const { firsts, seconds, thirds, fourths } = quadColumnsOf(neighbours);
   const borders: number[] = [];
-  for (let i = 0, border = BORDER, largest = LARGEST_SHARE; i < count; i += 1) {
-    const vertex = vertices[i];
-    const first = neighbourStarts[vertex];
-    const end = neighbourStarts[vertex + 1];
-    let slot = first;
-    let x = 0;
-    let y = 0;
-    let z = 0;
-    // Two at a time, since the loop costs as much as the sums.
-    for (; slot + 1 < end; slot += 2) {
-      const a = neighbours[slot] * 3;
-      const b = neighbours[slot + 1] * 3;
-      x += from[a] + from[b];
-      y += from[a + 1] + from[b + 1];
-      z += from[a + 2] + from[b + 2];
-    }
-    if (slot < end) {
-      const last = neighbours[slot] * 3;
-      x += from[last];
-      y += from[last + 1];
-      z += from[last + 2];
-    }
-    const wanted = weights[i] * rate;
-    const share = wanted < largest ? wanted : largest;
-    if (kinds[vertex] < border && first < end) {
-      const each = share / (end - first);
-      const kept = 1 - share;
-      const at = vertex * 3;
-      positions[at] = from[at] * kept + x * each;
-      positions[at + 1] = from[at + 1] * kept + y * each;
-      positions[at + 2] = from[at + 2] * kept + z * each;
-    } else borders.push(vertex, share);
+  for (let i = 0, border = BORDER, largest = LARGEST_SHARE; i < count;) {
+    let vertex = vertices[i];
+    const start = vertex & -RUN_SIZE;
+    const stop = start + RUN_SIZE;
+    const isMixed = mixedRuns[vertex >> RUN_SHIFT];
+    const quadSlots = neighbourStarts[start] - start * 4;
+    do {
+      let share = weights[i] * rate;
+      if (share > largest) share = largest;
+      let x = 0;
+      let y = 0;
+      let z = 0;
+      let size = 4;
+      if (isMixed) {
+        const end = neighbourStarts[vertex + 1];
+        let slot = neighbourStarts[vertex];
+        size = kinds[vertex] < border ? end - slot : 0;
+        // Two at a time, since the loop costs as much as the sums.
+        for (; slot + 1 < end; slot += 2) {
+          const a = firsts[slot] * 3;
+          const b = seconds[slot] * 3;
+          x += xs[a] + xs[b];
+          y += ys[a] + ys[b];
+          z += zs[a] + zs[b];
+        }
+        if (slot < end) {
+          const last = firsts[slot] * 3;
+          x += xs[last];
+          y += ys[last];
+          z += zs[last];
+        }
+      } else {
+        const slot = quadSlots + vertex * 4;
+        const a = firsts[slot] * 3;
+        const b = seconds[slot] * 3;
+        const c = thirds[slot] * 3;
+        const d = fourths[slot] * 3;
+        x = xs[a] + xs[b] + (xs[c] + xs[d]);
+        y = ys[a] + ys[b] + (ys[c] + ys[d]);
+        z = zs[a] + zs[b] + (zs[c] + zs[d]);
+      }
+      if (size > 0) {
+        const each = share / size;
+        const kept = 1 - share;
+        const at = vertex * 3;
+        newXs[at] = xs[at] * kept + x * each;
+        newYs[at] = ys[at] * kept + y * each;
+        newZs[at] = zs[at] * kept + z * each;
+      } else borders.push(vertex, share);
+      i += 1;
+      vertex = vertices[i];
+    } while (vertex < stop && i < count);
   }
   if (seams.axes.length > 0) relaxSeams(borders, positions, from, topology, seams);
 }

@@ -1,14 +1,21 @@
 import { finish, inChunks, stage, type Job } from '../jobs/job';
 import { add, length, normalize, type Vec3 } from '../math/vector';
+import { columnsOf, quadColumnsOf } from './columns';
 import { faceNormal, measuredOnce } from './face-measures';
-import { vertexCount, type MeshGeometry, type VertexRanges } from './mesh';
+import { vertexCount, type MeshGeometry } from './mesh';
 import { findingTopology, REGULAR, topologyOf, type Topology } from './topology';
+import { RUN_SIZE, runCount, VertexSet } from './vertex-set';
 
-const CHUNK = 16_384;
+const RUNS_PER_CHUNK = 512;
+/** A normal whose squared length is between this and its inverse is stored as it comes. */
+const LEAST_SQUARED = 1e-60;
 
 const known = new WeakMap<Float32Array, { corners: Uint32Array; normals: Float32Array }>();
 
-/** A unit x, y, z per vertex. It is the same array for as long as `positions` is, and strokes keep it up to date. */
+/**
+ * An x, y, z per vertex, of any length but zero. It is the same array for as long as `positions` is, and strokes
+ * keep it up to date.
+ */
 export function normalsOf(mesh: MeshGeometry): Float32Array {
   return knownNormals(mesh) ?? finish(findingNormals(mesh));
 }
@@ -19,9 +26,12 @@ export function* findingNormals(mesh: MeshGeometry): Job<Float32Array> {
   if (cached) return cached;
   const topology = yield* stage(0, 0.7, findingTopology(mesh));
   const normals = new Float32Array(mesh.positions.length);
-  const fill = inChunks(vertexCount(mesh), CHUNK, (start, end) =>
-    writeNormals(mesh, topology, [start, end], normals),
-  );
+  const chunk = new VertexSet(vertexCount(mesh));
+  const fill = inChunks(runCount(vertexCount(mesh)), RUNS_PER_CHUNK, (start, end) => {
+    chunk.clear();
+    for (let run = start; run < end; run++) chunk.addRun(run);
+    writeNormals(mesh, topology, chunk, normals);
+  });
   yield* stage(0.7, 1, fill);
   // Something else may have asked for them between two slices, and holds that array.
   if (!knownNormals(mesh)) known.set(mesh.positions, { corners: mesh.corners, normals });
@@ -29,7 +39,7 @@ export function* findingNormals(mesh: MeshGeometry): Job<Float32Array> {
 }
 
 /** Call it after `positions` was written in place, with the vertices that moved and those around them. */
-export function updateNormals(mesh: MeshGeometry, vertices: VertexRanges): void {
+export function updateNormals(mesh: MeshGeometry, vertices: VertexSet): void {
   const normals = knownNormals(mesh);
   if (normals) writeNormals(mesh, topologyOf(mesh), vertices, normals);
 }
@@ -43,104 +53,120 @@ function knownNormals({ positions, corners }: MeshGeometry): Float32Array | null
 function writeNormals(
   mesh: MeshGeometry,
   topology: Topology,
-  ranges: VertexRanges,
+  vertices: VertexSet,
   normals: Float32Array,
 ): void {
-  const larger = writeQuadNormals(mesh.positions, topology, ranges, normals);
-  const irregular = writeRingNormals(mesh.positions, topology, larger, normals);
+  const runs = writeQuadNormals(mesh.positions, topology, vertices, normals);
+  if (runs.length === 0) return;
+  const irregular = writeRingNormals(mesh.positions, topology, { runs, bits: vertices.bits }, normals);
   if (irregular.length > 0) writeMeanNormals(mesh, topology, irregular, normals);
 }
 
-/** For rings of four, which take one cross product of their diagonals. Returns the other vertices. */
+/** For runs whose rings are all of four, which take one cross product of their diagonals. Returns the other runs. */
 function writeQuadNormals(
   positions: Float32Array,
-  { neighbourStarts, neighbours, kinds }: Topology,
-  ranges: VertexRanges,
+  { neighbourStarts, neighbours, mixedRuns }: Topology,
+  { runs, bits }: VertexSet,
   normals: Float32Array,
 ): number[] {
-  const { sqrt } = Math;
-  const others: number[] = [];
-  for (let i = 0, size = ranges.length, regular = REGULAR, filled = 0; i < size; i += 2) {
-    let vertex = ranges[i];
-    const stop = ranges[i + 1];
-    if (vertex >= stop) continue;
-    let first = neighbourStarts[vertex];
+  const { xs, ys, zs } = columnsOf(positions);
+  const { xs: normalXs, ys: normalYs, zs: normalZs } = columnsOf(normals);
+  const { firsts, seconds, thirds, fourths } = quadColumnsOf(neighbours);
+  const least = LEAST_SQUARED;
+  const most = 1 / least;
+  const mixed: number[] = [];
+  for (let i = 0, size = runs.length, runSize = RUN_SIZE; i < size; i += 1) {
+    const run = runs[i];
+    if (mixedRuns[run]) {
+      mixed.push(run);
+      continue;
+    }
+    // From the highest bit down, since a sign is the quickest bit to test.
+    let members = bits[run];
+    let slot = neighbourStarts[run * runSize] + runSize * 4;
+    let at = (run + 1) * runSize * 3;
     do {
-      const end = neighbourStarts[vertex + 1];
-      let squared = 0;
-      if (end - first === 4 && kinds[vertex] <= regular) {
-        const a = neighbours[first] * 3;
-        const b = neighbours[first + 1] * 3;
-        const c = neighbours[first + 2] * 3;
-        const d = neighbours[first + 3] * 3;
-        const ux = positions[c] - positions[a];
-        const uy = positions[c + 1] - positions[a + 1];
-        const uz = positions[c + 2] - positions[a + 2];
-        const vx = positions[d] - positions[b];
-        const vy = positions[d + 1] - positions[b + 1];
-        const vz = positions[d + 2] - positions[b + 2];
-        const x = uy * vz - uz * vy;
-        const y = uz * vx - ux * vz;
-        const z = ux * vy - uy * vx;
-        squared = x * x + y * y + z * z;
-        const perLength = 1 / sqrt(squared);
-        const at = vertex * 3;
-        normals[at] = x * perLength;
-        normals[at + 1] = y * perLength;
-        normals[at + 2] = z * perLength;
+      slot -= 4;
+      at -= 3;
+      if (members < 0) {
+        const a = firsts[slot] * 3;
+        const b = seconds[slot] * 3;
+        const c = thirds[slot] * 3;
+        const d = fourths[slot] * 3;
+        const ux = xs[c] - xs[a];
+        const uy = ys[c] - ys[a];
+        const uz = zs[c] - zs[a];
+        const vx = xs[d] - xs[b];
+        const vy = ys[d] - ys[b];
+        const vz = zs[d] - zs[b];
+        const x = (normalXs[at] = uy * vz - uz * vy);
+        const y = (normalYs[at] = uz * vx - ux * vz);
+        const z = (normalZs[at] = ux * vy - uy * vx);
+        const squared = x * x + y * y + z * z;
+        if (squared < least || squared > most) writeUnit(normals, at, [x, y, z]);
       }
-      if (squared <= 0) others[filled++] = vertex;
-      first = end;
-      vertex += 1;
-    } while (vertex < stop);
+      members <<= 1;
+    } while (members !== 0);
   }
-  return others;
+  return mixed;
 }
 
-/** The same for rings of any size. Returns the vertices that have no ring, or one of no area. */
+/** The same for rings of any size. Returns the vertices that have no ring. */
 function writeRingNormals(
   positions: Float32Array,
   { neighbourStarts, neighbours, kinds }: Topology,
-  vertices: readonly number[],
+  { runs, bits }: Pick<VertexSet, 'runs' | 'bits'>,
   normals: Float32Array,
 ): number[] {
-  const { sqrt } = Math;
-  const others: number[] = [];
-  for (let i = 0, size = vertices.length, regular = REGULAR; i < size; i += 1) {
-    const vertex = vertices[i];
-    const end = neighbourStarts[vertex + 1];
-    let slot = neighbourStarts[vertex];
-    const a = neighbours[slot] * 3;
-    const ax = positions[a];
-    const ay = positions[a + 1];
-    const az = positions[a + 2];
-    let x = 0;
-    let y = 0;
-    let z = 0;
-    // The ring is cut into a fan of quads.
-    do {
-      const d = slot + 3 < end ? neighbours[slot + 3] * 3 : a;
-      const b = neighbours[slot + 1] * 3;
-      const c = neighbours[slot + 2] * 3;
-      const ux = positions[c] - ax;
-      const uy = positions[c + 1] - ay;
-      const uz = positions[c + 2] - az;
-      const vx = positions[d] - positions[b];
-      const vy = positions[d + 1] - positions[b + 1];
-      const vz = positions[d + 2] - positions[b + 2];
-      x += uy * vz - uz * vy;
-      y += uz * vx - ux * vz;
-      z += ux * vy - uy * vx;
-      slot += 2;
-    } while (slot + 2 < end);
-    const perLength = 1 / sqrt(x * x + y * y + z * z);
-    const at = vertex * 3;
-    normals[at] = x * perLength;
-    normals[at + 1] = y * perLength;
-    normals[at + 2] = z * perLength;
-    if (kinds[vertex] > regular || perLength >= Infinity) others.push(vertex);
+  const { xs, ys, zs } = columnsOf(positions);
+  const { xs: normalXs, ys: normalYs, zs: normalZs } = columnsOf(normals);
+  const least = LEAST_SQUARED;
+  const most = 1 / least;
+  const irregular: number[] = [];
+  for (let i = 0, size = runs.length, runSize = RUN_SIZE, regular = REGULAR; i < size; i += 1) {
+    let vertex = (runs[i] + 1) * runSize;
+    for (let members = bits[runs[i]]; members !== 0; members <<= 1) {
+      vertex -= 1;
+      if (members > 0) continue;
+      const last = neighbourStarts[vertex + 1] - 1;
+      let slot = neighbourStarts[vertex];
+      const a = neighbours[slot] * 3;
+      const ax = xs[a];
+      const ay = ys[a];
+      const az = zs[a];
+      slot += 1;
+      const b = neighbours[slot] * 3;
+      let bx = xs[b];
+      let by = ys[b];
+      let bz = zs[b];
+      let x = 0;
+      let y = 0;
+      let z = 0;
+      // The ring is cut into a fan of quads.
+      do {
+        const c = neighbours[slot + 1] * 3;
+        slot += 2;
+        const d = slot > last ? a : neighbours[slot] * 3;
+        const ux = xs[c] - ax;
+        const uy = ys[c] - ay;
+        const uz = zs[c] - az;
+        const vx = bx - (bx = xs[d]);
+        const vy = by - (by = ys[d]);
+        const vz = bz - (bz = zs[d]);
+        x += uz * vy - uy * vz;
+        y += ux * vz - uz * vx;
+        z += uy * vx - ux * vy;
+      } while (slot < last);
+      const at = vertex * 3;
+      normalXs[at] = x;
+      normalYs[at] = y;
+      normalZs[at] = z;
+      const squared = x * x + y * y + z * z;
+      if (kinds[vertex] > regular) irregular.push(vertex);
+      else if (squared < least || squared > most) writeUnit(normals, at, [x, y, z]);
+    }
   }
-  return others;
+  return irregular;
 }
 
 function writeMeanNormals(
@@ -149,13 +175,16 @@ function writeMeanNormals(
   vertices: readonly number[],
   normals: Float32Array,
 ): void {
-  const { fanStarts, fans, kinds } = topology;
+  const { fanStarts, fans } = topology;
   const normalOfFace = measuredOnce(mesh, faceNormal);
   for (const vertex of vertices) {
     let sum: Vec3 = [0, 0, 0];
-    // A regular vertex is here because its ring has no area. Its faces reach beyond what its normal may depend on.
-    for (let slot = fanStarts[vertex]; kinds[vertex] !== REGULAR && slot < fanStarts[vertex + 1]; slot++)
+    for (let slot = fanStarts[vertex]; slot < fanStarts[vertex + 1]; slot++)
       sum = add(sum, normalOfFace(fans[slot]));
-    normals.set(length(sum) > 0 ? normalize(sum) : [0, 1, 0], vertex * 3);
+    writeUnit(normals, vertex * 3, sum);
   }
+}
+
+function writeUnit(normals: Float32Array, at: number, normal: Vec3): void {
+  normals.set(length(normal) > 0 ? normalize(normal) : [0, 1, 0], at);
 }

@@ -1,5 +1,6 @@
 import { finish, inChunks, stage, type Job } from '../jobs/job';
 import { faceCount, vertexCount, type MeshGeometry } from './mesh';
+import { RUN_SHIFT, runCount } from './vertex-set';
 
 /** Triangles and quads close around the vertex in one fan. */
 export const REGULAR = 0;
@@ -18,6 +19,8 @@ export interface Topology {
   readonly fans: Uint32Array;
   /** `REGULAR`, `IRREGULAR` or `BORDER`. */
   readonly kinds: Uint8Array;
+  /** Per run, 0 if all of its vertices are `REGULAR` with four neighbours, as most of a sculpture's are. */
+  readonly mixedRuns: Uint8Array;
 }
 
 /** Beside each entry of `fans`, the vertices after and before the fan's own in that face. */
@@ -49,10 +52,11 @@ export function* findingTopology(mesh: MeshGeometry): Job<Topology> {
     fanStarts: new Uint32Array(count + 1),
     fans: new Uint32Array(size),
     kinds: new Uint8Array(count),
+    mixedRuns: new Uint8Array(runCount(count)),
     after: new Uint32Array(size),
     before: new Uint32Array(size),
   };
-  const { neighbourStarts, fanStarts, fans, kinds } = draft;
+  const { neighbourStarts, fanStarts, fans, kinds, mixedRuns } = draft;
   const countFans = inChunks(size, 16 * CHUNK, (start, end) => tally(mesh.corners, fanStarts, start, end));
   yield* stage(0, 0.1, countFans);
   sumInPlace(fanStarts);
@@ -66,7 +70,7 @@ export function* findingTopology(mesh: MeshGeometry): Job<Topology> {
   const filled = neighbourStarts[count];
   const neighbours =
     filled === draft.neighbours.length ? draft.neighbours : draft.neighbours.slice(0, filled);
-  const topology = { neighbourStarts, neighbours, fanStarts, fans, kinds };
+  const topology = { neighbourStarts, neighbours, fanStarts, fans, kinds, mixedRuns };
   known.set(mesh.corners, topology);
   return topology;
 }
@@ -89,10 +93,14 @@ function sumInPlace(counts: Uint32Array): void {
 
 function dealCorners(mesh: MeshGeometry, draft: Draft, free: Uint32Array, start: number, end: number): void {
   const { faceStarts, corners } = mesh;
-  const { fans, after, before, kinds } = draft;
+  const { fans, after, before, kinds, mixedRuns } = draft;
   for (let face = start, corner = faceStarts[start]; face < end; face++) {
     const last = faceStarts[face + 1];
-    if (last - corner > 4) for (let i = corner; i < last; i++) kinds[corners[i]] = IRREGULAR;
+    if (last - corner > 4)
+      for (let i = corner; i < last; i++) {
+        kinds[corners[i]] = IRREGULAR;
+        mixedRuns[corners[i] >> RUN_SHIFT] = 1;
+      }
     let previous = corners[last - 2];
     let vertex = corners[last - 1];
     for (; corner < last; corner++) {
@@ -109,8 +117,9 @@ function dealCorners(mesh: MeshGeometry, draft: Draft, free: Uint32Array, start:
 }
 
 function linkRings(draft: Draft, start: number, end: number): void {
-  const { fanStarts, neighbourStarts, after, before } = draft;
+  const { fanStarts, neighbourStarts, after, before, mixedRuns } = draft;
   const largest = LARGEST_RING;
+  const shift = RUN_SHIFT;
   let { neighbours } = draft;
   let filled = neighbourStarts[start];
   for (let vertex = start, first = fanStarts[start]; vertex < end; vertex++) {
@@ -136,6 +145,7 @@ function linkRings(draft: Draft, start: number, end: number): void {
         continue;
       }
     }
+    mixedRuns[vertex >> shift] = 1;
     let at = filled;
     let slot = last;
     if (last - first <= largest && last - first > 2) {

@@ -70,13 +70,25 @@ export class VertexSet {
 
   /** Every run that has a member, in order, with neighbouring runs joined. */
   toRanges(): VertexRanges {
-    const runs = new Int32Array(this.runs).sort();
+    const runs = isAscending(this.runs) ? this.runs : new Int32Array(this.runs).sort();
     const ranges: number[] = [];
-    for (let i = 0, size = runs.length; i < size; i++) {
+    for (let i = 0, size = runs.length, filled = 0, shift = RUN_SHIFT; i < size;) {
       const first = runs[i];
-      while (i + 1 < size && runs[i + 1] === runs[i] + 1) i++;
-      ranges.push(first << RUN_SHIFT, Math.min(this.count, (runs[i] + 1) << RUN_SHIFT));
+      let end = first + 1;
+      for (i += 1; i < size && runs[i] === end; i += 1) end += 1;
+      ranges[filled++] = first << shift;
+      ranges[filled++] = i < size ? end << shift : Math.min(this.count, end << shift);
     }
     return ranges;
   }
+}
+
+/** One dab's runs are in order already, and a sort would take as long to find that out as to sort them. */
+function isAscending(runs: readonly number[]): boolean {
+  for (let i = 0, size = runs.length, last = -1; i < size; i += 1) {
+    const run = runs[i];
+    if (run < last) return false;
+    last = run;
+  }
+  return true;
 }

@@ -23,7 +23,7 @@ interface Search {
 export function nearestOnSurface(mesh: MeshGeometry, point: Vec3, farthest = Infinity): SurfacePoint | null {
   const tree = treeOf(mesh);
   const search: Search = { tree, point, tried: new Set(), gap: farthest * farthest, place: null };
-  searchTree(tree, gapFromPoint(tree, point, [1, 1, 1]), (run) => searchRun(search, run), search.gap);
+  searchTree(tree, gapFromPoint(tree, point), (run) => searchRun(search, run), search.gap);
   if (!search.place) return null;
   const { face, corners, weights } = search.place;
   return toSurfacePoint(mesh, { face, corners, weights, distance: Math.sqrt(search.gap) });

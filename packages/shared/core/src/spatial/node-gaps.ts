@@ -38,27 +38,21 @@ export function gapAlongRay(
   };
 }
 
-/** For `searchTree`: the squared distance from a point to a node's faces, or only to its vertices, with each axis stretched. */
-export function gapFromPoint(
-  { nodes }: Tree,
-  point: Vec3,
-  stretch: Vec3,
-  withFaces = true,
-): (at: number) => number {
+/** For `searchTree`: the squared distance from a point to a node's faces. */
+export function gapFromPoint({ nodes }: Tree, point: Vec3): (at: number) => number {
   const { 0: x, 1: y, 2: z } = point;
-  const { 0: stretchX, 1: stretchY, 2: stretchZ } = stretch;
   return (at) => {
     const boxes = nodes;
-    const reach = withFaces ? boxes[at + 6] : 0;
+    const reach = boxes[at + 6];
     let dx = boxes[at] - x;
     let dy = boxes[at + 1] - y;
     let dz = boxes[at + 2] - z;
     if (dx < 0) dx = x - boxes[at + 3];
     if (dy < 0) dy = y - boxes[at + 4];
     if (dz < 0) dz = z - boxes[at + 5];
-    dx = dx > reach ? (dx - reach) * stretchX : 0;
-    dy = dy > reach ? (dy - reach) * stretchY : 0;
-    dz = dz > reach ? (dz - reach) * stretchZ : 0;
+    dx = dx > reach ? dx - reach : 0;
+    dy = dy > reach ? dy - reach : 0;
+    dz = dz > reach ? dz - reach : 0;
     return dx * dx + dy * dy + dz * dz;
   };
 }

@@ -3,6 +3,7 @@ import { vertexCount, type MeshGeometry, type VertexRanges } from '../mesh/mesh'
 import { findingNormals, updateNormals } from '../mesh/normals';
 import { topologyOf } from '../mesh/topology';
 import { RUN_SHIFT, VertexSet } from '../mesh/vertex-set';
+import { updateRestCopy } from './copies';
 import { buildingTree, updateTree } from './tree';
 
 /** Works out a mesh's topology, normals and tree in slices. Without it, each is made at once on first use. */
@@ -11,7 +12,7 @@ export function* prepareMesh(mesh: MeshGeometry): Job<void> {
   yield* stage(0.8, 1, buildingTree(mesh));
 }
 
-/** Updates the normals and the tree after `moved` was written in place. Returns the ranges whose normals changed. */
+/** Updates what a mesh carries after `moved` was written in place. Returns the ranges whose normals changed. */
 export function refreshMesh(mesh: MeshGeometry, moved: VertexRanges): VertexRanges {
   const { faceStarts, corners } = mesh;
   const { fanStarts, fans } = topologyOf(mesh);
@@ -34,8 +35,8 @@ export function refreshMesh(mesh: MeshGeometry, moved: VertexRanges): VertexRang
       }
     }
   }
-  const ranges = around.toRanges();
-  updateNormals(mesh, ranges);
+  updateNormals(mesh, around);
   updateTree(mesh, around.runs);
-  return ranges;
+  updateRestCopy(mesh, moved);
+  return around.toRanges();
 }

@@ -117,7 +117,7 @@ export class Visibility {
       reach = Math.min(reach, tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6]);
       return Number.MIN_VALUE;
     };
-    searchTree(tree, gapFromPoint(tree, localCenter, [1, 1, 1]), visit, Infinity);
+    searchTree(tree, gapFromPoint(tree, localCenter), visit, Infinity);
     const edge = length(transformDirection(toCamera, [reach, reach, reach])) / Math.sqrt(3);
     const cell = clamp(0.8 * edge || radius, radius / 128, radius / 2);
     const depth = this.isPerspective ? Math.max(radius, -center[2]) : 1;

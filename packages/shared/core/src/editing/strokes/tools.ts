@@ -1,4 +1,3 @@
-import { restTreeOf } from '../../brush/copies';
 import type { Tool, Workpiece } from '../../brush/dab';
 import { levelInk } from '../../brush/inks';
 import { Painter, type Canvas } from '../../brush/painter';
@@ -12,6 +11,7 @@ import { evaluatedSurface } from '../../project/evaluate';
 import { compositeOf } from '../../project/paint';
 import { poseAt } from '../../project/pose';
 import type { Project } from '../../project/project';
+import { restTreeOf } from '../../spatial/copies';
 import { treeOf, type Tree } from '../../spatial/tree';
 import { Visibility } from '../../spatial/visibility';
 import type { ProjectEditor } from '../editor';

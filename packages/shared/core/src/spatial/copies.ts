@@ -1,11 +1,8 @@
 import type { MeshGeometry, VertexRanges } from '../mesh/mesh';
-import { revisionOf } from '../mesh/revision';
-import { treeOf, type Tree } from '../spatial/tree';
+import { treeOf, type Tree } from './tree';
 
 interface Copies {
   readonly rest: Float32Array;
-  /** Of the positions that `rest` equals. */
-  revision: number;
   snapshot: Float32Array | null;
 }
 
@@ -15,7 +12,7 @@ let known = new WeakMap<Float32Array, Copies>();
 function copiesOf(positions: Float32Array): Copies {
   let copies = known.get(positions);
   if (!copies) {
-    copies = { rest: positions.slice(), revision: revisionOf(positions), snapshot: null };
+    copies = { rest: positions.slice(), snapshot: null };
     known = new WeakMap([[positions, copies]]);
   }
   return copies;
@@ -23,17 +20,15 @@ function copiesOf(positions: Float32Array): Copies {
 
 /** The mesh's tree over a copy of its positions, which a stroke leaves alone until it ends. */
 export function restTreeOf(mesh: MeshGeometry): Tree {
-  const { rest, revision } = copiesOf(mesh.positions);
-  if (revision !== revisionOf(mesh.positions)) updateRestCopy(mesh, [0, rest.length / 3]);
+  const { rest } = copiesOf(mesh.positions);
   const tree = treeOf(mesh);
   return { ...tree, mesh: { ...tree.mesh, positions: rest } };
 }
 
-/** At a stroke's end, it spares the next stroke from copying the whole mesh. */
+/** Call it after `moved` was written in place, or at the end of the stroke that wrote it. */
 export function updateRestCopy({ positions }: MeshGeometry, moved: VertexRanges): void {
-  const copies = copiesOf(positions);
-  copyRanges(positions, copies.rest, moved);
-  copies.revision = revisionOf(positions);
+  const copies = known.get(positions);
+  if (copies) copyRanges(positions, copies.rest, moved);
 }
 
 /** The positions as they are now, right only over `ranges` and until the next call. */
