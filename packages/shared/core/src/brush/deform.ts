@@ -1,6 +1,8 @@
 import type { Vec3 } from '../math/vector';
-import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
-import type { Footprint } from './footprint';
+import { columnsOf } from '../mesh/columns';
+import { RUN_SHIFT, RUN_SIZE, type VertexSet } from '../mesh/vertex-set';
+import type { Tree } from '../spatial/tree';
+import { rimOf, type Ball, type Footprint } from './footprint';
 import type { Stamp } from './overlap';
 import type { Plane, RestSurface } from './rest-surface';
 
@@ -22,6 +24,43 @@ export function translate(stamp: Stamp, positions: Float32Array, from: Float32Ar
     positions[at] = from[at] + shiftX * weight;
     positions[at + 1] = from[at + 1] + shiftY * weight;
     positions[at + 2] = from[at + 2] + shiftZ * weight;
+  }
+}
+
+/**
+ * `weighRun` and `translate` in one loop, with the same arithmetic and no list between them, for a stamp's plain
+ * runs. It adds to `stale` the vertices that `weighRun` would return.
+ */
+export function translatePlainRuns(
+  { plainRuns }: Stamp,
+  { tree, ball, stale }: { readonly tree: Tree; readonly ball: Ball; readonly stale: VertexSet },
+  positions: Float32Array,
+  shift: Vec3,
+): void {
+  const { xs: restXs, ys: restYs, zs: restZs } = columnsOf(tree.mesh.positions);
+  const { xs, ys, zs } = columnsOf(positions);
+  const { x, y, z, perX, perY, perZ } = ball.flat;
+  const { 0: shiftX, 1: shiftY, 2: shiftZ } = shift;
+  for (let i = 0, size = plainRuns.length, step = RUN_SIZE * 3; i < size; i += 1) {
+    const run = plainRuns[i];
+    const beyondRim = rimOf(tree, run, ball);
+    let at = run * step;
+    const end = at + step;
+    let far = 0;
+    do {
+      const dx = (restXs[at] - x) * perX;
+      const dy = (restYs[at] - y) * perY;
+      const dz = (restZs[at] - z) * perZ;
+      const inside = 1 - dx * dx - dy * dy - dz * dz;
+      if (inside > 0) {
+        const weight = inside * inside;
+        xs[at] += shiftX * weight;
+        ys[at] += shiftY * weight;
+        zs[at] += shiftZ * weight;
+      } else if (inside < beyondRim) far |= 1 << (at / 3);
+      at += 3;
+    } while (at < end);
+    stale.add(run, ~far);
   }
 }
 

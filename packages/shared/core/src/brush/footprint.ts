@@ -76,51 +76,36 @@ export function runsNear(
   return runs;
 }
 
-/** Positions to move, and how far a vertex of weight 1 goes. */
-export interface Push {
-  readonly positions: Float32Array;
-  readonly shift: Vec3;
+/** A vertex of this run can be next to one in the ball only if 1 less its squared distance, in radii, is above this. */
+export function rimOf({ nodes, firstLeaf }: Tree, run: number, ball: Ball): number {
+  const rim = 1 + nodes[(firstLeaf + run) * NODE_SIZE + 6] * ball.flat.perMost;
+  return 1 - rim * rim;
 }
-
-const NO_SHIFT: Vec3 = [0, 0, 0];
 
 /**
  * Appends a run's vertices that are in the ball. Their weights fall from 1 to 0 with no slope at either end.
- * With a `push`, it moves them by their weights at once and appends nothing, which takes a third less time.
  * Returns a bit for each vertex of the run that is in the ball or could be next to one that is.
  */
-export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footprint, push?: Push): number {
+export function weighRun(tree: Tree, run: number, ball: Ball, footprint: Footprint): number {
   const { positions } = tree.mesh;
   const { vertices, weights } = footprint;
-  const { x, y, z, perX, perY, perZ, perMost } = ball.flat;
-  const moved = push?.positions;
-  const { 0: shiftX, 1: shiftY, 2: shiftZ } = push ? push.shift : NO_SHIFT;
-  const rim = 1 + tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6] * perMost;
-  const beyondRim = 1 - rim * rim;
+  const { x, y, z, perX, perY, perZ } = ball.flat;
+  const beyondRim = rimOf(tree, run, ball);
   const start = run << RUN_SHIFT;
   const end = start + RUN_SIZE < tree.count ? start + RUN_SIZE : tree.count;
   let { count } = footprint;
   let far = end - start < RUN_SIZE ? -1 << end : 0;
   for (let vertex = start; vertex < end; vertex += 1) {
-    const atX = vertex * 3;
-    const atY = atX + 1;
-    const atZ = atX + 2;
-    const dx = (positions[atX] - x) * perX;
-    const dy = (positions[atY] - y) * perY;
-    const dz = (positions[atZ] - z) * perZ;
-    let weight = 1 - dx * dx - dy * dy - dz * dz;
-    if (weight > 0) {
-      weight *= weight;
-      if (moved) {
-        moved[atX] += shiftX * weight;
-        moved[atY] += shiftY * weight;
-        moved[atZ] += shiftZ * weight;
-      } else {
-        vertices[count] = vertex;
-        weights[count] = weight;
-        count += 1;
-      }
-    } else if (weight < beyondRim) far |= 1 << vertex;
+    const at = vertex * 3;
+    const dx = (positions[at] - x) * perX;
+    const dy = (positions[at + 1] - y) * perY;
+    const dz = (positions[at + 2] - z) * perZ;
+    const inside = 1 - dx * dx - dy * dy - dz * dz;
+    if (inside > 0) {
+      vertices[count] = vertex;
+      weights[count] = inside * inside;
+      count += 1;
+    } else if (inside < beyondRim) far |= 1 << vertex;
   }
   footprint.count = count;
   return ~far;

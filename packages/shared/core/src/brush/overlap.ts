@@ -15,6 +15,8 @@ export class Stamp extends Footprint {
    * have pulled against each other: 1 away from the plane, and 0 on it.
    */
   sway: Float64Array | null = null;
+  /** Full runs that take the falloff as it is, and so were left out of the list. Only Pull and Push have any. */
+  plainRuns: number[] = [];
 
   constructor(mirror: Vec3) {
     super();

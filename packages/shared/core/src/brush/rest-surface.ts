@@ -1,6 +1,6 @@
 import { add, length, normalize, scale, vectorAt, type Vec3 } from '../math/vector';
 import { normalsOf } from '../mesh/normals';
-import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { RUN_SHIFT, RUN_SIZE, runCount } from '../mesh/vertex-set';
 import type { Tree } from '../spatial/tree';
 import type { Dab, Workpiece } from './dab';
 import { falloff, type Ball, type Footprint } from './footprint';
@@ -21,8 +21,10 @@ interface RunAtRest {
   /** In stretched space, and of any length. */
   readonly normals: Float32Array;
   /** The first one's direction. */
-  readonly first: Vec3;
-  /** How far the direction of any of them is from `first`. */
+  readonly x: number;
+  readonly y: number;
+  readonly z: number;
+  /** How far the direction of any of them is from that. */
   readonly spread: number;
   readonly isMasked: boolean;
 }
@@ -33,8 +35,8 @@ function facingShare(cosine: number): number {
 }
 
 /** True when all of a run takes the whole of a dab along `normal`. */
-export function isFacing({ first, spread }: RunAtRest, normal: Vec3): boolean {
-  return first[0] * normal[0] + first[1] * normal[1] + first[2] * normal[2] - spread >= FACING;
+export function isFacing({ x, y, z, spread }: RunAtRest, normal: Vec3): boolean {
+  return x * normal[0] + y * normal[1] + z * normal[2] - spread >= FACING;
 }
 
 /**
@@ -46,18 +48,19 @@ export class RestSurface {
   private readonly work: Workpiece;
   private readonly mask: Uint8Array;
   private readonly liveNormals: Float32Array;
-  private readonly runs = new Map<number, RunAtRest>();
+  private readonly runs: (RunAtRest | undefined)[];
 
   constructor(work: Workpiece, tree: Tree, mask: Uint8Array) {
     this.work = work;
     this.tree = tree;
     this.mask = mask;
+    this.runs = new Array<RunAtRest | undefined>(runCount(tree.count));
     this.liveNormals = normalsOf(work.mesh);
   }
 
   /** Call it before a run's vertices or normals change. */
   touch(run: number): RunAtRest {
-    return this.runs.get(run) ?? this.remember(run);
+    return this.runs[run] ?? this.remember(run);
   }
 
   /** Lightens the footprint's vertices from `from` on, all of one run, by the sculpt mask. */
@@ -82,40 +85,28 @@ export class RestSurface {
 
   /** The plane that the near side of the surface under a dab lies along. */
   planeUnder(dab: Dab, ball: Ball, runs: readonly number[]): Plane {
-    const { count, mesh } = this.tree;
-    const { positions } = mesh;
+    const { positions } = this.tree.mesh;
     const { 0: towardX, 1: towardY, 2: towardZ } = scale(dab.normal, dab.side);
-    const { x: centerX, y: centerY, z: centerZ, perX, perY, perZ } = ball.flat;
-    // About half of the runs' vertices are in the ball. An odd stride does not fall in step with their order.
-    const stride = Math.ceil((runs.length * RUN_SIZE) / 2 / PLANE_SAMPLES) | 1;
     let { 0: total, 1: x, 2: y, 3: z, 4: nx, 5: ny, 6: nz } = [0, 0, 0, 0, 0, 0, 0];
-    for (let i = 0, size = runs.length, shift = RUN_SHIFT, runSize = RUN_SIZE; i < size; i++) {
-      const run = runs[i];
-      const start = run << shift;
-      const end = start + runSize < count ? start + runSize : count;
-      for (let vertex = start + stride - 1 - (start % stride); vertex < end; vertex += stride) {
-        const at = vertex * 3;
-        const dx = positions[at] - centerX;
-        const dy = positions[at + 1] - centerY;
-        const dz = positions[at + 2] - centerZ;
-        const squared = dx * dx * perX * perX + dy * dy * perY * perY + dz * dz * perZ * perZ;
-        if (squared >= 1) continue;
-        const { normals } = this.touch(run);
-        const from = (vertex - start) * 3;
-        const ownX = normals[from];
-        const ownY = normals[from + 1];
-        const ownZ = normals[from + 2];
-        const perLength = 1 / Math.sqrt(ownX * ownX + ownY * ownY + ownZ * ownZ);
-        const weight =
-          falloff(squared) * facingShare((ownX * towardX + ownY * towardY + ownZ * towardZ) * perLength);
-        total += weight;
-        x += (centerX + dx) * weight;
-        y += (centerY + dy) * weight;
-        z += (centerZ + dz) * weight;
-        nx += ownX * perLength * weight;
-        ny += ownY * perLength * weight;
-        nz += ownZ * perLength * weight;
-      }
+    const samples = samplesIn(this.tree, ball, runs);
+    for (let i = 0, size = samples.length, { sqrt } = Math; i < size; i += 2) {
+      const vertex = samples[i];
+      const at = vertex * 3;
+      const { normals } = this.touch(vertex >> RUN_SHIFT);
+      const from = (vertex & (RUN_SIZE - 1)) * 3;
+      const ownX = normals[from];
+      const ownY = normals[from + 1];
+      const ownZ = normals[from + 2];
+      const perLength = 1 / sqrt(ownX * ownX + ownY * ownY + ownZ * ownZ);
+      const weight =
+        samples[i + 1] * facingShare((ownX * towardX + ownY * towardY + ownZ * towardZ) * perLength);
+      total += weight;
+      x += positions[at] * weight;
+      y += positions[at + 1] * weight;
+      z += positions[at + 2] * weight;
+      nx += ownX * perLength * weight;
+      ny += ownY * perLength * weight;
+      nz += ownZ * perLength * weight;
     }
     // The touched face counts for a little, which is all that there is on a coarse mesh.
     const own = 0.05;
@@ -138,8 +129,7 @@ export class RestSurface {
         normalize([normals[at] / stretchX, normals[at + 1] / stretchY, normals[at + 2] / stretchZ]),
         at,
       );
-    const first = normalize(vectorAt(normals, 0));
-    const { 0: x, 1: y, 2: z } = first;
+    const { 0: x, 1: y, 2: z } = normalize(vectorAt(normals, 0));
     // The least cosine, squared. Beyond a right angle, the run is as good as turned every way.
     let least = 1;
     let masked = 0;
@@ -150,12 +140,36 @@ export class RestSurface {
       const along = nx * x + ny * y + nz * z;
       const squared = along > 0 ? (along * along) / (nx * nx + ny * ny + nz * nz) : 0;
       if (squared < least) least = squared;
-      masked |= mask[vertex];
+      masked += mask[vertex];
     }
     const spread = Math.sqrt(2.001 - 2 * Math.sqrt(least));
-    const remembered = { normals, first, spread, isMasked: masked !== 0 };
-    this.runs.set(run, remembered);
+    const remembered = { normals, x, y, z, spread, isMasked: masked !== 0 };
+    this.runs[run] = remembered;
     this.work.preserve(start, end);
     return remembered;
   }
+}
+
+/** About `PLANE_SAMPLES` of the vertices in a ball, each followed by its weight. */
+function samplesIn({ mesh, count }: Tree, ball: Ball, runs: readonly number[]): number[] {
+  const { positions } = mesh;
+  const { x, y, z, perX, perY, perZ } = ball.flat;
+  // About half of the runs' vertices are in the ball. An odd stride does not fall in step with their order.
+  const stride = Math.ceil((runs.length * RUN_SIZE) / 2 / PLANE_SAMPLES) | 1;
+  const samples: number[] = [];
+  for (let i = 0, size = runs.length, runSize = RUN_SIZE, filled = 0; i < size; i += 1) {
+    const start = runs[i] * runSize;
+    const end = start + runSize < count ? start + runSize : count;
+    for (let vertex = start + stride - 1 - (start % stride); vertex < end; vertex += stride) {
+      const at = vertex * 3;
+      const dx = (positions[at] - x) * perX;
+      const dy = (positions[at + 1] - y) * perY;
+      const dz = (positions[at + 2] - z) * perZ;
+      const squared = dx * dx + dy * dy + dz * dz;
+      if (squared >= 1) continue;
+      samples[filled++] = vertex;
+      samples[filled++] = falloff(squared);
+    }
+  }
+  return samples;
 }

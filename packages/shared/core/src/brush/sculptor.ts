@@ -1,11 +1,11 @@
-import { add, scale, type Axis, type Vec3 } from '../math/vector';
+import { add, scale, type Axis } from '../math/vector';
 import type { VertexRanges } from '../mesh/mesh';
 import { updateNormals } from '../mesh/normals';
-import { VertexSet } from '../mesh/vertex-set';
+import { RUN_SHIFT, VertexSet } from '../mesh/vertex-set';
 import { snapshotOf, updateRestCopy } from '../spatial/copies';
 import { updateTree } from '../spatial/tree';
 import { mirrorsOf, over, times, type Dab, type Tool, type Workpiece } from './dab';
-import { inflate, pinch, sharpen, translate, weighByDepth } from './deform';
+import { inflate, pinch, sharpen, translate, translatePlainRuns, weighByDepth } from './deform';
 import { ballOf, runsNear, weighRun } from './footprint';
 import { crossedAxes, holdPlane, shareWithTwins, Stamp } from './overlap';
 import { isFacing, type Plane, type RestSurface } from './rest-surface';
@@ -105,14 +105,16 @@ export class Sculptor implements Tool {
     for (const stamp of this.stamps) inflate(stamp, this.work.mesh.positions, this.rest, reach);
   }
 
-  /** Most runs move as they are gathered. The stamps hold the vertices whose weights needed more work. */
   private pull(dab: Dab): void {
     const { mesh, stretch } = this.work;
     const height = (this.brush === 'pull' ? PULL_HEIGHT : -PULL_HEIGHT) * dab.radius * dab.strength;
-    const shiftOf = (plane: Plane, { mirror }: Stamp): Vec3 =>
-      scale(over(times(plane.normal, mirror), stretch), height);
-    const plane = this.gather(dab, 'near side', shiftOf);
-    for (const stamp of this.stamps) translate(stamp, mesh.positions, mesh.positions, shiftOf(plane, stamp));
+    const plane = this.gather(dab, 'near side', true);
+    for (const stamp of this.stamps) {
+      const shift = scale(over(times(plane.normal, stamp.mirror), stretch), height);
+      const under = { tree: this.rest.tree, ball: ballOf(dab, stamp.mirror, stretch), stale: this.stale };
+      translatePlainRuns(stamp, under, mesh.positions, shift);
+      translate(stamp, mesh.positions, mesh.positions, shift);
+    }
   }
 
   /** The other brushes that move vertices along the averaged normal. */
@@ -147,11 +149,8 @@ export class Sculptor implements Tool {
     }
   }
 
-  /**
-   * Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. With `shiftOf`, a run
-   * that takes the plain falloff is moved at once and left out of the stamp.
-   */
-  private gather(dab: Dab, only: 'near side' | null, shiftOf?: (plane: Plane, stamp: Stamp) => Vec3): Plane {
+  /** Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. */
+  private gather(dab: Dab, only: 'near side' | null, takesPlainRuns = false): Plane {
     const { rest, stale } = this;
     const { tree } = rest;
     const { stretch } = this.work;
@@ -159,22 +158,26 @@ export class Sculptor implements Tool {
     const ownRuns = runsNear(tree, ownBall, true);
     const plane = only ? rest.planeUnder(dab, ownBall, ownRuns) : { point: dab.center, normal: dab.normal };
     const crossed = (this.crossed = crossedAxes(ownBall, this.work.symmetry));
+    // Near a plane of symmetry or a seam, every vertex has to be on the list.
+    const isClear = takesPlainRuns && crossed.length === 0 && this.seams.axes.length === 0;
+    const plainBelow = isClear ? tree.count >> RUN_SHIFT : 0;
     for (const stamp of this.stamps) {
       const ball = ballOf(dab, stamp.mirror, stretch);
       const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball, true);
       const outward = times(scale(plane.normal, dab.side), stamp.mirror);
-      const isClear = shiftOf && crossed.length === 0 && this.seams.axes.length === 0;
-      const push = isClear ? { positions: this.work.mesh.positions, shift: shiftOf(plane, stamp) } : null;
+      const plainRuns: number[] = (stamp.plainRuns = []);
       stamp.reset(runs.length);
       stamp.sway = null;
-      for (let i = 0, size = runs.length; i < size; i++) {
+      for (let i = 0, size = runs.length, plain = 0; i < size; i++) {
         const run = runs[i];
         const atRest = rest.touch(run);
         const isAverted = only && !isFacing(atRest, outward);
+        if (run < plainBelow && !isAverted && !atRest.isMasked) {
+          plainRuns[plain++] = run;
+          continue;
+        }
         const from = stamp.count;
-        const isPlain = push && !isAverted && !atRest.isMasked;
-        stale.add(run, weighRun(tree, run, ball, stamp, isPlain ? push : undefined));
-        if (isPlain) continue;
+        stale.add(run, weighRun(tree, run, ball, stamp));
         if (crossed.length > 0) shareWithTwins(stamp, from, ball, crossed, tree.mesh.positions);
         if (atRest.isMasked) rest.applyMask(stamp, from);
         if (isAverted) rest.spareFarSide(atRest, stamp, from, outward);

@@ -1,7 +1,8 @@
+export type Columns = Readonly<Record<'xs' | 'ys' | 'zs', Float32Array>>;
 type Four = 'firsts' | 'seconds' | 'thirds' | 'fourths';
 
 /** Views of x, y, z triples in which one index reads all three, which spares a hot loop two additions a vertex. */
-export function columnsOf(triples: Float32Array): Record<'xs' | 'ys' | 'zs', Float32Array> {
+export function columnsOf(triples: Float32Array): Columns {
   return { xs: triples, ys: skip(triples, 1), zs: skip(triples, 2) };
 }
 

@@ -8,7 +8,7 @@ import { RUN_SIZE, runCount, VertexSet } from './vertex-set';
 
 const RUNS_PER_CHUNK = 512;
 /** A normal whose squared length is between this and its inverse is stored as it comes. */
-const LEAST_SQUARED = 1e-60;
+const EXTREME_SQUARED = 1e60;
 
 const known = new WeakMap<Float32Array, { corners: Uint32Array; normals: Float32Array }>();
 
@@ -62,7 +62,7 @@ function writeNormals(
   if (irregular.length > 0) writeMeanNormals(mesh, topology, irregular, normals);
 }
 
-/** For runs whose rings are all of four, which take one cross product of their diagonals. Returns the other runs. */
+/** For runs whose rings are all of four, which take one cross product of their diagonals. Returns the runs that need more. */
 function writeQuadNormals(
   positions: Float32Array,
   { neighbourStarts, neighbours, mixedRuns }: Topology,
@@ -72,8 +72,7 @@ function writeQuadNormals(
   const { xs, ys, zs } = columnsOf(positions);
   const { xs: normalXs, ys: normalYs, zs: normalZs } = columnsOf(normals);
   const { firsts, seconds, thirds, fourths } = quadColumnsOf(neighbours);
-  const least = LEAST_SQUARED;
-  const most = 1 / least;
+  const extreme = EXTREME_SQUARED;
   const mixed: number[] = [];
   for (let i = 0, size = runs.length, runSize = RUN_SIZE; i < size; i += 1) {
     const run = runs[i];
@@ -81,14 +80,16 @@ function writeQuadNormals(
       mixed.push(run);
       continue;
     }
-    // From the highest bit down, since a sign is the quickest bit to test.
-    let members = bits[run];
+    // From the highest bit down, in arithmetic, which Hermes does three times as fast as bit operations.
+    let members = bits[run] >>> 0;
     let slot = neighbourStarts[run * runSize] + runSize * 4;
     let at = (run + 1) * runSize * 3;
     do {
       slot -= 4;
       at -= 3;
-      if (members < 0) {
+      members *= 2;
+      if (members >= 0x1_0000_0000) {
+        members -= 0x1_0000_0000;
         const a = firsts[slot] * 3;
         const b = seconds[slot] * 3;
         const c = thirds[slot] * 3;
@@ -103,10 +104,12 @@ function writeQuadNormals(
         const y = (normalYs[at] = uz * vx - ux * vz);
         const z = (normalZs[at] = ux * vy - uy * vx);
         const squared = x * x + y * y + z * z;
-        if (squared < least || squared > most) writeUnit(normals, at, [x, y, z]);
+        if (squared + 1 / squared > extreme) {
+          mixed.push(run);
+          break;
+        }
       }
-      members <<= 1;
-    } while (members !== 0);
+    } while (members > 0);
   }
   return mixed;
 }
@@ -120,8 +123,7 @@ function writeRingNormals(
 ): number[] {
   const { xs, ys, zs } = columnsOf(positions);
   const { xs: normalXs, ys: normalYs, zs: normalZs } = columnsOf(normals);
-  const least = LEAST_SQUARED;
-  const most = 1 / least;
+  const extreme = EXTREME_SQUARED;
   const irregular: number[] = [];
   for (let i = 0, size = runs.length, runSize = RUN_SIZE, regular = REGULAR; i < size; i += 1) {
     let vertex = (runs[i] + 1) * runSize;
@@ -139,9 +141,10 @@ function writeRingNormals(
       let bx = xs[b];
       let by = ys[b];
       let bz = zs[b];
-      let x = 0;
-      let y = 0;
-      let z = 0;
+      // Adding to -0 changes nothing, so a ring of four gets the very bits that it does above.
+      let x = -0;
+      let y = -0;
+      let z = -0;
       // The ring is cut into a fan of quads.
       do {
         const c = neighbours[slot + 1] * 3;
@@ -150,12 +153,18 @@ function writeRingNormals(
         const ux = xs[c] - ax;
         const uy = ys[c] - ay;
         const uz = zs[c] - az;
-        const vx = bx - (bx = xs[d]);
-        const vy = by - (by = ys[d]);
-        const vz = bz - (bz = zs[d]);
-        x += uz * vy - uy * vz;
-        y += ux * vz - uz * vx;
-        z += uy * vx - ux * vy;
+        const dx = xs[d];
+        const dy = ys[d];
+        const dz = zs[d];
+        const vx = dx - bx;
+        const vy = dy - by;
+        const vz = dz - bz;
+        x += uy * vz - uz * vy;
+        y += uz * vx - ux * vz;
+        z += ux * vy - uy * vx;
+        bx = dx;
+        by = dy;
+        bz = dz;
       } while (slot < last);
       const at = vertex * 3;
       normalXs[at] = x;
@@ -163,7 +172,7 @@ function writeRingNormals(
       normalZs[at] = z;
       const squared = x * x + y * y + z * z;
       if (kinds[vertex] > regular) irregular.push(vertex);
-      else if (squared < least || squared > most) writeUnit(normals, at, [x, y, z]);
+      else if (squared + 1 / squared > extreme) writeUnit(normals, at, [x, y, z]);
     }
   }
   return irregular;

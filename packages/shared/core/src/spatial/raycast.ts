@@ -46,7 +46,7 @@ function forVerticesNear(tree: Tree, run: number, line: Ray, found: (vertex: num
   const { 0: originX, 1: originY, 2: originZ } = line.origin;
   const { 0: alongX, 1: alongY, 2: alongZ } = line.direction;
   const start = run << RUN_SHIFT;
-  for (let at = start * 3, end = Math.min(positions.length, at + RUN_SIZE * 3); at < end; at += 3) {
+  for (let at = start * 3, end = Math.min(tree.count, start + RUN_SIZE) * 3; at < end; at += 3) {
     const x = positions[at] - originX;
     const y = positions[at + 1] - originY;
     const z = positions[at + 2] - originZ;
@@ -66,19 +66,22 @@ function hitFace(mesh: MeshGeometry, face: number, ray: Ray, farthest: number): 
     const a = corners[triangles[i]] * 3;
     const b = corners[triangles[i + 1]] * 3;
     const c = corners[triangles[i + 2]] * 3;
-    const bx = positions[b] - positions[a];
-    const by = positions[b + 1] - positions[a + 1];
-    const bz = positions[b + 2] - positions[a + 2];
-    const cx = positions[c] - positions[a];
-    const cy = positions[c + 1] - positions[a + 1];
-    const cz = positions[c + 2] - positions[a + 2];
+    const ax = positions[a];
+    const ay = positions[a + 1];
+    const az = positions[a + 2];
+    const bx = positions[b] - ax;
+    const by = positions[b + 1] - ay;
+    const bz = positions[b + 2] - az;
+    const cx = positions[c] - ax;
+    const cy = positions[c + 1] - ay;
+    const cz = positions[c + 2] - az;
     const px = alongY * cz - alongZ * cy;
     const py = alongZ * cx - alongX * cz;
     const pz = alongX * cy - alongY * cx;
     const determinant = bx * px + by * py + bz * pz;
-    const x = originX - positions[a];
-    const y = originY - positions[a + 1];
-    const z = originZ - positions[a + 2];
+    const x = originX - ax;
+    const y = originY - ay;
+    const z = originZ - az;
     const u = (x * px + y * py + z * pz) / determinant;
     if (!(u >= -OVERLAP && u <= 1 + OVERLAP)) continue;
     const qx = y * bz - z * by;

@@ -1,6 +1,7 @@
 import { finish, inChunks, stage, type Job } from '../jobs/job';
 import type { Bounds } from '../math/bounds';
 import { vectorAt } from '../math/vector';
+import { columnsOf, type Columns } from '../mesh/columns';
 import { faceSpan, measuredOnce } from '../mesh/face-measures';
 import { vertexCount, type MeshGeometry } from '../mesh/mesh';
 import { findingTopology, REGULAR, type Topology } from '../mesh/topology';
@@ -107,9 +108,10 @@ function knownTree({ positions, corners }: MeshGeometry): Tree | null {
 
 function fitRuns(tree: Tree, runs: readonly number[]): void {
   const spanOf = measuredOnce(tree.mesh, faceSpan);
+  const columns = columnsOf(tree.mesh.positions);
   let level = new Set<number>();
   for (let i = 0, size = runs.length; i < size; i++) {
-    fitLeaf(tree, runs[i], spanOf);
+    fitLeaf(tree, columns, runs[i], spanOf);
     level.add((tree.firstLeaf + runs[i]) >> 1);
   }
   while (level.size > 0 && !level.has(0)) {
@@ -122,11 +124,9 @@ function fitRuns(tree: Tree, runs: readonly number[]): void {
   }
 }
 
-function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): void {
+function fitLeaf(tree: Tree, { xs, ys, zs }: Columns, run: number, spanOf: (face: number) => number): void {
   const { nodes, firstLeaf } = tree;
-  const { positions } = tree.mesh;
-  const { neighbourStarts, neighbours, kinds } = tree.topology;
-  const regular = REGULAR;
+  const { neighbourStarts, neighbours, kinds, mixedRuns } = tree.topology;
   const start = run << RUN_SHIFT;
   const end = Math.min(tree.count, start + RUN_SIZE);
   let lowX = Infinity;
@@ -137,9 +137,9 @@ function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): voi
   let highZ = -Infinity;
   let longest = 0;
   for (let vertex = start, slot = neighbourStarts[start]; vertex < end; vertex++) {
-    const x = positions[vertex * 3];
-    const y = positions[vertex * 3 + 1];
-    const z = positions[vertex * 3 + 2];
+    const x = xs[vertex * 3];
+    const y = ys[vertex * 3];
+    const z = zs[vertex * 3];
     if (x < lowX) lowX = x;
     if (x > highX) highX = x;
     if (y < lowY) lowY = y;
@@ -151,13 +151,15 @@ function fitLeaf(tree: Tree, run: number, spanOf: (face: number) => number): voi
       const other = neighbours[slot];
       if (other < vertex && other >= start) continue;
       const at = other * 3;
-      const dx = positions[at] - x;
-      const dy = positions[at + 1] - y;
-      const dz = positions[at + 2] - z;
-      if (dx * dx + dy * dy + dz * dz > longest) longest = dx * dx + dy * dy + dz * dz;
+      const dx = xs[at] - x;
+      const dy = ys[at] - y;
+      const dz = zs[at] - z;
+      const squared = dx * dx + dy * dy + dz * dz;
+      if (squared > longest) longest = squared;
     }
-    if (kinds[vertex] > regular) longest = Math.max(longest, widestFace(tree.topology, vertex, spanOf) ** 2);
   }
+  for (let vertex = start; mixedRuns[run] && vertex < end; vertex++)
+    if (kinds[vertex] > REGULAR) longest = Math.max(longest, widestFace(tree.topology, vertex, spanOf) ** 2);
   const at = (firstLeaf + run) * NODE_SIZE;
   nodes[at] = lowX;
   nodes[at + 1] = lowY;
