@@ -32,6 +32,10 @@ export class DepthGrid {
   private faces = new Int32Array(4 * 4096);
   private facesEnd = 0;
 
+  get isEmpty(): boolean {
+    return this.facesEnd === 0;
+  }
+
   /** Makes room for points, and returns where the first starts. */
   addPoints(count: number): number {
     const start = this.pointsEnd;

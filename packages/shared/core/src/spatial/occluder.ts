@@ -4,7 +4,7 @@ import type { Ray } from '../math/view';
 import { faceCount, type MeshGeometry } from '../mesh/mesh';
 import { triangulate } from '../mesh/triangulate';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
-import { runsInBeam } from './beam';
+import { beamAround, runsInBeam } from './beam';
 import type { DepthGrid } from './depth-grid';
 import { treeOf, type Tree } from './tree';
 
@@ -48,8 +48,7 @@ export class Occluder {
   /** Adds the faces within `radius` of a line of sight in camera space, up to one length of its direction. */
   addFacesAlong(sight: Ray, radius: number): void {
     const { doneNodes, tree } = this;
-    if (doneNodes[1] === 1) return;
-    runsInBeam(tree, this.toLocal, sight, radius, doneNodes).forEach((run) => {
+    runsInBeam(tree, beamAround(sight, radius, this.toLocal), doneNodes).forEach((run) => {
       this.addRun(run);
       let node = tree.firstLeaf + run;
       for (doneNodes[node] = 1; node > 1 && doneNodes[node ^ 1] === 1;) doneNodes[(node >>= 1)] = 1;

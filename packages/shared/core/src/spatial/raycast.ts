@@ -15,10 +15,11 @@ export function raycast(mesh: MeshGeometry, ray: Ray, farthest = Infinity): Surf
   return raycastTree(treeOf(mesh), ray, farthest);
 }
 
-export function raycastTree(tree: Tree, ray: Ray, farthest = Infinity): SurfacePoint | null {
+/** The ray passes through the `ignored` face. */
+export function raycastTree(tree: Tree, ray: Ray, farthest = Infinity, ignored = -1): SurfacePoint | null {
   const { fanStarts, fans } = tree.topology;
   const line = { origin: ray.origin, direction: scale(ray.direction, 1 / length(ray.direction)) };
-  const tried = new Set<number>();
+  const tried = new Set<number>().add(ignored);
   let nearest: SurfacePoint | null = null;
   let limit = farthest;
   const tryFacesOf = (vertex: number): void => {

@@ -1,9 +1,10 @@
 import { invert, multiply, transformDirection, transformPoint, type Matrix } from '../math/transform';
-import { clamp, length, lerp, subtract, type Vec3 } from '../math/vector';
+import { clamp, distance, length, lerp, subtract, type Vec3 } from '../math/vector';
 import { isPerspective, type Ray, type View } from '../math/view';
 import type { MeshGeometry } from '../mesh/mesh';
 import { normalsOf } from '../mesh/normals';
 import { RUN_SHIFT, runCount } from '../mesh/vertex-set';
+import { isInClearView } from './clear-view';
 import { DepthGrid } from './depth-grid';
 import { gapFromPoint } from './node-gaps';
 import { Occluder, type Screen } from './occluder';
@@ -11,6 +12,9 @@ import { meshBounds, NODE_SIZE, searchTree, treeOf } from './tree';
 
 /** A face hides a vertex only from this far in front, as a share of the ball's radius. Closer than that, they touch. */
 const TOUCHING = 1e-3;
+
+/** A clear view is proved for a ball this much larger than a dab, so that it serves the next dabs too. */
+const FORESIGHT = 4 / 3;
 
 export interface PlacedMesh {
   readonly mesh: MeshGeometry;
@@ -40,13 +44,18 @@ export class Visibility {
   private readonly eye: Vec3;
   private readonly tested: Int32Array;
   private readonly seen: Int32Array;
+  private readonly toLocal: Matrix;
+  /** The last ball, in camera space, for which a proof was tried. */
+  private tried: { center: Vec3; radius: number; isClear: boolean } | null = null;
+  /** Whether nothing in the ball that is looked at needs a test. */
+  private isAllSeen = false;
   private screen: Screen | null = null;
   private touching = 0;
 
   /** The subject's matrix must have an inverse. */
   constructor(view: View, subject: PlacedMesh, others: readonly PlacedMesh[]) {
     this.candidates = [subject, ...others].map((placed) => candidateOf(view, placed));
-    const toLocal = invert(this.candidates[0].toCamera) as Matrix;
+    const toLocal = (this.toLocal = invert(this.candidates[0].toCamera) as Matrix);
     this.positions = subject.mesh.positions;
     this.normals = normalsOf(subject.mesh);
     this.isPerspective = isPerspective(view);
@@ -61,21 +70,22 @@ export class Visibility {
   /** Call it before asking about the vertices in a ball: a point in the subject's space, and a world radius. */
   lookAt(localCenter: Vec3, radius: number): void {
     const center = transformPoint(this.candidates[0].toCamera, localCenter);
-    const screen = (this.screen ??= this.screenFor(localCenter, center, radius));
-    const end: Vec3 = this.isPerspective ? [0, 0, 0] : [center[0], center[1], this.nearZ];
-    const sight = { origin: center, direction: subtract(end, center) };
-    for (const candidate of this.candidates) {
-      if (!isInTheWay(candidate, sight, radius)) continue;
-      if (!candidate.occluder) {
-        const toLocal = invert(candidate.toCamera);
-        candidate.occluder = toLocal && new Occluder(candidate.mesh, candidate.toCamera, toLocal, screen);
-      }
-      candidate.occluder?.addFacesAlong(sight, radius);
+    const sight = this.sightFrom(center);
+    const isClear = this.isClear(center, radius);
+    this.touching ||= TOUCHING * radius;
+    const inTheWay = this.candidates
+      .slice(isClear ? 1 : 0)
+      .filter((candidate) => isInTheWay(candidate, sight, radius));
+    for (const candidate of inTheWay) {
+      this.screen ??= this.screenFor(localCenter, center, radius);
+      occluderOf(candidate, this.screen)?.addFacesAlong(sight, radius);
     }
+    this.isAllSeen = isClear && (inTheWay.length === 0 || this.screen?.grid.isEmpty === true);
   }
 
   /** Takes a bit for each of some vertices of a run, and returns the bits of those that are seen. */
   seenAmong(run: number, members: number): number {
+    if (this.isAllSeen) return members;
     const untested = members & ~this.tested[run];
     if (untested !== 0) {
       this.tested[run] |= untested;
@@ -84,8 +94,25 @@ export class Visibility {
     return this.seen[run] & members;
   }
 
+  private sightFrom(center: Vec3): Ray {
+    const end: Vec3 = this.isPerspective ? [0, 0, 0] : [center[0], center[1], this.nearZ];
+    return { origin: center, direction: subtract(end, center) };
+  }
+
+  /** Whether the subject is known to hide none of itself in a ball. */
+  private isClear(center: Vec3, radius: number): boolean {
+    if (!this.tried || distance(center, this.tried.center) + radius > this.tried.radius) {
+      const wider = radius * FORESIGHT;
+      const tree = treeOf(this.candidates[0].mesh);
+      const isClear =
+        center[2] + wider < this.nearZ && isInClearView(tree, this.toLocal, this.sightFrom(center), wider);
+      this.tried = { center, radius: wider, isClear };
+    }
+    return this.tried.isClear;
+  }
+
   private test(run: number, members: number): number {
-    const { occluder } = this.candidates[0];
+    const occluder = this.screen && occluderOf(this.candidates[0], this.screen);
     if (!occluder || !this.screen) return 0;
     const { positions, normals, touching, isPerspective: hasEye } = this;
     const { 0: eyeX, 1: eyeY, 2: eyeZ } = this.eye;
@@ -121,7 +148,6 @@ export class Visibility {
     const edge = length(transformDirection(toCamera, [reach, reach, reach])) / Math.sqrt(3);
     const cell = clamp(0.8 * edge || radius, radius / 128, radius / 2);
     const depth = this.isPerspective ? Math.max(radius, -center[2]) : 1;
-    this.touching = TOUCHING * radius;
     return {
       grid: new DepthGrid(),
       isPerspective: this.isPerspective,
@@ -139,6 +165,13 @@ function candidateOf(view: View, { mesh, toWorld }: PlacedMesh): Candidate {
   for (let axis = 0, at = 0; axis < 3; axis++, at += 4)
     radius += ((max[axis] - min[axis]) / 2) * length([m[at], m[at + 1], m[at + 2]]);
   return { mesh, toCamera: m, center: transformPoint(m, lerp(min, max, 0.5)), radius, occluder: null };
+}
+
+/** Null for a mesh that is scaled to nothing. */
+function occluderOf(candidate: Candidate, screen: Screen): Occluder | null {
+  if (candidate.occluder) return candidate.occluder;
+  const toLocal = invert(candidate.toCamera);
+  return (candidate.occluder = toLocal && new Occluder(candidate.mesh, candidate.toCamera, toLocal, screen));
 }
 
 /** Whether a candidate's ball comes within `margin` of a line of sight, up to one length of its direction. */

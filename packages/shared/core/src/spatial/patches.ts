@@ -1,0 +1,132 @@
+import { boundsOf } from '../math/bounds';
+import type { Vec3 } from '../math/vector';
+import { revisionOf } from '../mesh/revision';
+import { REGULAR } from '../mesh/topology';
+import { triangulate } from '../mesh/triangulate';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { NODE_SIZE, type Tree } from './tree';
+
+/**
+ * A stretch of a run whose vertices lie close together; a run that leaps across the mesh has several. It is laid out
+ * as a node of the tree, followed by the low x, y, z and the high x, y, z of the unit normals of its triangles.
+ */
+export type Patch = Float32Array;
+
+/** From its first vertex, in reaches. */
+const WIDEST_PATCH = 10;
+/** The normals of a patch with a border, an irregular vertex or a triangle of no area. */
+const ANY_WAY = [-1, -1, -1, 1, 1, 1];
+/** Remembers faces by their low bits, which spares most of the work of meeting each from all its corners. */
+const RECENT = new Int32Array(256);
+
+const known = new WeakMap<Tree, { revision: number; runs: Map<number, Patch[]> }>();
+
+/** Gives a run's patches. They are measured as they are needed, and kept until a vertex moves. */
+export function patchesIn(tree: Tree): (run: number) => Patch[] {
+  const revision = revisionOf(tree.mesh.positions);
+  const entry = known.get(tree);
+  const runs = entry?.revision === revision ? entry.runs : new Map<number, Patch[]>();
+  known.set(tree, { revision, runs });
+  return (run) => {
+    let patches = runs.get(run);
+    if (!patches) runs.set(run, (patches = splitRun(tree, run)));
+    return patches;
+  };
+}
+
+/** True only if each triangle of a patch has `front` in front of it and `back` behind it. */
+export function liesBetween(patch: Patch, front: Vec3, back: Vec3): boolean {
+  let frontHeight = 0;
+  let backDepth = 0;
+  for (let axis = 0, normals = NODE_SIZE; axis < 3; axis += 1) {
+    const low = patch[axis];
+    const high = patch[axis + 3];
+    const least = patch[normals + axis];
+    const most = patch[normals + axis + 3];
+    frontHeight += leastProduct(least, most, front[axis] - high, front[axis] - low);
+    backDepth += leastProduct(least, most, low - back[axis], high - back[axis]);
+  }
+  return frontHeight > 0 && backDepth > 0;
+}
+
+/** Of a number from `a` up to `b` and one from `low` up to `high`. */
+function leastProduct(a: number, b: number, low: number, high: number): number {
+  const withA = a * (a > 0 ? low : high);
+  const withB = b * (b > 0 ? low : high);
+  return withA < withB ? withA : withB;
+}
+
+function splitRun(tree: Tree, run: number): Patch[] {
+  const { positions } = tree.mesh;
+  const reach = tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6];
+  const last = Math.min(tree.count, (run << RUN_SHIFT) + RUN_SIZE);
+  const patches: Patch[] = [];
+  for (
+    let start = run << RUN_SHIFT, end = start, widest = (WIDEST_PATCH * reach) ** 2;
+    start < last;
+    start = end
+  ) {
+    for (end += 1; end < last; end += 1) {
+      const x = positions[end * 3] - positions[start * 3];
+      const y = positions[end * 3 + 1] - positions[start * 3 + 1];
+      const z = positions[end * 3 + 2] - positions[start * 3 + 2];
+      if (x * x + y * y + z * z > widest) break;
+    }
+    const { min, max } = boundsOf(positions.subarray(start * 3, end * 3));
+    patches.push(new Float32Array(min.concat(max, reach, normalRange(tree, start, end))));
+  }
+  return patches;
+}
+
+function normalRange({ mesh, topology }: Tree, start: number, end: number): number[] {
+  const { positions, faceStarts, corners } = mesh;
+  const { fanStarts, fans, kinds } = topology;
+  const { sqrt } = Math;
+  for (let vertex = start, regular = REGULAR; vertex < end; vertex += 1)
+    if (kinds[vertex] > regular) return ANY_WAY;
+  const faces: number[] = [];
+  const recent = RECENT.fill(-1);
+  for (let slot = fanStarts[start], last = fanStarts[end], filled = 0; slot < last; slot += 1) {
+    const face = fans[slot];
+    if (recent[face & 255] !== face) faces[filled++] = recent[face & 255] = face;
+  }
+  const triangles = triangulate(mesh);
+  let lowX = 1;
+  let lowY = 1;
+  let lowZ = 1;
+  let highX = -1;
+  let highY = -1;
+  let highZ = -1;
+  for (let i = 0, size = faces.length; i < size; i += 1) {
+    const face = faces[i];
+    const stop = (faceStarts[face + 1] - 2 * face - 2) * 3;
+    let at = (faceStarts[face] - 2 * face) * 3;
+    do {
+      const a = corners[triangles[at]] * 3;
+      const b = corners[triangles[at + 1]] * 3;
+      const c = corners[triangles[at + 2]] * 3;
+      const ax = positions[a];
+      const ay = positions[a + 1];
+      const az = positions[a + 2];
+      const ux = positions[b] - ax;
+      const uy = positions[b + 1] - ay;
+      const uz = positions[b + 2] - az;
+      const vx = positions[c] - ax;
+      const vy = positions[c + 1] - ay;
+      const vz = positions[c + 2] - az;
+      let x = uy * vz - uz * vy;
+      let y = uz * vx - ux * vz;
+      let z = ux * vy - uy * vx;
+      const length = sqrt(x * x + y * y + z * z);
+      if (!(length > 0)) return ANY_WAY;
+      if ((x /= length) < lowX) lowX = x;
+      if ((y /= length) < lowY) lowY = y;
+      if ((z /= length) < lowZ) lowZ = z;
+      if (x > highX) highX = x;
+      if (y > highY) highY = y;
+      if (z > highZ) highZ = z;
+      at += 3;
+    } while (at < stop);
+  }
+  return [lowX, lowY, lowZ, highX, highY, highZ];
+}
