@@ -19,8 +19,8 @@ const besideSphere = (move: (point: Vec3) => Vec3) => () =>
   joined(quadSphere(32), moved(quadSphere(32), move));
 
 const MESHES = {
-  hills: () => bumpy(48),
-  triangles: () => asTriangles(bumpy(40)),
+  hills: () => bumpy(64),
+  triangles: () => asTriangles(bumpy(64)),
   'two spheres that cross': besideSphere(([x, y, z]) => [x + 0.6, y, z]),
   'a bump that pokes through': besideSphere(([x, y, z]) => [x * 0.55, y * 0.55, z * 1.02]),
   'a sphere cut by a sheet': () => joined(quadSphere(32), sheet(32)),
@@ -31,7 +31,7 @@ it.each(Object.entries(MESHES))('finds a clear view on %s only where rays reach 
   const points = pointsOf(mesh);
   const random = seededRandom(9);
   const outcomes = { clear: 0, unproved: 0, hidden: 0 };
-  for (let trial = 0; trial < 400; trial++) {
+  for (let trial = 0; trial < 1200; trial++) {
     const eye = scale(normalize([random() - 0.5, random() - 0.5, random() - 0.5]), 2.5 + 3 * random());
     const target: Vec3 = [random() - 0.5, random() - 0.5, random() - 0.5];
     const center = raycast(mesh, { origin: eye, direction: subtract(target, eye) })?.point;

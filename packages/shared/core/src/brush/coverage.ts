@@ -9,7 +9,10 @@ const SOLID_FROM = 0.42;
 export const levelOf = (strength: number): number =>
   strength > 0 ? Math.max(1, Math.round(strength * 255)) : 0;
 
-/** Raises a run's coverage to what a dab gives it, which is `full` in the middle. Returns a bit for each vertex that rose. */
+/**
+ * Raises a run's coverage to what a dab gives it, which is `full` in the middle. Returns a bit for each vertex that rose.
+ * It works the footprint's falloff out in place, which is quicker than listing the weights first.
+ */
 export function raiseCoverage(
   tree: Tree,
   run: number,

@@ -47,27 +47,6 @@ export class VertexSet {
     runs.length = 0;
   }
 
-  /** Exactly the members, in no order. */
-  toSpans(): VertexRanges {
-    const { runs, bits } = this;
-    const { clz32 } = Math;
-    const spans: number[] = [];
-    for (let i = 0, size = runs.length, filled = 0; i < size; i++) {
-      // From the highest bit down: skip the zeros, then take the ones.
-      let end = (runs[i] + 1) << RUN_SHIFT;
-      let members = bits[runs[i]];
-      do {
-        const zeros = clz32(members);
-        const ones = clz32(~(members << zeros));
-        end -= zeros + ones;
-        spans[filled++] = end;
-        spans[filled++] = end + ones;
-        members = zeros + ones < 32 ? members << (zeros + ones) : 0;
-      } while (members !== 0);
-    }
-    return spans;
-  }
-
   /** Every run that has a member, in order, with neighbouring runs joined. */
   toRanges(): VertexRanges {
     const runs = isAscending(this.runs) ? this.runs : new Int32Array(this.runs).sort();

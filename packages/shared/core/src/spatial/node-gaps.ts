@@ -5,14 +5,9 @@ import type { Tree } from './tree';
 /** Stands in for a direction's zero, which would make the slab test divide zero by zero. */
 const HAIR = 1e-200;
 
-/** For `searchTree`: how far along the ray it first comes within `margins`, one per axis, of a node's faces. */
-export function gapAlongRay(
-  { nodes }: Tree,
-  { origin, direction }: Ray,
-  margins: Vec3 = [0, 0, 0],
-): (at: number) => number {
+/** For `searchTree`: how far along the ray it may first meet a node's faces. */
+export function gapAlongRay({ nodes }: Tree, { origin, direction }: Ray): (at: number) => number {
   const { 0: x, 1: y, 2: z } = origin;
-  const { 0: marginX, 1: marginY, 2: marginZ } = margins;
   const { 0: perX, 1: perY, 2: perZ } = direction.map((step) => 1 / (step || HAIR));
   const { 0: slackX, 1: slackY, 2: slackZ } = [Math.abs(perX), Math.abs(perY), Math.abs(perZ)];
   // The side of the box that the ray meets first, and last, on each axis.
@@ -21,9 +16,9 @@ export function gapAlongRay(
   return (at) => {
     const boxes = nodes;
     const reach = boxes[at + 6];
-    const padX = (reach + marginX) * slackX;
-    const padY = (reach + marginY) * slackY;
-    const padZ = (reach + marginZ) * slackZ;
+    const padX = reach * slackX;
+    const padY = reach * slackY;
+    const padZ = reach * slackZ;
     let enter = (boxes[at + inX] - x) * perX - padX;
     let leave = (boxes[at + outX] - x) * perX + padX;
     let next = (boxes[at + inY] - y) * perY - padY;

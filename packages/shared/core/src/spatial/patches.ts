@@ -1,5 +1,5 @@
 import { boundsOf } from '../math/bounds';
-import type { Vec3 } from '../math/vector';
+import { lerp, type Vec3 } from '../math/vector';
 import { revisionOf } from '../mesh/revision';
 import { REGULAR } from '../mesh/topology';
 import { triangulate } from '../mesh/triangulate';
@@ -8,14 +8,15 @@ import { NODE_SIZE, type Tree } from './tree';
 
 /**
  * A stretch of a run whose vertices lie close together; a run that leaps across the mesh has several. It is laid out
- * as a node of the tree, followed by the low x, y, z and the high x, y, z of the unit normals of its triangles.
+ * as a node of the tree, followed by the range of its triangles' planes: the low x, y, z and the high x, y, z of their
+ * unit normals, then the least and the greatest height of a plane above the middle of the box.
  */
 export type Patch = Float32Array;
 
 /** From its first vertex, in reaches. */
 const WIDEST_PATCH = 10;
-/** The normals of a patch with a border, an irregular vertex or a triangle of no area. */
-const ANY_WAY = [-1, -1, -1, 1, 1, 1];
+/** The planes of a patch with a border, an irregular vertex or a triangle of no area. */
+const ANY_WAY = [-1, -1, -1, 1, 1, 1, -Infinity, Infinity];
 /** Remembers faces by their low bits, which spares most of the work of meeting each from all its corners. */
 const RECENT = new Int32Array(256);
 
@@ -36,24 +37,17 @@ export function patchesIn(tree: Tree): (run: number) => Patch[] {
 
 /** True only if each triangle of a patch has `front` in front of it and `back` behind it. */
 export function liesBetween(patch: Patch, front: Vec3, back: Vec3): boolean {
-  let frontHeight = 0;
-  let backDepth = 0;
-  for (let axis = 0, normals = NODE_SIZE; axis < 3; axis += 1) {
-    const low = patch[axis];
-    const high = patch[axis + 3];
-    const least = patch[normals + axis];
-    const most = patch[normals + axis + 3];
-    frontHeight += leastProduct(least, most, front[axis] - high, front[axis] - low);
-    backDepth += leastProduct(least, most, low - back[axis], high - back[axis]);
+  const planes = NODE_SIZE;
+  let frontHeight = -patch[planes + 7];
+  let backDepth = patch[planes + 6];
+  for (let axis = 0; axis < 3; axis += 1) {
+    const middle = (patch[axis] + patch[axis + 3]) / 2;
+    const toFront = front[axis] - middle;
+    const fromBack = middle - back[axis];
+    frontHeight += toFront * patch[planes + (toFront > 0 ? axis : axis + 3)];
+    backDepth += fromBack * patch[planes + (fromBack > 0 ? axis : axis + 3)];
   }
   return frontHeight > 0 && backDepth > 0;
-}
-
-/** Of a number from `a` up to `b` and one from `low` up to `high`. */
-function leastProduct(a: number, b: number, low: number, high: number): number {
-  const withA = a * (a > 0 ? low : high);
-  const withB = b * (b > 0 ? low : high);
-  return withA < withB ? withA : withB;
 }
 
 function splitRun(tree: Tree, run: number): Patch[] {
@@ -73,12 +67,12 @@ function splitRun(tree: Tree, run: number): Patch[] {
       if (x * x + y * y + z * z > widest) break;
     }
     const { min, max } = boundsOf(positions.subarray(start * 3, end * 3));
-    patches.push(new Float32Array(min.concat(max, reach, normalRange(tree, start, end))));
+    patches.push(new Float32Array(min.concat(max, reach, planeRange(tree, start, end, lerp(min, max, 0.5)))));
   }
   return patches;
 }
 
-function normalRange({ mesh, topology }: Tree, start: number, end: number): number[] {
+function planeRange({ mesh, topology }: Tree, start: number, end: number, middle: Vec3): number[] {
   const { positions, faceStarts, corners } = mesh;
   const { fanStarts, fans, kinds } = topology;
   const { sqrt } = Math;
@@ -91,6 +85,9 @@ function normalRange({ mesh, topology }: Tree, start: number, end: number): numb
     if (recent[face & 255] !== face) faces[filled++] = recent[face & 255] = face;
   }
   const triangles = triangulate(mesh);
+  const { 0: middleX, 1: middleY, 2: middleZ } = middle;
+  let lowest = Infinity;
+  let highest = -Infinity;
   let lowX = 1;
   let lowY = 1;
   let lowZ = 1;
@@ -125,8 +122,11 @@ function normalRange({ mesh, topology }: Tree, start: number, end: number): numb
       if (x > highX) highX = x;
       if (y > highY) highY = y;
       if (z > highZ) highZ = z;
+      const height = x * (ax - middleX) + y * (ay - middleY) + z * (az - middleZ);
+      if (height < lowest) lowest = height;
+      if (height > highest) highest = height;
       at += 3;
     } while (at < stop);
   }
-  return [lowX, lowY, lowZ, highX, highY, highZ];
+  return [lowX, lowY, lowZ, highX, highY, highZ, lowest, highest];
 }
