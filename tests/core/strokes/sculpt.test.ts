@@ -13,6 +13,7 @@ import { BORDER, topologyOf } from '@sculpt/core/mesh/topology';
 import type { Modifier } from '@sculpt/core/modeling/modifiers/modifier';
 import { updateMeshObject } from '@sculpt/core/project/access';
 import type { MeshObject } from '@sculpt/core/project/project';
+import { restTreeOf } from '@sculpt/core/spatial/copies';
 import { treeOf } from '@sculpt/core/spatial/tree';
 import { describe, expect, it } from 'vitest';
 import { pointsOf } from '../support/mesh-checks';
@@ -295,4 +296,28 @@ it('holds a mesh ready to sculpt in at most 120 bytes a vertex', () => {
   expect(
     arrays.reduce((bytes, array) => bytes + array.buffer.byteLength, 0) / vertexCount(mesh),
   ).toBeLessThan(120);
+});
+
+it('brings the rest copy up to date after an undo without copying the whole mesh', async () => {
+  const mesh = sheet(80);
+  const { editor } = editorWith(mesh);
+  stroke(editor, sculpting('pull'), [MIDDLE]);
+  const rest = restTreeOf(mesh).mesh.positions;
+  rest[2] = 7;
+  await editor.undo();
+  expect(restTreeOf(mesh).mesh.positions).toEqual(mesh.positions.map((value, at) => (at === 2 ? 7 : value)));
+});
+
+it.each(['pull', 'smooth'] as const)('%s moves a plain run exactly as it moves a listed one', (brush) => {
+  const [plain, listed] = [false, true].map((isMasked) => {
+    const mesh = quadSphere(48);
+    const { editor, surface } = editorWith(mesh);
+    // One masked vertex puts its whole run on the list.
+    for (let vertex = 0; isMasked && vertex < vertexCount(mesh); vertex += 32)
+      surface().sculptMask[vertex] = 1;
+    stroke(editor, sculpting(brush, { radius: 80, symmetry: [false, false, false] }), [MIDDLE]);
+    return pointsOf(mesh).filter((_, vertex) => vertex % 32 !== 0);
+  });
+  expect(listed).toEqual(plain);
+  expect(plain).not.toEqual(pointsOf(quadSphere(48)).filter((_, vertex) => vertex % 32 !== 0));
 });

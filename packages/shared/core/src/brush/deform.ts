@@ -1,8 +1,7 @@
 import type { Vec3 } from '../math/vector';
 import { columnsOf } from '../mesh/columns';
-import { RUN_SHIFT, RUN_SIZE, type VertexSet } from '../mesh/vertex-set';
-import type { Tree } from '../spatial/tree';
-import { rimOf, type Ball, type Footprint } from './footprint';
+import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { rimOf, type Footprint, type PlainRuns } from './footprint';
 import type { Stamp } from './overlap';
 import type { Plane, RestSurface } from './rest-surface';
 
@@ -27,13 +26,9 @@ export function translate(stamp: Stamp, positions: Float32Array, from: Float32Ar
   }
 }
 
-/**
- * `weighRun` and `translate` in one loop, with the same arithmetic and no list between them, for a stamp's plain
- * runs. It adds to `stale` the vertices that `weighRun` would return.
- */
+/** `weighRun` and `translate` in one loop, with the same arithmetic. */
 export function translatePlainRuns(
-  { plainRuns }: Stamp,
-  { tree, ball, stale }: { readonly tree: Tree; readonly ball: Ball; readonly stale: VertexSet },
+  { runs, tree, ball, stale }: PlainRuns,
   positions: Float32Array,
   shift: Vec3,
 ): void {
@@ -41,8 +36,8 @@ export function translatePlainRuns(
   const { xs, ys, zs } = columnsOf(positions);
   const { x, y, z, perX, perY, perZ } = ball.flat;
   const { 0: shiftX, 1: shiftY, 2: shiftZ } = shift;
-  for (let i = 0, size = plainRuns.length, step = RUN_SIZE * 3; i < size; i += 1) {
-    const run = plainRuns[i];
+  for (let i = 0, size = runs.length, step = RUN_SIZE * 3; i < size; i += 1) {
+    const run = runs[i];
     const beyondRim = rimOf(tree, run, ball);
     let at = run * step;
     const end = at + step;

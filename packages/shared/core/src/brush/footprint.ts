@@ -1,5 +1,5 @@
 import type { Vec3 } from '../math/vector';
-import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
+import { RUN_SHIFT, RUN_SIZE, type VertexSet } from '../mesh/vertex-set';
 import { NODE_SIZE, type Tree } from '../spatial/tree';
 import { times, type Dab } from './dab';
 
@@ -20,6 +20,15 @@ export function ballOf({ center, radius }: Dab, mirror: Vec3, stretch: Vec3): Ba
   const perZ = stretch[2] / radius;
   const flat = { x, y, z, perX, perY, perZ, perMost: Math.max(perX, perY, perZ) };
   return { center: mirrored, radius, stretch, flat };
+}
+
+/** Full runs that take a ball's falloff as it is, so that a brush can weigh and move them with no list between. */
+export interface PlainRuns {
+  readonly runs: readonly number[];
+  readonly tree: Tree;
+  readonly ball: Ball;
+  /** Takes the vertices that `weighRun` would return. */
+  readonly stale: VertexSet;
 }
 
 /** A list of vertices, each with how much of a dab it takes. */

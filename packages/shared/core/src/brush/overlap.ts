@@ -1,5 +1,5 @@
 import type { Axis, Vec3 } from '../math/vector';
-import { falloff, Footprint, type Ball } from './footprint';
+import { falloff, Footprint, type Ball, type PlainRuns } from './footprint';
 import type { Symmetry } from './settings';
 
 const AXES: readonly Axis[] = [0, 1, 2];
@@ -15,8 +15,8 @@ export class Stamp extends Footprint {
    * have pulled against each other: 1 away from the plane, and 0 on it.
    */
   sway: Float64Array | null = null;
-  /** Full runs that take the falloff as it is, and so were left out of the list. Only Pull and Push have any. */
-  plainRuns: number[] = [];
+  /** The runs that were left out of the list, if any. */
+  plain: PlainRuns | null = null;
 
   constructor(mirror: Vec3) {
     super();

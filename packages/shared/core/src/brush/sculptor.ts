@@ -10,7 +10,7 @@ import { ballOf, runsNear, weighRun } from './footprint';
 import { crossedAxes, holdPlane, shareWithTwins, Stamp } from './overlap';
 import { isFacing, type Plane, type RestSurface } from './rest-surface';
 import type { SculptBrush } from './settings';
-import { relax, type Seams } from './smooth';
+import { relax, relaxPlainRuns, type Seams } from './smooth';
 
 export type ShapingBrush = Exclude<SculptBrush, 'mask'>;
 
@@ -38,6 +38,7 @@ export class Sculptor implements Tool {
   /** The vertices whose normals are out of date, and every run that has had any. */
   private readonly stale: VertexSet;
   private readonly touched: VertexSet;
+  private readonly read: VertexSet;
   private crossed: readonly Axis[] = [];
   /** What Grab holds, and the vertices around it. */
   private held: Map<number, number> | null = null;
@@ -50,6 +51,7 @@ export class Sculptor implements Tool {
     this.sign = isInverted ? -1 : 1;
     this.stamps = mirrorsOf(work.symmetry).map((mirror) => new Stamp(mirror));
     this.stale = new VertexSet(rest.tree.count);
+    this.read = new VertexSet(rest.tree.count);
     this.touched = new VertexSet(rest.tree.count);
   }
 
@@ -92,10 +94,22 @@ export class Sculptor implements Tool {
   private smooth(dab: Dab): void {
     const { positions } = this.work.mesh;
     const rate = dab.strength * SMOOTH_RATE;
-    this.gather(dab, 'near side');
-    const from = snapshotOf(this.work.mesh, this.stale.toRanges());
     const { topology } = this.rest.tree;
-    for (const stamp of this.stamps) relax(stamp, positions, from, { topology, seams: this.seams, rate });
+    this.gather(dab, 'near side', 'of quads');
+    const from = snapshotOf(this.work.mesh, this.rangesRead());
+    for (const stamp of this.stamps) {
+      if (stamp.plain) relaxPlainRuns(stamp.plain, positions, from, rate);
+      relax(stamp, positions, from, { topology, seams: this.seams, rate });
+    }
+  }
+
+  /** The runs that the gathered dab reaches, with their rim. */
+  private rangesRead(): VertexRanges {
+    const { read } = this;
+    read.clear();
+    for (const runs of [this.stale.runs, ...this.stamps.map(({ plain }) => plain?.runs ?? [])])
+      for (let i = 0, size = runs.length; i < size; i++) read.add(runs[i], 1);
+    return read.toRanges();
   }
 
   private inflate(dab: Dab): void {
@@ -108,11 +122,10 @@ export class Sculptor implements Tool {
   private pull(dab: Dab): void {
     const { mesh, stretch } = this.work;
     const height = (this.brush === 'pull' ? PULL_HEIGHT : -PULL_HEIGHT) * dab.radius * dab.strength;
-    const plane = this.gather(dab, 'near side', true);
+    const plane = this.gather(dab, 'near side', 'any');
     for (const stamp of this.stamps) {
       const shift = scale(over(times(plane.normal, stamp.mirror), stretch), height);
-      const under = { tree: this.rest.tree, ball: ballOf(dab, stamp.mirror, stretch), stale: this.stale };
-      translatePlainRuns(stamp, under, mesh.positions, shift);
+      if (stamp.plain) translatePlainRuns(stamp.plain, mesh.positions, shift);
       translate(stamp, mesh.positions, mesh.positions, shift);
     }
   }
@@ -149,8 +162,11 @@ export class Sculptor implements Tool {
     }
   }
 
-  /** Fills each twin's stamp. Twins mirror the dab's own plane, which keeps them exactly alike. */
-  private gather(dab: Dab, only: 'near side' | null, takesPlainRuns = false): Plane {
+  /**
+   * Fills each twin's stamp, and sets aside the `plainRuns` that the brush has a loop for. Twins mirror the dab's own
+   * plane, which keeps them exactly alike.
+   */
+  private gather(dab: Dab, only: 'near side' | null, plainRuns?: 'any' | 'of quads'): Plane {
     const { rest, stale } = this;
     const { tree } = rest;
     const { stretch } = this.work;
@@ -159,21 +175,22 @@ export class Sculptor implements Tool {
     const plane = only ? rest.planeUnder(dab, ownBall, ownRuns) : { point: dab.center, normal: dab.normal };
     const crossed = (this.crossed = crossedAxes(ownBall, this.work.symmetry));
     // Near a plane of symmetry or a seam, every vertex has to be on the list.
-    const isClear = takesPlainRuns && crossed.length === 0 && this.seams.axes.length === 0;
+    const isClear = plainRuns && crossed.length === 0 && this.seams.axes.length === 0;
     const plainBelow = isClear ? tree.count >> RUN_SHIFT : 0;
+    const unfit = plainRuns === 'of quads' ? tree.topology.mixedRuns : null;
     for (const stamp of this.stamps) {
       const ball = ballOf(dab, stamp.mirror, stretch);
       const runs = stamp === this.stamps[0] ? ownRuns : runsNear(tree, ball, true);
       const outward = times(scale(plane.normal, dab.side), stamp.mirror);
-      const plainRuns: number[] = (stamp.plainRuns = []);
+      const plain: number[] = [];
       stamp.reset(runs.length);
       stamp.sway = null;
-      for (let i = 0, size = runs.length, plain = 0; i < size; i++) {
+      for (let i = 0, size = runs.length, filled = 0; i < size; i++) {
         const run = runs[i];
         const atRest = rest.touch(run);
         const isAverted = only && !isFacing(atRest, outward);
-        if (run < plainBelow && !isAverted && !atRest.isMasked) {
-          plainRuns[plain++] = run;
+        if (run < plainBelow && !isAverted && !atRest.isMasked && !unfit?.[run]) {
+          plain[filled++] = run;
           continue;
         }
         const from = stamp.count;
@@ -182,6 +199,7 @@ export class Sculptor implements Tool {
         if (atRest.isMasked) rest.applyMask(stamp, from);
         if (isAverted) rest.spareFarSide(atRest, stamp, from, outward);
       }
+      stamp.plain = plain.length > 0 ? { runs: plain, tree, ball, stale } : null;
     }
     return plane;
   }

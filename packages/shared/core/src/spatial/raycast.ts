@@ -39,11 +39,13 @@ export function raycastTree(tree: Tree, ray: Ray, farthest = Infinity, ignored =
   return nearest;
 }
 
-/** Calls `found` with each vertex of a run whose reach a line, of unit direction, passes through. */
+/** Calls `found` with a vertex of each of a run's faces that a line, of unit direction, may meet. */
 function forVerticesNear(tree: Tree, run: number, line: Ray, found: (vertex: number) => void): void {
   const { positions } = tree.mesh;
   const reach = tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6];
-  const squaredReach = reach * reach;
+  // Any two sides of a triangle are the diameters of two discs that cover it, and each point of such a disc is this
+  // near to an end of its side.
+  const squaredReach = (reach * reach) / 2;
   const { 0: originX, 1: originY, 2: originZ } = line.origin;
   const { 0: alongX, 1: alongY, 2: alongZ } = line.direction;
   const start = run << RUN_SHIFT;
