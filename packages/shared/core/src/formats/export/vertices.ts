@@ -27,7 +27,6 @@ export function* splitMesh(mesh: Mesh): Job<SplitMesh> {
 export function* splitNormals(split: SplitMesh, isMirrored: boolean): Job<Float32Array> {
   const { mesh, count, copySources, cornerFans, fanVertices, drawnCorners } = split;
   const welded = yield* stage(0, 0.6, findingNormals(mesh));
-  if (count === vertexCount(mesh) && !cornerFans && !isMirrored) return welded;
   const normals = new Float32Array(count * 3);
   normals.set(welded);
   normals.set(yield* stage(0.6, 0.6, pickRows(welded, 3, copySources)), welded.length);
