@@ -32,6 +32,11 @@ export function firstTriangleOf({ faceStarts }: MeshGeometry, face: number): num
   return faceStarts[face] - 2 * face;
 }
 
+/** Whether a quad, whose corners start at `first`, is split from its second corner and not from its first. */
+export function isSplitAtSecond(triangles: Uint32Array, face: number, first: number): boolean {
+  return triangles[(first - 2 * face) * 3 + 2] > first + 2;
+}
+
 /** One face's part of `triangulate`, to be read before the next call. A triangle or a quad needs no other face split. */
 export function faceTriangles(mesh: MeshGeometry, face: number): Uint32Array {
   const start = firstTriangleOf(mesh, face);

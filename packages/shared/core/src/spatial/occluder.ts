@@ -2,7 +2,7 @@ import { IDENTITY_MATRIX, transformPoint, type Matrix } from '../math/transform'
 import { lerp, vectorAt, type Vec3 } from '../math/vector';
 import type { Ray } from '../math/view';
 import { faceCount, type MeshGeometry } from '../mesh/mesh';
-import { triangulate } from '../mesh/triangulate';
+import { isSplitAtSecond, triangulate } from '../mesh/triangulate';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import { beamAround, runsInBeam } from './beam';
 import type { DepthGrid } from './depth-grid';
@@ -75,7 +75,7 @@ export class Occluder {
       const first = faceStarts[face];
       const sides = faceStarts[face + 1] - first;
       // A quad starts at an end of its diagonal, and a triangle ends where it began.
-      const isTurned = sides > 3 && triangles[(first - 2 * face) * 3 + 2] > first + 2;
+      const isTurned = sides > 3 && isSplitAtSecond(triangles, face, first);
       const a = corners[isTurned ? first + 1 : first];
       const b = corners[isTurned ? first + 2 : first + 1];
       const c = corners[isTurned ? first + 3 : first + 2];

@@ -1,8 +1,8 @@
-import { boundsOf } from '../math/bounds';
-import { lerp, type Vec3 } from '../math/vector';
+import { boundsOf, type Bounds } from '../math/bounds';
+import { distance, lerp, vectorAt, type Vec3 } from '../math/vector';
 import { revisionOf } from '../mesh/revision';
 import { REGULAR } from '../mesh/topology';
-import { triangulate } from '../mesh/triangulate';
+import { isSplitAtSecond, triangulate } from '../mesh/triangulate';
 import { RUN_SHIFT, RUN_SIZE } from '../mesh/vertex-set';
 import { NODE_SIZE, type Tree } from './tree';
 
@@ -52,8 +52,14 @@ export function liesBetween(patch: Patch, front: Vec3, back: Vec3): boolean {
 
 function splitRun(tree: Tree, run: number): Patch[] {
   const { positions } = tree.mesh;
-  const reach = tree.nodes[(tree.firstLeaf + run) * NODE_SIZE + 6];
+  const at = (tree.firstLeaf + run) * NODE_SIZE;
+  const node = tree.nodes.subarray(at, at + NODE_SIZE);
+  const reach = node[6];
   const last = Math.min(tree.count, (run << RUN_SHIFT) + RUN_SIZE);
+  const patchOf = (start: number, end: number, { min, max }: Bounds): Patch =>
+    new Float32Array(min.concat(max, reach, planeRange(tree, start, end, lerp(min, max, 0.5))));
+  const whole = { min: vectorAt(node, 0), max: vectorAt(node, 1) };
+  if (distance(whole.min, whole.max) <= WIDEST_PATCH * reach) return [patchOf(run << RUN_SHIFT, last, whole)];
   const patches: Patch[] = [];
   for (
     let start = run << RUN_SHIFT, end = start, widest = (WIDEST_PATCH * reach) ** 2;
@@ -66,8 +72,7 @@ function splitRun(tree: Tree, run: number): Patch[] {
       const z = positions[end * 3 + 2] - positions[start * 3 + 2];
       if (x * x + y * y + z * z > widest) break;
     }
-    const { min, max } = boundsOf(positions.subarray(start * 3, end * 3));
-    patches.push(new Float32Array(min.concat(max, reach, planeRange(tree, start, end, lerp(min, max, 0.5)))));
+    patches.push(patchOf(start, end, boundsOf(positions.subarray(start * 3, end * 3))));
   }
   return patches;
 }
@@ -96,21 +101,27 @@ function planeRange({ mesh, topology }: Tree, start: number, end: number, middle
   let highZ = -1;
   for (let i = 0, size = faces.length; i < size; i += 1) {
     const face = faces[i];
-    const stop = (faceStarts[face + 1] - 2 * face - 2) * 3;
-    let at = (faceStarts[face] - 2 * face) * 3;
+    const first = faceStarts[face];
+    const sides = faceStarts[face + 1] - first;
+    // Regular vertices have only triangles and quads, which are fans from one corner.
+    const hub = sides > 3 && isSplitAtSecond(triangles, face, first) ? 1 : 0;
+    const a = corners[first + hub] * 3;
+    const b = corners[first + hub + 1] * 3;
+    const ax = positions[a];
+    const ay = positions[a + 1];
+    const az = positions[a + 2];
+    let vx = positions[b] - ax;
+    let vy = positions[b + 1] - ay;
+    let vz = positions[b + 2] - az;
+    let side = 2;
     do {
-      const a = corners[triangles[at]] * 3;
-      const b = corners[triangles[at + 1]] * 3;
-      const c = corners[triangles[at + 2]] * 3;
-      const ax = positions[a];
-      const ay = positions[a + 1];
-      const az = positions[a + 2];
-      const ux = positions[b] - ax;
-      const uy = positions[b + 1] - ay;
-      const uz = positions[b + 2] - az;
-      const vx = positions[c] - ax;
-      const vy = positions[c + 1] - ay;
-      const vz = positions[c + 2] - az;
+      const c = corners[first + ((hub + side) & 3)] * 3;
+      const ux = vx;
+      const uy = vy;
+      const uz = vz;
+      vx = positions[c] - ax;
+      vy = positions[c + 1] - ay;
+      vz = positions[c + 2] - az;
       let x = uy * vz - uz * vy;
       let y = uz * vx - ux * vz;
       let z = ux * vy - uy * vx;
@@ -125,8 +136,8 @@ function planeRange({ mesh, topology }: Tree, start: number, end: number, middle
       const height = x * (ax - middleX) + y * (ay - middleY) + z * (az - middleZ);
       if (height < lowest) lowest = height;
       if (height > highest) highest = height;
-      at += 3;
-    } while (at < stop);
+      side += 1;
+    } while (side < sides);
   }
   return [lowX, lowY, lowZ, highX, highY, highZ, lowest, highest];
 }

@@ -62,7 +62,7 @@ export function updateTree(mesh: MeshGeometry, runs: readonly number[]): void {
 
 /** The box around a mesh, as it was when the last stroke ended. */
 export function meshBounds(mesh: MeshGeometry): Bounds {
-  const root = treeOf(mesh).nodes.subarray(NODE_SIZE);
+  const root = treeOf(mesh).nodes.subarray(NODE_SIZE, 2 * NODE_SIZE);
   return { min: vectorAt(root, 0), max: vectorAt(root, 1) };
 }
 
