@@ -1,5 +1,6 @@
 import { inChunks, stage, type Job } from '../jobs/job';
 import { boundsOf, unite, type Bounds } from '../math/bounds';
+import type { Vec3 } from '../math/vector';
 import { vertexCount, type MeshGeometry } from './mesh';
 
 const AXIS_BITS = 10;
@@ -81,18 +82,29 @@ export function* measureBounds(positions: Float32Array | Float64Array): Job<Boun
 }
 
 function* mortonCodes(positions: Float32Array, { min, max }: Bounds): Job<Uint32Array> {
-  const [minX, minY, minZ] = min;
-  const perUnit = (CELLS - 1) / (Math.max(max[0] - minX, max[1] - minY, max[2] - minZ) || 1);
+  const perUnit = (CELLS - 1) / (Math.max(max[0] - min[0], max[1] - min[1], max[2] - min[2]) || 1);
   const codes = new Uint32Array(positions.length / 3);
-  yield* inChunks(codes.length, CHUNK, (start, end) => {
-    for (let vertex = start, i = start * 3; vertex < end; vertex++, i += 3) {
-      codes[vertex] =
-        SPREAD[((positions[i] - minX) * perUnit) | 0] |
-        (SPREAD[((positions[i + 1] - minY) * perUnit) | 0] << 1) |
-        (SPREAD[((positions[i + 2] - minZ) * perUnit) | 0] << 2);
-    }
-  });
+  yield* inChunks(codes.length, CHUNK, (start, end) =>
+    writeCodes(positions, min, perUnit, codes, start, end),
+  );
   return codes;
+}
+
+function writeCodes(
+  positions: Float32Array,
+  [minX, minY, minZ]: Vec3,
+  perUnit: number,
+  codes: Uint32Array,
+  start: number,
+  end: number,
+): void {
+  const spread = SPREAD;
+  for (let vertex = start, i = start * 3; vertex < end; vertex++, i += 3) {
+    codes[vertex] =
+      spread[((positions[i] - minX) * perUnit) | 0] |
+      (spread[((positions[i + 1] - minY) * perUnit) | 0] << 1) |
+      (spread[((positions[i + 2] - minZ) * perUnit) | 0] << 2);
+  }
 }
 
 /** A radix sort: a comparator sort is many times slower on Hermes. Wider digits pay once they are well filled. */

@@ -22,10 +22,13 @@ export interface Atlas {
 export function* patchesOf(mesh: Mesh, triangles: Uint32Array, faces: Uint32Array): Job<Patches> {
   const { faceStarts } = mesh;
   let count = 0;
-  for (let i = 0, size = faces.length; i < size; i++) {
-    const sides = faceStarts[faces[i] + 1] - faceStarts[faces[i]];
-    count += sides === 4 ? 1 : sides - 2;
-  }
+  const counting = inChunks(faces.length, 4 * CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const sides = faceStarts[faces[i] + 1] - faceStarts[faces[i]];
+      count += sides === 4 ? 1 : sides - 2;
+    }
+  });
+  yield* stage(0, 0, counting);
   const patches = new Uint32Array(count * 4);
   let filled = 0;
   yield* inChunks(faces.length, CHUNK, (start, end) => {
@@ -116,7 +119,10 @@ export function* sortByKey(
   yield* inChunks(count, CHUNK, (start, end) => {
     for (let item = start; item < end; item++) cursors[(keys[item] = keyOf(item))]++;
   });
-  for (let key = 0, sum = 0; key < keyCount; key++) cursors[key] = (sum += cursors[key]) - cursors[key];
+  let sum = 0;
+  yield* inChunks(keyCount, 4 * CHUNK, (start, end) => {
+    for (let key = start; key < end; key++) cursors[key] = (sum += cursors[key]) - cursors[key];
+  });
   const order = new Uint32Array(count);
   yield* inChunks(count, 4 * CHUNK, (start, end) => {
     for (let item = start; item < end; item++) order[cursors[keys[item]]++] = item;

@@ -2,6 +2,7 @@ import { mat4, quat } from 'gl-matrix';
 import type { Job } from '../../jobs/job';
 import {
   IDENTITY_MATRIX,
+  IDENTITY_TRANSFORM,
   isMirroring,
   matrixOf,
   multiply,
@@ -101,6 +102,9 @@ export function* instancesOf(file: GltfFile, { node, world }: PlacedNode): Job<M
 
 /** Null when the matrix shears or flattens, which no position, rotation and scale can. */
 export function decompose(matrix: Matrix): Transform | null {
+  const position = vectorAt(matrix, 4);
+  if (matrix.every((value, i) => i >= 12 || value === IDENTITY_MATRIX[i]))
+    return { ...IDENTITY_TRANSFORM, position };
   const columns = [0, 4, 8].map((at): Vec3 => [matrix[at], matrix[at + 1], matrix[at + 2]]);
   const sizes = columns.map(length);
   if (isMirroring(matrix)) {
@@ -111,7 +115,7 @@ export function decompose(matrix: Matrix): Transform | null {
   if (!axes.every((axis, i) => Math.abs(dot(axis, axes[(i + 1) % 3])) <= MOST_SKEW)) return null;
   const turn = quat.fromMat3([0, 0, 0, 1], axes.flat());
   const [x, y, z, w] = quat.normalize(turn, turn);
-  return { position: vectorAt(matrix, 4), rotation: [x, y, z, w], scale: vectorAt(sizes, 0) };
+  return { position, rotation: [x, y, z, w], scale: vectorAt(sizes, 0) };
 }
 
 /** A camera's place and aim, without the scale of the nodes above it. */

@@ -26,6 +26,8 @@ export function* uvListOf(mesh: Mesh, uvs: Float32Array): Job<Indexed> {
     }
   });
   const values = new Float32Array(listed.buffer, 0, count * 2);
-  for (let i = 1; i < count * 2; i += 2) values[i] = 1 - values[i];
+  yield* inChunks(count * 2, 262_144, (start, end) => {
+    for (let i = start + 1; i < end; i += 2) values[i] = 1 - values[i];
+  });
   return { values, rows };
 }

@@ -45,8 +45,10 @@ export function writePoints(
         at = putDecimal(view, at, SPACE, positions[vertex * 3 + 1] + y, decimals);
         at = putDecimal(view, at, SPACE, positions[vertex * 3 + 2] + z, decimals);
         if (colors === null) continue;
-        for (let i = vertex * 4, last = i + 3; i < last; i++, at += FRACTION_SIZE)
-          view.setFloat64(at, FRACTIONS[colors[i]], true);
+        view.setFloat64(at, FRACTIONS[colors[vertex * 4]], true);
+        view.setFloat64(at + FRACTION_SIZE, FRACTIONS[colors[vertex * 4 + 1]], true);
+        view.setFloat64(at + 2 * FRACTION_SIZE, FRACTIONS[colors[vertex * 4 + 2]], true);
+        at += 3 * FRACTION_SIZE;
       }
       return at;
     },
