@@ -75,9 +75,11 @@ test('an error while drawing shows the way back to the Gallery, and loses nothin
   await touch.drag([middleOf(page), offset(middleOf(page), 0, 60)]);
   await page.evaluate(() => {
     const gl = document.querySelector('canvas')!.getContext('webgl2')!;
-    gl.drawElements = () => {
+    const giveUp = () => {
       throw new Error('The GPU gave up.');
     };
+    // From the tap on Frame, so that no earlier frame can fail first.
+    addEventListener('click', () => (gl.drawElements = giveUp), { capture: true, once: true });
   });
   await button(page, 'Frame').tap();
   await expect(page.getByText('Something went wrong')).toBeVisible();
